@@ -1,0 +1,68 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import { configs as typescript } from 'typescript-eslint';
+
+/** Each layer of the phone app may import only the layers after it. */
+const LAYERS = ['app', 'components', 'hooks', 'context', 'lib'];
+const PHONE = ['index.ts', ...LAYERS.map((layer) => `${layer}/**/*.{ts,tsx}`)];
+const SOURCE = [...PHONE, '{domain,server,dev,bench,scripts}/**/*.{ts,tsx}'];
+
+const folders = (names, message) => ({
+  regex: `^(@/|@racord/|(\\.\\./)+)(${names.join('|')})(/|$)`,
+  message,
+});
+const TOOLING = folders(['dev', 'test', 'bench'], 'The product ships without its tooling.');
+const SERVER = folders(['server'], 'The app reaches the server over HTTP only.');
+
+const forbid = (files, ...patterns) => ({
+  files,
+  rules: { 'no-restricted-imports': ['error', { patterns: [TOOLING, ...patterns] }] },
+});
+const above = (layer) =>
+  folders(LAYERS.slice(0, LAYERS.indexOf(layer)), `Imports go ${LAYERS.join(' → ')}.`);
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', 'ios', 'android', 'dev/.data', 'test-results']),
+  expo,
+  { files: ['**/*.{ts,tsx}'], extends: [typescript.recommended] },
+  {
+    files: SOURCE,
+    extends: [typescript.strictTypeChecked],
+    languageOptions: { parserOptions: { project: ['tsconfig.json', 'tsconfig.node.json'] } },
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+    },
+  },
+  forbid(PHONE, SERVER),
+  LAYERS.slice(1).map((layer) => forbid([`${layer}/**`], SERVER, above(layer))),
+  forbid(['components/ui/**'], SERVER, above('components'), {
+    regex: '^@/lib/api/',
+    message: 'components/ui fetches nothing.',
+  }),
+  forbid(['server/**'], { regex: '^@/', message: 'The server never imports the app.' }),
+  forbid(['domain/**'], {
+    regex: '^(@/|node:|react|expo|fastify|pg$)',
+    message: 'domain is pure: no React, Node or I/O.',
+  }),
+  {
+    files: PHONE,
+    ignores: ['lib/api/**', 'lib/theme.ts'],
+    rules: {
+      'no-restricted-globals': ['error', { name: 'fetch', message: 'Only lib/api fetches.' }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i], Property[key.name="fontSize"]',
+          message: 'Colours and type sizes live in lib/theme.ts.',
+        },
+        {
+          selector: 'JSXText[value=/[a-z]{2}/i]',
+          message: 'Sentences come from the language catalogues.',
+        },
+      ],
+    },
+  },
+);
