@@ -3,14 +3,23 @@
 import { haversineKm, type Point } from '../geo';
 import { allPlaces, type Place } from './register';
 
-const PEOPLE_PER_KM2 = 10_000;
+/**
+ * A city's outskirts are often nearer to a village than to its own centre, so distance is divided
+ * by this power of the population. With more, Bucharest swallows villages of Ilfov.
+ */
+const SIZE_EXPONENT = 0.25;
 
-const kmFromEdge = (pin: Point, place: Place): number =>
-  haversineKm(pin, place) - Math.sqrt(place.population / PEOPLE_PER_KM2 / Math.PI);
-
-/** The best guess for a pin. It may be a village or sector, whose `city` is its unit. */
+/** The best guess for a pin. It may be a village or sector, whose `city` is its town or commune. */
 export function suggestPlace(pin: Point): Place {
-  return allPlaces()
-    .map((place) => ({ place, km: kmFromEdge(pin, place) }))
-    .reduce((best, next) => (next.km < best.km ? next : best)).place;
+  let least = Infinity;
+  let best: Place | undefined;
+  for (const place of allPlaces()) {
+    const remoteness = haversineKm(pin, place) / place.population ** SIZE_EXPONENT;
+    if (remoteness < least) {
+      least = remoteness;
+      best = place;
+    }
+  }
+  if (!best) throw new RangeError('A pin needs finite coordinates');
+  return best;
 }

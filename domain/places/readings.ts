@@ -45,11 +45,16 @@ function withAndWithoutCounty(words: string[]): Reading[] {
   return found;
 }
 
-/**
- * What the text may mean, the most literal first: Sat Bătrân and Vânători-Neamț are whole names.
- */
+/** Only in the capital is the larger place written first, as in "București, sector 3". */
+function withSectorFirst(words: string[]): string[] {
+  const [city = '', ...sector] = words;
+  const isCapital = spellings('București').includes(city);
+  return isCapital && sector[0]?.startsWith('s') ? [...sector, city] : words;
+}
+
+/** What the text may mean, the most literal first: Vânători-Neamț is a whole name. */
 export function readings(typed: string): Reading[] {
-  const words = plainWords(typed);
+  const words = withSectorFirst(plainWords(typed));
   const [first = '', ...rest] = words;
   const literal = withAndWithoutCounty(words);
   const kinds = KIND_WORDS.find((kind) => kind.words.includes(first))?.kinds;

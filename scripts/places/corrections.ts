@@ -1,6 +1,4 @@
-/** Where GeoNames differs from the official register. Towns and communes go by SIRUTA code. */
-
-import type { Point } from '@racord/domain/geo';
+/** Where the sources are wrong. Towns and communes go by SIRUTA code. */
 
 /** Official names, where GeoNames has an old name, the seat's name or a misspelling. */
 export const UNIT_NAMES: Partial<Record<string, string>> = {
@@ -118,27 +116,96 @@ export const UNIT_KINDS: Partial<Record<string, 'town' | 'commune'>> = {
   179551: 'town', // Voluntari
 };
 
+/** Round figures for the towns whose people GeoNames does not count. */
+export const UNIT_POPULATIONS: Partial<Record<string, number>> = {
+  13490: 32_000, // Câmpulung
+  20563: 39_000, // Onești
+  83632: 14_000, // Toplița
+  92569: 65_000, // Călărași
+  106817: 12_000, // Târgu Lăpuș
+  139740: 7_000, // Cehu Silvaniei
+};
+
 /** Places that GeoNames lacks or puts kilometres away. */
-export const PLACED: (Point & { unit: string; name: string; population?: number })[] = [
-  { unit: '51056', name: 'Moldova Veche', lat: 44.724, lng: 21.623 },
-  { unit: '60632', name: 'Vama Veche', lat: 43.752, lng: 28.572 },
-  { unit: '66081', name: 'Titu', lat: 44.661, lng: 25.572 },
-  { unit: '86222', name: 'Ulieș', lat: 46.213, lng: 25.245 },
-  { unit: '97919', name: 'Valea Adâncă', lat: 47.132, lng: 27.556 },
-  { unit: '106461', name: 'Tăuții-Măgherăuș', lat: 47.666, lng: 23.468 },
-  { unit: '120726', name: 'Piatra-Neamț', lat: 46.934, lng: 26.37 },
-  { unit: '146263', name: 'Suceava', lat: 47.675, lng: 26.281 },
-  { unit: '168602', name: 'Berbești', lat: 45.011, lng: 23.881 },
-  { unit: '170612', name: 'Berbești', lat: 44.513, lng: 24.061 },
-  { unit: '60419', name: 'Mamaia', lat: 44.245, lng: 28.622 },
-  { unit: '40198', name: 'Poiana Brașov', lat: 45.596, lng: 25.553 },
+export const PLACED: [unit: string, name: string, lat: number, lng: number][] = [
+  ['14851', 'Budeasa', 44.926, 24.827],
+  ['40198', 'Poiana Brașov', 45.596, 25.553],
+  ['44300', 'Tufești', 44.987, 27.803],
+  ['51056', 'Moldova Veche', 44.724, 21.623],
+  ['60419', 'Mamaia', 44.245, 28.622],
+  ['60632', '2 Mai', 43.786, 28.576],
+  ['60632', 'Vama Veche', 43.752, 28.572],
+  ['66081', 'Titu', 44.661, 25.572],
+  ['86222', 'Ulieș', 46.213, 25.245],
+  ['92569', 'Călărași', 44.196, 27.336],
+  ['97919', 'Valea Adâncă', 47.132, 27.556],
+  ['106461', 'Tăuții-Măgherăuș', 47.666, 23.468],
+  ['120726', 'Piatra-Neamț', 46.934, 26.37],
+  ['139704', 'Zalău', 47.179, 23.058],
+  ['146263', 'Suceava', 47.651, 26.256],
+  ['146432', 'Sfântu Ilie', 47.637, 26.208],
+  ['160047', 'Ceatalchioi', 45.289, 28.794],
+  ['168602', 'Berbești', 45.011, 23.881],
 ];
 
-/** Records that name no locality of their unit. */
-export const DROPPED: { unit: string; name: string }[] = [{ unit: '179132', name: 'Odăi' }];
+/** Records that name no locality of their unit. Most are named after a place in another one. */
+export const STRAY_LOCALITIES: Partial<Record<string, string>> = {
+  2309: 'Haneș Mină',
+  13935: 'Albota de Jos',
+  15233: 'Popești',
+  16472: 'Valea Caselor',
+  17209: 'Budeasa Mică',
+  20359: 'Ungureni',
+  21454: 'Gura Văii',
+  23715: 'Dămoc',
+  34477: 'Frunzi',
+  35152: 'Răpănașu',
+  37280: 'Storești',
+  39694: 'Bucovineni',
+  40198: 'Moeciu de Jos',
+  42058: 'Tunelu-Teliu',
+  42183: 'Crivina',
+  47630: 'Grunji',
+  48325: 'Buruenești',
+  50068: 'Hârja',
+  54412: 'Muntele Mic',
+  58357: 'Bogdănești',
+  68921: 'Izvoarele',
+  69170: 'Crângurile de Sus',
+  75338: 'Berești-Sat',
+  87291: 'Luncoiu de Jos',
+  102035: 'Domnești-Sârbi',
+  106559: 'Vadu Izei',
+  114809: 'Reghin-Sat',
+  123601: 'Viișoara',
+  125169: 'Poiana Crăcăoani',
+  126406: 'Ghioca',
+  128472: 'Comuna Radomirești',
+  147465: 'Fântânele',
+  161231: 'Crișan',
+  176551: 'Vintileasca',
+  179132: 'Odăi',
+};
 
 /** GeoNames' names for localities, and the names that they stand for. */
 export const LOCALITY_NAMES: Partial<Record<string, string>> = {
+  'Ășchileu Mare': 'Așchileu Mare',
+  Badila: 'Bădila',
+  Bivolărie: 'Bivolăria',
   Bucharest: 'București',
+  Căldărușanca: 'Căldărușeanca',
+  Drăgoieni: 'Drăgoeni',
+  Nadab: 'Nădab',
+  Prajoaia: 'Prăjoaia',
+  'Roșiorii de Vede': 'Roșiori de Vede',
   'Valea Lungă Alba Romania': 'Valea Lungă',
 };
+
+/** The Danube's bend at Ceatalchioi, which country-coder's outline leaves in Ukraine. */
+export const BORDER_PATCH: [lng: number, lat: number][] = [
+  [28.79, 45.25],
+  [28.82, 45.29],
+  [28.76, 45.29],
+  [28.75, 45.28],
+  [28.79, 45.25],
+];

@@ -18,11 +18,10 @@ function packCounty({ code, name, seat }: CountyFacts, units: Unit[]): PackedCou
     unit,
     ...unit.aliases.toSorted(byName),
   ]);
-  if (!towns[0]) throw new Error(`${name} has no town`);
   return {
     code,
     name,
-    seat: seat ?? towns[0].name,
+    seat,
     names: places.map((place) => place.name),
     kinds: places.map(({ kind }) => PLACE_KINDS.indexOf(kind)).join(''),
     lats: places.map(({ lat }) => Math.round(lat * STEPS_PER_DEGREE)),
