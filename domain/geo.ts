@@ -58,3 +58,17 @@ export function measureFrom(
     coversOrigin: haversineKm(roundPin(origin), base) <= base.radiusKm,
   };
 }
+
+export interface Bounds {
+  south: number;
+  north: number;
+  west: number;
+  east: number;
+}
+
+/** A box of degrees that holds everything within `km` of the centre. */
+export function boundsAround({ lat, lng }: Point, km: number): Bounds {
+  const latSpan = km / radians(EARTH_RADIUS_KM);
+  const lngSpan = latSpan / Math.cos(radians(Math.min(90, Math.abs(lat) + latSpan)));
+  return { south: lat - latSpan, north: lat + latSpan, west: lng - lngSpan, east: lng + lngSpan };
+}

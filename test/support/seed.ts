@@ -1,3 +1,3 @@
-import fc from 'fast-check';
+import { configureGlobal } from 'fast-check';
 
-fc.configureGlobal({ seed: Number(process.env.TEST_SEED ?? 20270107) });
+configureGlobal({ seed: Number(process.env.TEST_SEED ?? 20270107) });

@@ -1,0 +1,22 @@
+/** Every bound that forms and the server both hold. Lengths count characters, not bytes. */
+export const LIMITS = {
+  title: 80,
+  description: 2000,
+  address: 200,
+  name: 80,
+  email: 254,
+  applicationMessage: 500,
+  reviewComment: 1000,
+  priceRon: 1_000_000,
+  password: { min: 8, max: 128 },
+  radiusKm: { min: 5, max: 100 },
+  pinToCityKm: 50,
+  windowDays: 30,
+  rangesPerDay: 2,
+  photosPerRequest: 6,
+  photoEdgePx: 1600,
+  photoBytes: 1_000_000,
+  alertedInstallers: 20,
+  topRatedReviews: 3,
+  page: { standard: 20, max: 100 },
+} as const;

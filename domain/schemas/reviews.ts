@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+import { LIMITS } from '../limits';
+import { orBlank, text, timestamp } from './fields';
+
+export const reviewInput = z.object({
+  stars: z.int().min(1).max(5),
+  comment: orBlank(text(LIMITS.reviewComment)).optional(),
+});
+export type ReviewInput = z.output<typeof reviewInput>;
+
+export const review = z.object({
+  id: z.string(),
+  stars: z.number(),
+  comment: z.string().nullable(),
+  authorName: z.string().nullable(),
+  createdAt: timestamp,
+});
+export type Review = z.output<typeof review>;

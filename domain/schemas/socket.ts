@@ -1,0 +1,14 @@
+/** The frames of `/ws`. */
+import { z } from 'zod';
+
+import type { Application } from './applications';
+import type { Alert } from './notifications';
+
+export const authFrame = z.object({ type: z.literal('auth'), token: z.string() });
+export type AuthFrame = z.output<typeof authFrame>;
+
+export type ServerFrame =
+  | { type: 'ready' }
+  | { type: 'heartbeat' }
+  | { type: 'notification.created'; notification: Alert }
+  | { type: 'application.updated'; application: Application };

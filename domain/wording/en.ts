@@ -1,0 +1,25 @@
+import type { ro } from './ro';
+
+export const en: typeof ro = {
+  category: {
+    thermal: 'Thermal',
+    sanitary: 'Sanitary',
+    ventilation: 'Ventilation',
+    water: 'Water',
+    electrical: 'Electrical',
+    renewable: 'Renewable Energy',
+    post_install_repair: 'Repairs after installation',
+  },
+  alertType: {
+    new_request_nearby: 'New request near you',
+    new_application: 'An installer applied',
+    application_accepted: 'Your application was accepted',
+    application_rejected: 'Your application was not chosen',
+    request_cancelled: 'The request was cancelled',
+    request_updated: 'The request was changed',
+    request_expired: 'Your request expired',
+    review_received: 'You received a review',
+  },
+  erasedRequest: 'Request of a deleted account',
+  weekdays: ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'],
+};

@@ -1,0 +1,71 @@
+import { reconnectDelayMs } from '@racord/domain/connection';
+import { periodOfDays, periodProblem } from '@racord/domain/inactive-period';
+import { inBucharest } from '@racord/domain/time';
+import { presetWindow, WINDOW_PRESETS, windowProblem } from '@racord/domain/window';
+import { formatsFor } from '@racord/domain/wording/format';
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+const anyTime = fc.date({
+  min: new Date('2027-01-01'),
+  max: new Date('2030-01-01'),
+  noInvalidDate: true,
+});
+
+test('every one-tap window is valid whenever it is tapped', () => {
+  fc.assert(
+    fc.property(anyTime, fc.constantFrom(...WINDOW_PRESETS), (now, preset) => {
+      expect(windowProblem(presetWindow(preset, now), now)).toBeUndefined();
+    }),
+  );
+});
+
+test('"tomorrow" and "this week" follow the Bucharest calendar', () => {
+  const sundayJustAfterMidnight = new Date('2027-01-09T22:30:00Z');
+  expect(presetWindow('tomorrow', sundayJustAfterMidnight)).toEqual({
+    windowStart: '2027-01-11T06:00:00.000Z',
+    windowEnd: '2027-01-11T18:00:00.000Z',
+  });
+  expect(presetWindow('thisWeek', sundayJustAfterMidnight).windowEnd).toBe(
+    '2027-01-17T18:00:00.000Z',
+  );
+});
+
+test.each([
+  ['2027-08-15', '2027-08-14T21:00:00.000Z', '2027-08-15T20:59:59.999Z'],
+  ['2027-03-28', '2027-03-27T22:00:00.000Z', '2027-03-28T20:59:59.999Z'],
+  ['2027-10-31', '2027-10-30T21:00:00.000Z', '2027-10-31T21:59:59.999Z'],
+])('the day %s away runs from %s to %s', (date, inactiveFrom, inactiveUntil) => {
+  const day = inBucharest(`${date}T12:00:00Z`);
+  expect(periodOfDays(day, day)).toEqual({ inactiveFrom, inactiveUntil });
+});
+
+test('a period may run to the same date next year and no further', () => {
+  fc.assert(
+    fc.property(anyTime, (now) => {
+      const nextYear = inBucharest(now).plus({ years: 1 });
+      expect(periodProblem(periodOfDays(undefined, nextYear), now)).toBeUndefined();
+      expect(periodProblem(periodOfDays(undefined, nextYear.plus({ days: 1 })), now)).toBe(
+        'period_too_long',
+      );
+    }),
+  );
+});
+
+test('dates are written in Bucharest time', () => {
+  const window = { windowStart: '2027-08-15T05:00:00Z', windowEnd: '2027-08-15T17:30:00Z' };
+  expect(formatsFor('ro').window(window)).toBe('dum., 15 aug., 08:00–20:30');
+  expect(formatsFor('en').day('2027-08-15T20:59:59.999Z', new Date('2027-02-01'))).toBe(
+    '15 August',
+  );
+  expect(formatsFor('ro').day('2027-12-31T22:00:00Z', new Date('2027-02-01'))).toBe(
+    '1 ianuarie 2028',
+  );
+});
+
+test('reconnecting backs off, with jitter, up to a ceiling', () => {
+  expect([0, 1, 2, 2000].map((failures) => reconnectDelayMs(failures, 1))).toEqual([
+    500, 1000, 2000, 15_000,
+  ]);
+  expect(reconnectDelayMs(2, 0)).toBe(1000);
+});
