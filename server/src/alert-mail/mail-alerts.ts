@@ -1,0 +1,46 @@
+/** E-mail for the alerts that no phone has shown. */
+import sql from 'sql-template-tag';
+
+import { alertRows, toAlert } from '../notifications/queries';
+import { addJob } from '../platform/jobs';
+import type { Mailer } from '../platform/mail';
+import { inTransaction, type Scope } from '../platform/services';
+import { alertMail, type Recipient } from './message';
+
+/**
+ * Queues one job a person for the alerts made at `createdAt`. Without it, for all that are overdue:
+ * that run, each minute, replaces jobs that died with their server or backed off during an outage.
+ */
+export async function queueAlertMail(scope: Scope, createdAt: string | undefined): Promise<void> {
+  const overdue = new Date(scope.now.getTime() - scope.config.ALERT_MAIL_DELAY_SECONDS * 1000);
+  const waiting = await scope.db.rows<{ userId: string }>(sql`
+    SELECT DISTINCT user_id AS "userId" FROM notifications
+    WHERE awaits_mail AND ${createdAt ? sql`created_at = ${createdAt}` : sql`created_at <= ${overdue}`}`);
+  for (const { userId } of waiting) {
+    await addJob(scope, 'mail_alerts', { userId }, { key: `mail_alerts:${userId}` });
+  }
+}
+
+/** The alerts count as mailed only once the mail server has taken the message. */
+export function mailWaitingAlerts(outer: Scope, mailer: Mailer, userId: string): Promise<void> {
+  return inTransaction(outer, async (scope) => {
+    const { db, config } = scope;
+    // Not a row lock, which would make the app's own calls wait for the mail server.
+    await db.run(sql`SELECT pg_advisory_xact_lock(hashtext('mail'), hashtext(${userId}))`);
+    const waiting = await alertRows(
+      scope,
+      sql`n.user_id = ${userId} AND NOT n.read AND n.awaits_mail`,
+    );
+    const recipient = await db.first<Recipient>(sql`
+      SELECT email, language, unsubscribe_token AS "unsubscribeToken"
+      FROM profiles WHERE id = ${userId} AND email_confirmed AND email_alerts`);
+    const news = waiting.filter(
+      ({ type, status }) => type !== 'new_request_nearby' || status === 'open',
+    );
+    if (recipient && news.length > 0)
+      await mailer.send(alertMail(config, recipient, news.map(toAlert)));
+    await db.run(
+      sql`UPDATE notifications SET mail_settled = true WHERE id = ANY (${waiting.map(({ id }) => id)})`,
+    );
+  });
+}

@@ -1,0 +1,95 @@
+/** Assembles the HTTP and WebSocket app from its features. */
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import { fastify, type FastifyInstance, LogController } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+
+import manifest from '../package.json';
+import { accountRoutes } from './account/routes';
+import { applicationRoutes } from './applications/routes';
+import { guardRoutes } from './auth/guard';
+import { authRoutes } from './auth/routes';
+import { availabilityRoutes } from './availability/routes';
+import { favouriteRoutes } from './favourites/routes';
+import { installerRoutes } from './installers/routes';
+import { notificationRoutes } from './notifications/routes';
+import { pageRoutes } from './pages/routes';
+import { photoRoutes } from './photos/routes';
+import { sendError } from './platform/error-replies';
+import { Refusal } from './platform/errors';
+import { logCall, loggerOptions } from './platform/logging';
+import type { Services } from './platform/services';
+import { realtimeRoutes } from './realtime/routes';
+import { requestRoutes } from './requests/routes';
+import { reviewRoutes } from './reviews/routes';
+import { searchRoutes } from './search/routes';
+import { statusRoutes } from './status/routes';
+
+const FEATURES = [
+  accountRoutes,
+  applicationRoutes,
+  authRoutes,
+  availabilityRoutes,
+  favouriteRoutes,
+  installerRoutes,
+  notificationRoutes,
+  pageRoutes,
+  photoRoutes,
+  realtimeRoutes,
+  requestRoutes,
+  reviewRoutes,
+  searchRoutes,
+  statusRoutes,
+];
+
+export async function buildApp(services: Services): Promise<FastifyInstance> {
+  const { config } = services;
+  const app = fastify({
+    logger: loggerOptions(config),
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: config.TRUST_PROXY,
+    bodyLimit: 64 * 1024,
+    requestTimeout: 180_000,
+    frameworkErrors: sendError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw new Refusal('not_found');
+  });
+  app.addHook('onResponse', logCall);
+  // A call that was in flight at shutdown would otherwise keep its connection, and the process, alive.
+  app.addHook('onResponse', (_request, _reply, done) => {
+    if (!app.server.listening) app.server.closeIdleConnections();
+    done();
+  });
+
+  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  await app.register(cors, {
+    origin: config.CORS_ORIGIN,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+  });
+  await app.register(rateLimit, {
+    global: false,
+    errorResponseBuilder: () => new Refusal('too_often'),
+  });
+  await app.register(swagger, {
+    openapi: {
+      info: { title: 'Racord', version: manifest.version },
+      components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
+      security: [{ token: [] }, {}],
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  guardRoutes(app, services);
+  for (const feature of FEATURES) await app.register(feature, services);
+  return app;
+}

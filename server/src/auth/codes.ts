@@ -1,0 +1,67 @@
+/** Six-digit codes that prove a person reads an e-mail address. */
+import { randomInt } from 'node:crypto';
+
+import type { Language } from '@racord/domain/wording/languages';
+import sql from 'sql-template-tag';
+
+import { lockProfile } from '../account/queries';
+import { spend } from '../platform/allowances';
+import { Refusal } from '../platform/errors';
+import { addJob } from '../platform/jobs';
+import type { Mailer } from '../platform/mail';
+import { inTransaction, type Scope } from '../platform/services';
+import { CODE_MINUTES, codeMail, type CodePurpose } from './code-mail';
+import { hashSecret, secretMatches } from './hashing';
+
+const MAX_TRIES = 5;
+
+/** Voids the previous code of this purpose and queues a new one. */
+export function requestCode(outer: Scope, userId: string, purpose: CodePurpose): Promise<void> {
+  return inTransaction(outer, async (scope) => {
+    await lockProfile(scope, userId);
+    await spend(scope, 'mailed_code', userId);
+    await scope.db.run(
+      sql`DELETE FROM email_codes WHERE user_id = ${userId} AND purpose = ${purpose}`,
+    );
+    const { id } = await scope.db.one<{ id: string }>(sql`
+      INSERT INTO email_codes (user_id, purpose) VALUES (${userId}, ${purpose}) RETURNING id`);
+    await addJob(scope, 'mail_code', { codeId: id });
+  });
+}
+
+export function voidCodes({ db }: Scope, userId: string): Promise<void> {
+  return db.run(sql`DELETE FROM email_codes WHERE user_id = ${userId}`);
+}
+
+export async function mailCode({ db, now }: Scope, mailer: Mailer, codeId: string): Promise<void> {
+  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const order = await db.first<{ email: string; language: Language; purpose: CodePurpose }>(sql`
+    UPDATE email_codes c
+    SET code_hash = ${await hashSecret(code)}, expires_at = ${new Date(now.getTime() + CODE_MINUTES * 60_000)}
+    FROM profiles p WHERE c.id = ${codeId} AND p.id = c.user_id
+    RETURNING p.email, p.language, c.purpose`);
+  if (order) await mailer.send(codeMail({ ...order, code }));
+}
+
+/** Runs `work` in the transaction that uses the code up. A try counts whatever comes of it. */
+export async function redeemCode(
+  outer: Scope,
+  { userId, purpose, code }: { userId: string | undefined; purpose: CodePurpose; code: string },
+  work: (scope: Scope, userId: string) => Promise<void>,
+): Promise<void> {
+  const wrongCode = new Refusal('wrong_code', { fields: { code: 'wrong_code' } });
+  const live = await outer.db.first<{ id: string; hash: string }>(sql`
+    UPDATE email_codes SET tries = tries + 1
+    WHERE user_id = ${userId} AND purpose = ${purpose} AND expires_at > ${outer.now} AND tries < ${MAX_TRIES}
+    RETURNING id, code_hash AS hash`);
+  if (!(await secretMatches(live?.hash, code)) || !userId) throw wrongCode;
+
+  await inTransaction(outer, async (scope) => {
+    await lockProfile(scope, userId);
+    const unused = await scope.db.first(
+      sql`DELETE FROM email_codes WHERE id = ${live?.id} RETURNING id`,
+    );
+    if (!unused) throw wrongCode;
+    await work(scope, userId);
+  });
+}

@@ -1,0 +1,80 @@
+/** The server's settings, checked once at the start. */
+import { resolve } from 'node:path';
+
+import addressparser from 'nodemailer/lib/addressparser';
+import { z } from 'zod';
+
+const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
+
+const list = <Item extends z.ZodType<string, string>>(item: Item): z.ZodType<string[]> =>
+  z
+    .string()
+    .transform((value) => value.split(',').map((part) => part.trim()))
+    .pipe(z.array<z.ZodType<string, string>>(item))
+    .default([]);
+
+const senderOf = (from: string): { name: string; address: string } | undefined =>
+  addressparser(from, { flatten: true })[0];
+
+/** Each description says what a malformed value should have been. */
+const settings = z.object({
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//)
+    .describe('a postgres:// address'),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, abort: true })
+    .refine((url) => url.startsWith('https:') || LOOPBACK_HOSTS.includes(new URL(url).hostname))
+    .overwrite((url) => url.replace(/\/+$/, ''))
+    .describe('the https:// address at which phones reach this server'),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, hostname: /./ })
+    .describe('an smtp:// or smtps:// address'),
+  MAIL_FROM: z
+    .string()
+    .refine((from) => /.@./.test(senderOf(from)?.address ?? ''))
+    .describe('a sender such as "Racord <alerte@example.ro>"'),
+  PHOTO_DIR: z
+    .string()
+    .overwrite((path) => resolve(path))
+    .describe('the folder that holds photos'),
+  HOST: z
+    .union([z.hostname(), z.ipv6()])
+    .default('127.0.0.1')
+    .describe('a host name or IP address'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000).describe('a port number'),
+  TRUST_PROXY: list(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])).describe(
+    'IP addresses or ranges, separated by commas',
+  ),
+  CORS_ORIGIN: list(z.url({ protocol: /^https?$/ })).describe('origins, separated by commas'),
+  LOG_LEVEL: z
+    .enum(['silent', 'fatal', 'error', 'warn', 'info', 'debug', 'trace'])
+    .default('info')
+    .describe('silent, fatal, error, warn, info, debug or trace'),
+  OPERATOR_NAME: z.string().optional(),
+  OPERATOR_CONTACT: z.string().optional(),
+  ALERT_MAIL_DELAY_SECONDS: z.coerce.number().min(0).max(3600).default(15).describe('0 to 3600'),
+});
+
+export type Config = Required<z.output<typeof settings>>;
+
+export class SettingsError extends Error {}
+
+export function readConfig(environment: Record<string, string | undefined>): Config {
+  const given = Object.fromEntries(
+    Object.entries(environment).flatMap(([name, value = '']) =>
+      value.trim() ? [[name, value.trim()]] : [],
+    ),
+  );
+  const { data, error } = settings.safeParse(given);
+  if (error) {
+    const names = new Set(error.issues.map(({ path }) => path[0] as keyof Config));
+    const lines = [...names].map(
+      (name) =>
+        `${name} is ${name in given ? 'malformed' : 'missing'}: it takes ${settings.shape[name].description ?? 'text'}.`,
+    );
+    throw new SettingsError(lines.join('\n'));
+  }
+  const { name = '', address = '' } = senderOf(data.MAIL_FROM) ?? {};
+  return { OPERATOR_NAME: name || address, OPERATOR_CONTACT: address, ...data };
+}

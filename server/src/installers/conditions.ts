@@ -1,0 +1,49 @@
+/** The SQL conditions on `installers i` that search, matching and applying share. */
+import type { Category } from '@racord/domain/categories';
+import { type Point, roundPin } from '@racord/domain/geo';
+import { LIMITS } from '@racord/domain/limits';
+import sql, { raw, type Sql } from 'sql-template-tag';
+
+/** A subquery, so that a prepared plan works the point out once and not for each row. */
+export const positionOf = ({ lat, lng }: Point): Sql => sql`(SELECT earth_point(${lat}, ${lng}))`;
+
+export const isActive = (now: Date): Sql =>
+  sql`is_active(i.inactive_from, i.inactive_until, ${now})`;
+
+/** Active now, and not away for all of a window. A period's last millisecond belongs to it. */
+export function isFreeFor(now: Date, windowStart: Sql | string, windowEnd: Sql | string): Sql {
+  return sql`${isActive(now)} AND (i.inactive_from <= ${windowStart}
+    AND i.inactive_until + interval '1 millisecond' >= ${windowEnd}) IS NOT TRUE`;
+}
+
+export function hasAnyOf(categories: Category[]): Sql {
+  const [only, another] = categories;
+  // A lone category is spelled out: only a literal lets a prepared plan use its partial index.
+  return only && !another ? raw(`i.categories @> '{${only}}'`) : sql`i.categories && ${categories}`;
+}
+
+/** The box lets the index stop early; the distance decides. */
+export function isWithin(
+  position: Sql,
+  centre: Sql,
+  km: Sql | number,
+  boxKm: Sql | number = km,
+): Sql {
+  return sql`${position} <@ cube_enlarge(${centre}, ${boxKm}, 3) AND ${position} <-> ${centre} <= chord_km(${km})`;
+}
+
+/** Their own radius reaches the rounded pin. */
+export function covers(pin: Point): Sql {
+  return isWithin(
+    sql`i.position`,
+    positionOf(roundPin(pin)),
+    sql`i.radius_km`,
+    LIMITS.radiusKm.max,
+  );
+}
+
+/** `requests r` is open, in one of their categories and inside their radius. */
+export function hasOpportunity(now: Date): Sql {
+  return sql`r.status = 'open' AND r.window_end > ${now} AND r.category = ANY (i.categories)
+    AND ${isWithin(sql`r.position`, sql`i.position`, sql`i.radius_km`)}`;
+}

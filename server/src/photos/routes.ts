@@ -1,0 +1,54 @@
+import multipart from '@fastify/multipart';
+import files from '@fastify/static';
+import { photo } from '@racord/domain/schemas/photos';
+import type { FastifyError, FastifyRequest } from 'fastify';
+
+import { spend } from '../platform/allowances';
+import { Refusal } from '../platform/errors';
+import { PUBLIC, type Routes } from '../platform/routes';
+import { storePhoto } from './store-photo';
+import { PHOTOS_PREFIX } from './urls';
+
+const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
+const PHOTO_PATH = /^[\da-f]{2}\/[\w-]{1,60}\.jpg$/;
+
+async function readUpload(request: FastifyRequest): Promise<Buffer> {
+  try {
+    const part = await request.file();
+    if (part) return await part.toBuffer();
+  } catch (error) {
+    // Any other failure of the parser means a malformed or interrupted body.
+    if ((error as FastifyError).statusCode === 413) throw error;
+  }
+  throw new Refusal('invalid_input', {
+    message: 'Send one whole file as multipart/form-data.',
+    fields: { file: 'required' },
+  });
+}
+
+export const photoRoutes: Routes = async (app, { config }) => {
+  await app.register(multipart, {
+    limits: { files: 1, fields: 4, fieldSize: 1024, fileSize: MAX_UPLOAD_BYTES },
+  });
+  await app.register(files, { root: config.PHOTO_DIR, serve: false, cacheControl: false });
+
+  app.post(
+    '/photos',
+    { schema: { consumes: ['multipart/form-data'], response: { 201: photo } } },
+    async (request, reply) => {
+      const { scope, caller } = request;
+      await spend(scope, 'upload', caller.id);
+      return reply.code(201).send(await storePhoto(scope, caller.id, await readUpload(request)));
+    },
+  );
+
+  app.get<{ Params: { folder: string; file: string } }>(
+    `${PHOTOS_PREFIX}:folder/:file`,
+    { config: PUBLIC },
+    ({ params }, reply) => {
+      const path = `${params.folder}/${params.file}`;
+      if (!PHOTO_PATH.test(path)) throw new Refusal('not_found');
+      return reply.header('cache-control', 'private, max-age=604800, immutable').sendFile(path);
+    },
+  );
+};

@@ -1,0 +1,26 @@
+import type { Photo } from '@racord/domain/schemas/photos';
+import sql from 'sql-template-tag';
+
+import { Refusal } from '../platform/errors';
+import type { Scope } from '../platform/services';
+import { workQueue } from '../platform/work-queue';
+import { encodePhoto } from './encode';
+import { writePhoto } from './files';
+import { photoUrls } from './urls';
+
+const inTurn = workQueue({ maxWaiting: 40 });
+
+export async function storePhoto(
+  { db, now, config }: Scope,
+  ownerId: string,
+  upload: Buffer,
+): Promise<Photo> {
+  const jpegs = await inTurn(() => encodePhoto(upload));
+  // The row comes first, so that the sweep finds whatever a failed write leaves behind.
+  const { id } = await db.one<{ id: string }>(sql`
+    INSERT INTO photos (owner_id, created_at) VALUES (${ownerId}, ${now}) RETURNING id`);
+  await writePhoto(config, id, jpegs).catch((cause: unknown) => {
+    throw new Refusal('unavailable', { cause });
+  });
+  return photoUrls(config, id);
+}

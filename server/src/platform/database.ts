@@ -1,0 +1,157 @@
+/** Plain SQL through pg, with deadlines, so that a fault is a prompt 503 and never a hang. */
+import { userInfo } from 'node:os';
+
+import { Client, DatabaseError, defaults, Pool, type PoolClient, TypeOverrides, types } from 'pg';
+import sql, { type Sql } from 'sql-template-tag';
+
+import { Refusal } from './errors';
+
+// Like psql, and unlike pg, which looks only at the USER variable.
+if (!defaults.user) Object.defineProperty(defaults, 'user', { get: () => userInfo().username });
+
+const CONNECT_TIMEOUT_MS = 3000;
+
+/** SQLSTATEs that a retry can outlive: a lost or overloaded server, or a race with a deletion. */
+const PASSING_FAULT = /^(08|25006|40|53|55|57|58|23503)/;
+
+/** Columns arrive in the form that replies use. */
+const replyTypes = new TypeOverrides();
+const parseTimestamp = types.getTypeParser(types.builtins.TIMESTAMPTZ) as (value: string) => Date;
+replyTypes.setTypeParser(types.builtins.INT8, Number);
+replyTypes.setTypeParser(types.builtins.NUMERIC, Number);
+replyTypes.setTypeParser(types.builtins.TIMESTAMPTZ, (value) =>
+  parseTimestamp(value).toISOString(),
+);
+
+const statementNames = new Map<string, string>();
+
+function statementName(text: string): string | undefined {
+  if (!statementNames.has(text)) statementNames.set(text, `racord_${statementNames.size}`);
+  return statementNames.get(text);
+}
+
+function unavailable(cause: unknown): never {
+  throw new Refusal('unavailable', { cause });
+}
+
+/** A broken connection also fails its query, which is where it is handled. */
+const ignore = (): void => undefined;
+
+interface QueryOptions {
+  /** Plans for these very values instead of reusing a prepared plan. */
+  replan?: boolean;
+}
+
+export abstract class Queries {
+  protected abstract withClient<Result>(
+    work: (client: PoolClient) => Promise<Result>,
+  ): Promise<Result>;
+
+  abstract transaction<Result>(work: (db: Queries) => Promise<Result>): Promise<Result>;
+
+  rows<Row>({ text, values }: Sql, { replan }: QueryOptions = {}): Promise<Row[]> {
+    return this.withClient(async (client) => {
+      try {
+        const name = replan ? undefined : statementName(text);
+        return (await client.query({ name, text, values, types: replyTypes })).rows as Row[];
+      } catch (error) {
+        if (error instanceof DatabaseError && !PASSING_FAULT.test(error.code ?? '')) throw error;
+        return unavailable(error);
+      }
+    });
+  }
+
+  async first<Row>(query: Sql): Promise<Row | undefined> {
+    return (await this.rows<Row>(query))[0];
+  }
+
+  /** The one row that the query finds, or a 404. */
+  async one<Row>(query: Sql): Promise<Row> {
+    const row = await this.first<Row>(query);
+    if (!row) throw new Refusal('not_found');
+    return row;
+  }
+
+  async run(query: Sql): Promise<void> {
+    await this.rows(query);
+  }
+}
+
+class Transaction extends Queries {
+  constructor(private readonly client: PoolClient) {
+    super();
+  }
+
+  protected withClient<Result>(work: (client: PoolClient) => Promise<Result>): Promise<Result> {
+    return work(this.client);
+  }
+
+  transaction<Result>(work: (db: Queries) => Promise<Result>): Promise<Result> {
+    return work(this);
+  }
+}
+
+const isOutage = (error: unknown): boolean =>
+  error instanceof Refusal && error.code === 'unavailable';
+
+export class Database extends Queries {
+  readonly pool: Pool;
+
+  constructor(connectionString: string, limits: { connections: number; timeoutMs: number }) {
+    super();
+    this.pool = new Pool({
+      connectionString,
+      max: limits.connections,
+      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+      idleTimeoutMillis: 300_000,
+      keepAlive: true,
+      statement_timeout: limits.timeoutMs,
+      query_timeout: limits.timeoutMs + 500,
+      idle_in_transaction_session_timeout: limits.timeoutMs * 2,
+    });
+    this.pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  }
+
+  /** After an outage the connection's state is unknown, so it is closed instead of reused. */
+  protected async withClient<Result>(
+    work: (client: PoolClient) => Promise<Result>,
+  ): Promise<Result> {
+    const client = await this.pool.connect().catch(unavailable);
+    try {
+      const result = await work(client);
+      client.release();
+      return result;
+    } catch (error) {
+      client.release(isOutage(error));
+      throw error;
+    }
+  }
+
+  transaction<Result>(work: (db: Queries) => Promise<Result>): Promise<Result> {
+    return this.withClient(async (client) => {
+      const db = new Transaction(client);
+      await db.run(sql`BEGIN`);
+      try {
+        const result = await work(db);
+        await db.run(sql`COMMIT`);
+        return result;
+      } catch (error) {
+        if (!isOutage(error)) await db.run(sql`ROLLBACK`);
+        throw error;
+      }
+    });
+  }
+}
+
+/** A connection outside the pools. */
+export function createClient(connectionString: string, queryTimeoutMs?: number): Client {
+  return new Client({
+    connectionString,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    query_timeout: queryTimeoutMs,
+  }).on('error', ignore);
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  return error instanceof DatabaseError && error.code === '23505';
+}

@@ -1,0 +1,36 @@
+/** One whole server process, short of listening: a migrated database, the app and its jobs. */
+import { mkdir } from 'node:fs/promises';
+
+import type { FastifyInstance } from 'fastify';
+
+import { buildApp } from './app';
+import { SettingsError } from './config';
+import { migrate } from './migrate';
+import { Database } from './platform/database';
+import { keepRunning } from './platform/keep-running';
+import type { Services } from './platform/services';
+import { runJobs } from './tasks';
+
+const blame = (setting: string) => (cause: unknown) => {
+  throw new SettingsError(`${setting} cannot be used: ${String(cause)}`, { cause });
+};
+
+export async function createServer(given: Omit<Services, 'db'>): Promise<FastifyInstance> {
+  const { DATABASE_URL, PHOTO_DIR } = given.config;
+  await mkdir(PHOTO_DIR, { recursive: true }).catch(blame('PHOTO_DIR'));
+  await migrate(DATABASE_URL).catch(blame('DATABASE_URL'));
+
+  // Jobs hold a connection while they talk to the mail server, so calls get a pool of their own.
+  const callsDb = new Database(DATABASE_URL, { connections: 10, timeoutMs: 4000 });
+  const jobsDb = new Database(DATABASE_URL, { connections: 7, timeoutMs: 60_000 });
+  const app = await buildApp({ ...given, db: callsDb });
+  const stopJobs = keepRunning(
+    (stopping) => runJobs({ ...given, db: jobsDb }, app.log, stopping),
+    (err) => app.log.warn({ err }, 'jobs lost the database'),
+  );
+  app.addHook('onClose', async () => {
+    await stopJobs();
+    await Promise.all([callsDb.pool.end(), jobsDb.pool.end()]);
+  });
+  return app;
+}

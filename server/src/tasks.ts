@@ -1,0 +1,73 @@
+/** What each background job does, and which run on a timer. */
+import { once } from 'node:events';
+
+import type { FastifyBaseLogger } from 'fastify';
+import { Logger, run, type TaskList } from 'graphile-worker';
+
+import { mailWaitingAlerts, queueAlertMail } from './alert-mail/mail-alerts';
+import { mailCode } from './auth/codes';
+import { removeIdleSessions } from './auth/sessions';
+import { welcomeBack } from './availability/inactive-periods';
+import { sweepPhotos } from './photos/sweep-photos';
+import { removeOldUses } from './platform/allowances';
+import type { JobPayloads } from './platform/jobs';
+import { scopeOf, type Services } from './platform/services';
+import { expireRequests } from './requests/close-request';
+
+const CRONTAB = `
+  * * * * * queue_alert_mail ?jobKey=queue_alert_mail
+  * * * * * expire_requests ?jobKey=expire_requests
+  * * * * * welcome_back ?jobKey=welcome_back
+  30 1 * * * tidy_up ?fill=1d
+`;
+
+type Tasks = { [Name in keyof JobPayloads]: (payload: JobPayloads[Name]) => Promise<void> };
+
+export function createTasks(services: Services): Tasks {
+  const { mailer } = services;
+  return {
+    mail_code: ({ codeId }) => mailCode(scopeOf(services), mailer, codeId),
+    queue_alert_mail: ({ createdAt }) => queueAlertMail(scopeOf(services), createdAt),
+    mail_alerts: ({ userId }) => mailWaitingAlerts(scopeOf(services), mailer, userId),
+    expire_requests: () => expireRequests(scopeOf(services)),
+    welcome_back: () => welcomeBack(scopeOf(services)),
+    remove_ownerless_photos: () => sweepPhotos(scopeOf(services), 'ownerless'),
+    tidy_up: async () => {
+      const scope = scopeOf(services);
+      await removeIdleSessions(scope);
+      await removeOldUses(scope);
+      await sweepPhotos(scope, 'abandoned');
+    },
+  };
+}
+
+/** Settles when `stopping` aborts, or when the runner gives up because it lost the database. */
+export async function runJobs(
+  services: Services,
+  log: FastifyBaseLogger,
+  stopping: AbortSignal,
+): Promise<void> {
+  const runner = await run({
+    pgPool: services.db.pool,
+    taskList: createTasks(services) as TaskList,
+    crontab: CRONTAB,
+    concurrency: 5,
+    pollInterval: 1000,
+    noHandleSignals: true,
+    // Unbatched, a failure to record a job's result is an unhandled rejection that ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    logger: new Logger(() => (level: string, message) => {
+      if (level === 'error' || level === 'warning') log.warn(message);
+    }),
+  });
+  try {
+    await Promise.race([
+      runner.promise,
+      once(runner.events, 'pool:fatalError', { signal: stopping }),
+    ]);
+  } finally {
+    // After such a failure the runner takes no more jobs, but never finishes stopping.
+    const stopped = runner.stop().catch(() => undefined);
+    if (stopping.aborted) await stopped;
+  }
+}
