@@ -1,0 +1,98 @@
+import { expect, test } from 'vitest';
+
+import { times } from '../support/api';
+import { serverForTests } from '../support/server';
+
+const server = await serverForTests();
+
+async function wholeDatabase() {
+  const [{ dump }] = await server.query(
+    `SELECT schema_to_xml('public', false, false, '')::text AS dump`,
+  );
+  return dump;
+}
+
+test('a deleted client leaves only anonymous reviews and emptied requests', async () => {
+  const installer = await server.installer();
+  const client = await server.client();
+  const photo = await client.upload();
+  const fields = { photoIds: [photo.id], lat: 46.771234 };
+  const done = await server.completedJob(client, installer, fields);
+  await client.post(`/requests/${done.id}/review`, { stars: 4, comment: 'Bine' });
+  const assigned = await server.assignedJob(client, installer, fields);
+  const open = await client.postRequest(fields);
+  await installer.apply(open);
+  await client.put(`/favourites/${installer.id}`);
+  await client.post('/devices', { token: 'phone-of-the-client', platform: 'ios' });
+
+  await client.delete('/account');
+
+  const dump = await wholeDatabase();
+  expect(dump).toContain(installer.id);
+  for (const trace of [
+    client.id,
+    client.email,
+    open.id,
+    'Popescu',
+    '722123456',
+    'Ascunsă',
+    'Țeavă',
+    'chiuvetă',
+    '46.771234',
+    'phone-of-the-client',
+  ]) {
+    expect(dump).not.toContain(trace);
+  }
+  expect((await client.call('GET', '/me')).status).toBe(401);
+  expect(await server.guest.get(`/installers/${installer.id}`)).toMatchObject({
+    ratingAvg: 4,
+    ratingCount: 1,
+  });
+  expect((await server.guest.get(`/installers/${installer.id}/reviews`)).items).toMatchObject([
+    { comment: 'Bine', authorName: null },
+  ]);
+  expect(await installer.get(`/requests/${assigned.id}`)).toMatchObject({
+    status: 'cancelled',
+    title: '',
+    photos: [],
+    area: null,
+  });
+  expect((await installer.alerts())[0]).toMatchObject({
+    type: 'request_cancelled',
+    targetId: assigned.id,
+  });
+  await expect
+    .poll(async () => (await server.follow(photo.thumbnailUrl)).status, { timeout: 20_000 })
+    .toBe(404);
+  expect((await server.client({ email: client.email })).id).not.toBe(client.id);
+});
+
+test("a deleted installer's job is cancelled, and the client's other requests go on", async () => {
+  const [installer, rival] = await times(2, () => server.installer());
+  const client = await server.client();
+  const done = await server.completedJob(client, installer);
+  const assigned = await server.assignedJob(client, installer);
+  const lost = await client.postRequest();
+  await installer.apply(lost);
+  await client.post(`/requests/${lost.id}/accept`, { applicationId: (await rival.apply(lost)).id });
+  const open = await client.postRequest();
+  await installer.apply(open);
+  await client.put(`/favourites/${installer.id}`);
+
+  await installer.delete('/account');
+
+  expect(await wholeDatabase()).not.toContain(installer.id);
+  expect((await client.get(`/requests/${assigned.id}`)).status).toBe('cancelled');
+  expect((await client.alerts())[0]).toMatchObject({
+    type: 'request_cancelled',
+    targetId: assigned.id,
+  });
+  expect((await client.get(`/requests/${lost.id}`)).status).toBe('assigned');
+  expect(await client.get(`/requests/${open.id}`)).toMatchObject({
+    status: 'open',
+    applications: [],
+  });
+  await expect(client.post(`/requests/${done.id}/review`, { stars: 5 })).rejects.toThrow(
+    'installer_gone',
+  );
+});

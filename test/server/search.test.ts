@@ -1,0 +1,149 @@
+import { CATEGORIES } from '@racord/domain/categories';
+import { findCity } from '@racord/domain/places/register';
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { idsOf, times, withQuery } from '../support/api';
+import { anyPin, storeCrowd, TOWNS } from '../support/crowd';
+import { BRASOV, CLUJ, greatCircleKm, northOf } from '../support/places';
+import { serverForTests } from '../support/server';
+
+const server = await serverForTests();
+const { guest } = server;
+const maybe = (arbitrary) => fc.option(arbitrary, { nil: undefined, freq: 2 });
+const rounded = ({ lat, lng }) => ({
+  lat: Math.round(lat * 1000) / 1000,
+  lng: Math.round(lng * 1000) / 1000,
+});
+
+async function everyPage(path, query) {
+  const { items, nextCursor } = await guest.get(path, query);
+  if (nextCursor) expect(items).toHaveLength(query.limit);
+  return nextCursor
+    ? [...items, ...(await everyPage(path, { ...query, cursor: nextCursor }))]
+    : items;
+}
+
+function ranked(installers, sort, origin) {
+  const better = (a, b) =>
+    sort === 'rating' ? b.ratingAvg - a.ratingAvg || b.ratingCount - a.ratingCount : 0;
+  const nearer = (a, b) => (origin ? greatCircleKm(origin, a) - greatCircleKm(origin, b) : 0);
+  return installers
+    .filter(({ period }) => period !== 'current')
+    .sort((a, b) => better(a, b) || nearer(a, b) || (a.id < b.id ? -1 : 1));
+}
+
+test('every mix of filters, sort and paging equals a brute-force answer', async () => {
+  const crowd = await storeCrowd(server, 250);
+  const anySearch = fc.record({
+    pin: anyPin,
+    radiusKm: maybe(fc.constantFrom(5, 10, 25, 50, 100)),
+    category: fc.subarray([...CATEGORIES], { maxLength: 3 }),
+    town: fc.constantFrom(...TOWNS),
+    place: fc.constantFrom('anywhere', 'county', 'there', 'elsewhere'),
+    fromCentre: fc.boolean(),
+    sort: fc.constantFrom('distance', 'rating'),
+    limit: fc.constantFrom(3, 7, 20, 21, 100),
+  });
+  await fc.assert(
+    fc.asyncProperty(anySearch, async ({ pin, town, place, fromCentre, ...query }) => {
+      const byCity = place === 'there' || place === 'elsewhere';
+      const centre = findCity(town.countyCode, town.city);
+      const origin = byCity && fromCentre ? centre : pin;
+      const isLocal = (installer) =>
+        installer.countyCode === town.countyCode && installer.city === town.city;
+      const inPlace = {
+        anywhere: () => true,
+        county: (installer) => installer.countyCode === town.countyCode,
+        there: isLocal,
+        elsewhere: (installer) =>
+          !isLocal(installer) && greatCircleKm(rounded(centre), installer) <= installer.radiusKm,
+      }[place];
+      const expected = ranked(crowd, query.sort, origin)
+        .filter(inPlace)
+        .filter((installer) => greatCircleKm(origin, installer) <= (query.radiusKm ?? Infinity))
+        .filter(
+          ({ categories }) =>
+            query.category.length === 0 || categories.some((one) => query.category.includes(one)),
+        )
+        .map((installer) => ({
+          id: installer.id,
+          distanceKm: Math.round(greatCircleKm(origin, installer) * 10) / 10,
+          coversOrigin: greatCircleKm(rounded(origin), installer) <= installer.radiusKm,
+        }));
+
+      const found = await everyPage('/installers', {
+        ...query,
+        ...(origin === pin && { lat: pin.lat, lng: pin.lng }),
+        ...(place !== 'anywhere' && { countyCode: town.countyCode }),
+        ...(byCity && { city: town.city, based: place }),
+      });
+      expect(found).toMatchObject(expected);
+    }),
+    { numRuns: 200 },
+  );
+});
+
+test('Top Rated needs three reviews, and sorts by average and then by count', async () => {
+  const crowd = await storeCrowd(server, 120);
+  const expected = ranked(crowd, 'rating').filter(({ ratingCount }) => ratingCount >= 3);
+  const found = await everyPage('/installers/top', { limit: 7 });
+  expect(idsOf(found)).toEqual(idsOf(expected));
+  expect(found[0]).toMatchObject({ ratingAvg: 4.67, distanceKm: null, coversOrigin: null });
+});
+
+test('a card holds the public fields and no others', async () => {
+  const { id } = await server.installer(northOf(CLUJ, 3));
+  await server.signUp('installer');
+  expect((await guest.get('/installers', { lat: CLUJ.lat, lng: CLUJ.lng })).items).toEqual([
+    {
+      id,
+      displayName: 'Ion Instalatorul',
+      photoUrl: null,
+      categories: ['sanitary'],
+      ratingAvg: null,
+      ratingCount: 0,
+      ...northOf(CLUJ, 3),
+      radiusKm: 25,
+      distanceKm: 3,
+      coversOrigin: true,
+      availableNow: false,
+      inactiveUntil: null,
+    },
+  ]);
+});
+
+test('a city is read however it is spelt, and stored officially', async () => {
+  await server.installer({ ...BRASOV, countyCode: 'bv', city: ' BRAŞOV ' });
+  const { items } = await guest.get('/installers', { countyCode: 'BV', city: 'brasov' });
+  expect(items).toMatchObject([{ countyCode: 'BV', city: 'Brașov' }]);
+});
+
+test('an unknown city is refused by name', async () => {
+  const { status, body } = await guest.call('GET', '/installers?countyCode=CJ&city=Atlantida');
+  expect([status, body.fields]).toEqual([400, { city: 'unknown_city' }]);
+  expect(body.message).toContain('Atlantida');
+});
+
+test.each([
+  [{}, { lat: 'required' }],
+  [{ lat: '', lng: 23 }, { lat: 'required' }],
+  [{ lat: 46 }, { lng: 'required' }],
+  [{ lat: 91, lng: 23 }, { lat: 'out_of_range' }],
+  [{ city: 'Cluj-Napoca' }, { countyCode: 'required' }],
+  [{ lat: 46, lng: 23, countyCode: 'XX' }, { countyCode: 'unknown_county' }],
+  [{ lat: 46, lng: 23, limit: 101 }, { limit: 'out_of_range' }],
+  [{ lat: 46, lng: 23, cursor: 'forged' }, { cursor: 'invalid' }],
+])('the search %j is refused with %j', async (query, fields) => {
+  expect((await guest.call('GET', withQuery('/installers', query))).body.fields).toEqual(fields);
+});
+
+test('favourites are kept once, newest first, and can be removed', async () => {
+  const client = await server.client();
+  const [first, second] = await times(2, () => server.installer());
+  for (const { id } of [first, second, first]) await client.put(`/favourites/${id}`);
+  expect(idsOf((await client.get('/favourites')).items)).toEqual([second.id, first.id]);
+  await client.delete(`/favourites/${second.id}`);
+  expect(await client.get(`/favourites/${second.id}`)).toEqual({ saved: false });
+  expect((await client.call('PUT', `/favourites/${client.id}`)).status).toBe(404);
+});

@@ -1,0 +1,127 @@
+import { randomUUID } from 'node:crypto';
+
+import { installerBody, requestBody } from './api';
+import { CLUJ, hoursFromNow } from './places';
+
+const page = { limit: 5, cursor: undefined };
+const near = { lat: CLUJ.lat, lng: CLUJ.lng };
+const credentials = () => ({ email: `${randomUUID()}@example.com`, password: randomUUID() });
+
+/** Every HTTP route: who may call it, what a stranger with the right role gets, and a valid input. */
+export const routeTable = ({ application }) => ({
+  'GET /health': { access: 'public' },
+  'GET /openapi.json': { access: 'public' },
+  'GET /operator': { access: 'public' },
+  'GET /privacy': { access: 'public', input: { lang: 'en' } },
+  'GET /open/{kind}/{id}': { access: 'public', input: { lang: 'en' } },
+  'GET /unsubscribe/{token}': { access: 'public' },
+  'POST /unsubscribe/{token}': { access: 'public' },
+  'GET /photos/{folder}/{file}': { access: 'public' },
+  'POST /auth/signup': {
+    access: 'public',
+    input: {
+      ...credentials(),
+      role: 'client',
+      displayName: 'Ana',
+      phone: '0722123456',
+      language: 'en',
+    },
+  },
+  'POST /auth/login': { access: 'public', input: credentials() },
+  'POST /auth/password/forgot': { access: 'public', input: { email: credentials().email } },
+  'POST /auth/password/reset': { access: 'public', input: { ...credentials(), code: '123456' } },
+  'GET /installers': {
+    access: 'public',
+    input: {
+      ...page,
+      ...CLUJ,
+      radiusKm: 25,
+      category: 'water',
+      sort: 'rating',
+      based: 'elsewhere',
+    },
+  },
+  'GET /installers/top': { access: 'public', input: { ...page, ...near } },
+  'GET /installers/{id}': { access: 'public', input: near },
+  'GET /installers/{id}/reviews': { access: 'public', input: page },
+
+  'POST /auth/email/confirm': { access: 'anyone', input: { code: '123456' } },
+  'POST /auth/email/resend': { access: 'anyone' },
+  'PUT /me/email': { access: 'anyone', input: credentials() },
+  'GET /me': { access: 'anyone' },
+  'PATCH /me': {
+    access: 'anyone',
+    input: {
+      displayName: 'Ana',
+      phone: '0722123456',
+      photoId: null,
+      language: 'en',
+      emailAlerts: true,
+    },
+  },
+  'POST /devices': { access: 'anyone', input: { token: randomUUID(), platform: 'ios' } },
+  'POST /photos': { access: 'anyone', input: { file: '' } },
+  'GET /requests/{id}': { access: 'anyone', stranger: 404 },
+  'GET /notifications': { access: 'anyone', input: { ...page, unseen: true } },
+  'POST /notifications/read': { access: 'anyone', input: { ids: [] } },
+  'POST /notifications/delivered': { access: 'anyone', input: { ids: [] } },
+  'POST /auth/logout': { access: 'anyone', endsSignIn: true },
+  'DELETE /account': { access: 'anyone', endsSignIn: true },
+
+  'GET /favourites': { access: 'client', input: { ...page, ...near } },
+  'GET /favourites/{installerId}': { access: 'client' },
+  'PUT /favourites/{installerId}': { access: 'client' },
+  'DELETE /favourites/{installerId}': { access: 'client' },
+  'GET /requests/reach': { access: 'client', input: requestBody() },
+  'GET /requests/mine': { access: 'client', input: { ...page, status: 'open' } },
+  'POST /requests': { access: 'client', input: requestBody() },
+  'PUT /requests/{id}': { access: 'client', stranger: 404, input: requestBody() },
+  'POST /requests/{id}/accept': {
+    access: 'client',
+    stranger: 404,
+    input: { applicationId: application.id },
+  },
+  'POST /requests/{id}/cancel': { access: 'client', stranger: 404 },
+  'POST /requests/{id}/complete': { access: 'client', stranger: 404 },
+  'POST /requests/{id}/review': {
+    access: 'client',
+    stranger: 404,
+    input: { stars: 5, comment: 'Bine' },
+  },
+
+  'PUT /installers/{id}': {
+    access: 'installer',
+    stranger: 403,
+    input: installerBody({ companyName: 'SRL', photoId: null }),
+  },
+  'PUT /me/schedule': { access: 'installer', input: { slots: [] } },
+  'PUT /me/inactive': {
+    access: 'installer',
+    input: { inactiveFrom: hoursFromNow(90), inactiveUntil: hoursFromNow(99) },
+  },
+  'GET /requests/open': { access: 'installer', input: page },
+  'GET /applications/mine': { access: 'installer', input: page },
+  'POST /requests/{id}/applications': {
+    access: 'installer',
+    stranger: 404,
+    input: { message: 'Vin', priceEstimateRon: 5 },
+  },
+  'POST /applications/{id}/withdraw': { access: 'installer', stranger: 404 },
+});
+
+/** A client, an installer, and a request that ties them. */
+export async function ownedThings(server) {
+  const installer = await server.installer();
+  const client = await server.client();
+  const request = await client.postRequest();
+  return { installer, client, request, application: await installer.apply(request) };
+}
+
+export function fillPath(template, { installer, request, application }) {
+  const [, collection] = template.split('/');
+  const id =
+    { installers: installer.id, favourites: installer.id, applications: application.id }[
+      collection
+    ] ?? request.id;
+  return template.replace('{kind}', 'requests').replace(/\{\w+\}/g, id);
+}

@@ -1,0 +1,66 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { createThrowAwayDatabase, runOnce } from '../../dev/server/databases';
+import { startMailCatcher } from '../../dev/server/mail-catcher';
+
+/** Waits for `find` to give something. */
+export async function eventually(find) {
+  for (let tries = 0; tries < 1600; tries++) {
+    const found = await find();
+    if (found) return found;
+    await sleep(25);
+  }
+  throw new Error(`Never came true: ${find}`);
+}
+
+/** All that a server needs around it: a throw-away database, an SMTP server and a photo folder. */
+export async function startSurroundings() {
+  const database = await createThrowAwayDatabase();
+  const query = (text, values?) => runOnce(database.url, text, values);
+  // Neither Bucharest nor the zone of the test process.
+  await query(
+    `DO $$ BEGIN EXECUTE format('ALTER DATABASE %I SET timezone = ''Asia/Tokyo''', current_database()); END $$`,
+  );
+  const photoDir = await mkdtemp(join(tmpdir(), 'racord-photos-'));
+  const inbox = [];
+  const receive = (to, mail) => inbox.push({ ...mail, to });
+  let smtp = await startMailCatcher(receive);
+  const codeIn = (mail) => /^\d{6}$/m.exec(mail.text)?.[0];
+
+  return {
+    query,
+    photoDir,
+    inbox,
+    settings: {
+      DATABASE_URL: database.url,
+      PUBLIC_URL: 'https://racord.example',
+      SMTP_URL: smtp.url,
+      MAIL_FROM: 'Racord <alerte@racord.example>',
+      PHOTO_DIR: photoDir,
+      LOG_LEVEL: 'error',
+    },
+    alertMails: (user) =>
+      inbox.filter((mail) => mail.to === user.email && mail.headers.has('list')),
+    /** Takes the next mailed code out of the inbox. */
+    async nextCode(email) {
+      const mail = await eventually(() => inbox.find((mail) => mail.to === email && codeIn(mail)));
+      inbox.splice(inbox.indexOf(mail), 1);
+      return codeIn(mail);
+    },
+    /** Retried, since a job that is still running can deadlock with it. */
+    empty: () =>
+      eventually(() => query('TRUNCATE profiles, allowances CASCADE').catch(() => undefined)),
+    stopSmtp: () => smtp.stop(),
+    async startSmtp() {
+      smtp = await startMailCatcher(receive, smtp.port);
+    },
+    async stop() {
+      await smtp.stop();
+      await database.drop();
+      await rm(photoDir, { recursive: true, force: true });
+    },
+  };
+}
