@@ -5,7 +5,7 @@ import { configs as typescript } from 'typescript-eslint';
 /** Each layer of the phone app may import only the layers after it. */
 const LAYERS = ['app', 'components', 'hooks', 'context', 'lib'];
 const PHONE = ['index.ts', ...LAYERS.map((layer) => `${layer}/**/*.{ts,tsx}`)];
-const SOURCE = [...PHONE, '{domain,server,dev,bench,scripts}/**/*.{ts,tsx}'];
+const SOURCE = [...PHONE, '{domain,server,dev,bench,scripts}/**/*.{ts,mts,tsx}'];
 
 const folders = (names, message) => ({
   regex: `^(@/|@racord/|(\\.\\./)+)(${names.join('|')})(/|$)`,
@@ -31,8 +31,15 @@ export default defineConfig(
     languageOptions: { parserOptions: { project: ['tsconfig.json', 'tsconfig.node.json'] } },
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
-      '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      '@typescript-eslint/no-confusing-void-expression': [
+        'error',
+        { ignoreArrowShorthand: true, ignoreVoidOperator: true },
+      ],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      // Fastify plugins and the device interfaces ask for promises whether or not they wait.
+      '@typescript-eslint/require-await': 'off',
+      // zod's own way to end a failed transform is to return `z.NEVER`.
+      '@typescript-eslint/no-unsafe-never': 'off',
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
     },
   },

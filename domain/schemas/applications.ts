@@ -14,7 +14,7 @@ export type ApplicationInput = z.output<typeof applicationInput>;
 
 /** The same input with the price as people type it. */
 export const typedApplication = applicationInput.extend({
-  priceEstimateRon: orBlank(readWith(readPrice).pipe(price)),
+  priceEstimateRon: orBlank(readWith(readPrice).pipe(price)).optional(),
 });
 
 export const acceptInput = z.object({ applicationId: id });

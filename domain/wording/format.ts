@@ -1,5 +1,5 @@
 /** Dates and numbers as each language writes them, with no more of `Intl` than Hermes has. */
-import { formatMinute } from '../schedule';
+import { formatMinute, type Weekday } from '../schedule';
 import type { Alert } from '../schemas/notifications';
 import { inBucharest, wallClock, ZONE } from '../time';
 import type { TimeWindow } from '../window';
@@ -9,7 +9,9 @@ export interface Formats {
   /** "15 august", with the year unless it is the year of `now`. */
   day: (instant: string, now: Date) => string;
   shortDay: (instant: string) => string;
+  weekday: (day: Weekday) => string;
   hour: (instant: string) => string;
+  moment: (instant: string) => string;
   window: (window: TimeWindow) => string;
   decimal: (value: number) => string;
   distance: (km: number) => string;
@@ -45,7 +47,9 @@ function createFormats(language: Language): Formats {
         ? dayAndMonth(instant)
         : fullDate(instant),
     shortDay,
+    weekday: (day) => WORDS[language].weekdays[day],
     hour,
+    moment,
     window: ({ windowStart, windowEnd }) =>
       inBucharest(windowStart).hasSame(inBucharest(windowEnd), 'day')
         ? `${moment(windowStart)}–${hour(windowEnd)}`

@@ -19,5 +19,13 @@ export const ro = {
     review_received: 'Ai primit o recenzie',
   },
   erasedRequest: 'Cerere a unui cont șters',
-  weekdays: ['Duminică', 'Luni', 'Marți', 'Miercuri', 'Joi', 'Vineri', 'Sâmbătă'],
+  weekdays: {
+    0: 'Duminică',
+    1: 'Luni',
+    2: 'Marți',
+    3: 'Miercuri',
+    4: 'Joi',
+    5: 'Vineri',
+    6: 'Sâmbătă',
+  },
 };

@@ -6,11 +6,11 @@ import { z } from 'zod';
 
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 
-const list = <Item extends z.ZodType<string, string>>(item: Item): z.ZodType<string[]> =>
+const list = (item: z.ZodType<string, string>): z.ZodType<string[]> =>
   z
     .string()
     .transform((value) => value.split(',').map((part) => part.trim()))
-    .pipe(z.array<z.ZodType<string, string>>(item))
+    .pipe(z.array(item))
     .default([]);
 
 const senderOf = (from: string): { name: string; address: string } | undefined =>

@@ -23,12 +23,7 @@ export function hasAnyOf(categories: Category[]): Sql {
 }
 
 /** The box lets the index stop early; the distance decides. */
-export function isWithin(
-  position: Sql,
-  centre: Sql,
-  km: Sql | number,
-  boxKm: Sql | number = km,
-): Sql {
+export function isWithin(position: Sql, centre: Sql, km: Sql | number, boxKm = km): Sql {
   return sql`${position} <@ cube_enlarge(${centre}, ${boxKm}, 3) AND ${position} <-> ${centre} <= chord_km(${km})`;
 }
 

@@ -32,12 +32,7 @@ export function card(content: Html): Html {
 }
 
 /** The frame of every page and e-mail. */
-export function htmlDocument(
-  language: Language,
-  title: string,
-  body: Html,
-  head: Html = html``,
-): string {
+export function htmlDocument(language: Language, title: string, body: Html, head = html``): string {
   return html`<!doctype html>
     <html lang="${language}">
       <head>

@@ -1,6 +1,6 @@
 import { CLOSE_NOT_SIGNED_IN } from '@racord/domain/connection';
 import { authFrame } from '@racord/domain/schemas/socket';
-import type { WebSocket } from 'ws';
+import type { WebSocket } from '@fastify/websocket';
 
 import { digest } from '../auth/hashing';
 import { findCaller } from '../auth/sessions';

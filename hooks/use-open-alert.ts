@@ -1,0 +1,19 @@
+import { useMarkRead } from '@/lib/api/notifications';
+import { useAccount } from '@/lib/auth/session';
+import { destinationOf } from '@/lib/routes';
+
+import { useGo } from './use-go';
+
+/** Follows an alert's link, through Sign-in if need be. With an id, it also marks the alert read. */
+export function useOpenAlert(): (alert: { id?: string; link: string }) => void {
+  const go = useGo();
+  const account = useAccount();
+  const markRead = useMarkRead();
+  return ({ id, link }) => {
+    const destination = destinationOf(link);
+    if (!destination) return;
+    if (account && id) markRead.mutate({ ids: [id] });
+    if (account) go.navigate(destination.name, destination.params);
+    else go.signInFirst(destination);
+  };
+}

@@ -1,0 +1,41 @@
+import { refresh } from '../api/cache';
+import { expireSession } from '../auth/lifecycle';
+import { shareLanguage } from '../auth/mail-language';
+import type { DeviceServices } from '../device/types';
+import { presentAlerts } from './present';
+import type { RealtimeEvent } from './types';
+
+/** What fails here is tried again at the next `ready`, and e-mail covers the time between. */
+const untilNextReady = (): void => undefined;
+
+/** Keeps a signed-in phone's screens and alerts current, until the returned function is called. */
+export function listenForAlerts(device: DeviceServices, token: string): () => void {
+  function onEvent(event: RealtimeEvent): void {
+    switch (event.type) {
+      case 'ready':
+        device.push.register().catch(untilNextReady);
+        void shareLanguage();
+        return void refresh('notifications', 'requests');
+      case 'notification.created':
+        return void refresh(
+          'notifications',
+          event.notification.type === 'review_received' ? 'installers' : 'requests',
+        );
+      case 'application.updated':
+        return void refresh('requests');
+      case 'revoked':
+        return void expireSession(device, token);
+    }
+  }
+
+  const stops = [
+    device.realtime.onEvent(onEvent),
+    device.push.onMessage(
+      (alerts) => void presentAlerts(device.notifications, alerts).catch(untilNextReady),
+    ),
+    device.realtime.open(token),
+  ];
+  return () => {
+    for (const stop of stops) stop();
+  };
+}

@@ -1,0 +1,43 @@
+/** Shows each alert once, and tells the server, which mails the ones that nobody saw. */
+import { alertPath } from '@racord/domain/links';
+import type { Alert } from '@racord/domain/schemas/notifications';
+import { formatsFor } from '@racord/domain/wording/format';
+import { focusManager } from '@tanstack/react-query';
+
+import { reportShown } from '../api/notifications';
+import type { SystemNotifications } from '../device/types';
+import { currentLanguage, i18n } from '../i18n';
+import { createSavedStore } from '../saved-state';
+import { addToBanner } from './banner';
+
+const REMEMBERED = 300;
+
+/** Saved, because an alert whose report was lost comes again after a restart. */
+const useShown = createSavedStore<{ ids: string[] }>(
+  { name: 'shown-alerts', personal: true },
+  { ids: [] },
+);
+
+function notifySystem(system: SystemNotifications, alert: Alert): Promise<void> {
+  const format = formatsFor(currentLanguage());
+  return system.show({
+    id: alert.id,
+    title: i18n.t(`alertType.${alert.type}`),
+    body: `${format.requestTitle(alert)}\n${format.alertFacts(alert)}`,
+    link: alertPath(alert),
+  });
+}
+
+export async function presentAlerts(system: SystemNotifications, alerts: Alert[]): Promise<void> {
+  const canShow = focusManager.isFocused() || (await system.permission()) === 'granted';
+  if (!canShow) return;
+
+  const { ids } = useShown.getState();
+  const fresh = alerts.filter(({ id }) => !ids.includes(id));
+  if (fresh.length > 0) {
+    useShown.setState({ ids: [...fresh.map(({ id }) => id), ...ids].slice(0, REMEMBERED) });
+    if (focusManager.isFocused()) addToBanner(fresh);
+    else await Promise.all(fresh.map((alert) => notifySystem(system, alert)));
+  }
+  await reportShown(alerts.map(({ id }) => id));
+}

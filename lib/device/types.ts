@@ -1,0 +1,69 @@
+/** What the app needs from the device that it runs on. The entry point hands these in. */
+import type { Bounds, Point } from '@racord/domain/geo';
+import type { ComponentType } from 'react';
+
+import type { PushGateway, Realtime } from '../alerts/types';
+
+export interface KeyValueStorage {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}
+
+export interface MapMarker {
+  id: string;
+  point: Point;
+  /** What the marker shows: initials, or a count. */
+  text: string;
+  label: string;
+  onPress: () => void;
+}
+
+export interface MapCircle {
+  centre: Point;
+  radiusKm: number;
+}
+
+export interface MapProps {
+  /** The map moves here whenever these values change. */
+  bounds: Bounds;
+  markers?: MapMarker[];
+  circles?: MapCircle[];
+  /** A picture that takes no gestures. */
+  still?: boolean;
+  onSettled?: (centre: Point) => void;
+}
+
+/** `blocked` can be undone only in the phone's settings. */
+export type Permission = 'granted' | 'askable' | 'blocked';
+
+export interface SystemNotifications {
+  permission: () => Promise<Permission>;
+  askPermission: () => Promise<void>;
+  show: (notification: { id: string; title: string; body: string; link: string }) => Promise<void>;
+  /** Also reports the tap that started the app. */
+  onTap: (listener: (tap: { id: string; link: string }) => void) => () => void;
+  dismissAll: () => Promise<void>;
+}
+
+/** Draft photos, kept where the system will not clear them. */
+export interface PhotoFiles {
+  keep: (name: string, sourceUri: string) => Promise<void>;
+  uriOf: (name: string) => Promise<string>;
+  /** Any local JPEG, in the form that an upload takes. */
+  read: (uri: string) => Promise<Blob>;
+  remove: (name: string) => Promise<void>;
+  removeAll: () => Promise<void>;
+}
+
+export interface DeviceServices {
+  apiUrl: string;
+  /** Absent in a build that cannot show maps. */
+  Map: ComponentType<MapProps> | undefined;
+  secrets: KeyValueStorage;
+  storage: KeyValueStorage;
+  notifications: SystemNotifications;
+  photoFiles: PhotoFiles;
+  realtime: Realtime;
+  push: PushGateway;
+}

@@ -1,0 +1,73 @@
+import type { Translated } from '../catalogue';
+import type { working as romanian } from '../ro/working';
+
+export const working: Translated<typeof romanian> = {
+  setup: {
+    identity: 'Who are you?',
+    identityHint: 'This is how clients will see you on your profile.',
+    displayName: 'Display name',
+    companyName: 'Company name',
+    phoneIsPublic: 'It is public: clients call you directly.',
+    services: 'What work do you do?',
+    servicesHint: 'You get alerts only in the categories you choose.',
+    description: 'Description',
+    descriptionExample: 'Experience, licences, warranty',
+    area: 'Where do you work?',
+    pinIsPublic:
+      'The pin on the map is public. If you work from home, you can choose just the town.',
+    radius: 'Work radius',
+    radiusHint: 'You see requests up to this distance.',
+    publish: 'Publish profile',
+  },
+  opportunities: {
+    coverage: '{{categories}}, within {{km}} km of {{city}}',
+    empty: 'No open requests in your area',
+    emptyHint: 'New requests show up here. A wider radius brings more.',
+    widen: 'Change area or categories',
+    inArea_one: '1 request in this area',
+    inArea_other: '{{count}} requests in this area',
+  },
+  myApplications: {
+    title: 'My Applications',
+    empty: 'No applications yet',
+    hint: 'Open a request in your area and say when you can come.',
+    browse: 'See requests',
+  },
+  schedule: {
+    title: 'Weekly schedule',
+    purpose: 'In these hours you show as “Available now”. Alerts come at any hour.',
+    none: 'No hours have been set.',
+    dayOff: 'Day off',
+    change: 'Change hours',
+    typingHint: 'Up to two ranges a day. You can type 8, 830 or 08:30.',
+    add: '{{day}}: add a range',
+    remove: '{{day}}: remove range {{number}}',
+    start: '{{day}}: start of range {{number}}',
+    end: '{{day}}: end of range {{number}}',
+    copy: 'Copy to all weekdays',
+    checkHours: 'Check the hours marked in red.',
+  },
+  away: {
+    availability: 'Availability',
+    title: 'Inactive period',
+    hint: 'While inactive you are hidden from search and get no new requests. Then you return automatically.',
+    plan: 'Plan time off',
+    change: 'Change the period',
+    first: 'First day',
+    fromNow: 'From now',
+    last: 'Inactive until',
+    chooseDay: 'Choose the last day',
+    quick: { tomorrow: 'Tomorrow', week: 'One week', fortnight: 'Two weeks', month: 'One month' },
+    backOn: 'You are back in search on {{day}}.',
+    current: {
+      title: 'You are inactive until {{last}}',
+      text: 'You are hidden from search, get no new requests and cannot apply.',
+      end: 'Reactivate',
+    },
+    planned: {
+      title: 'Time off: {{first}} – {{last}}',
+      text: 'Until then you stay active.',
+      end: 'Cancel time off',
+    },
+  },
+};

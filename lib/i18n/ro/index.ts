@@ -1,0 +1,9 @@
+import { WORDS } from '@racord/domain/wording/languages';
+
+import { accounts } from './accounts';
+import { basics } from './basics';
+import { finding } from './finding';
+import { requests } from './requests';
+import { working } from './working';
+
+export const ro = { ...WORDS.ro, ...basics, ...accounts, ...finding, ...requests, ...working };
