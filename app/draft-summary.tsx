@@ -1,0 +1,103 @@
+import { phone } from '@racord/domain/schemas/fields';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+
+import { DraftFrame } from '@/components/requests/draft-frame';
+import { ReachPreview } from '@/components/requests/reach-preview';
+import { Button } from '@/components/ui/button';
+import { FormField } from '@/components/ui/form';
+import { ActionRow, RowGroup } from '@/components/ui/rows';
+import { useDraftStep } from '@/hooks/use-draft-step';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useSubmitDraft } from '@/hooks/use-submit-draft';
+import { useWords } from '@/hooks/use-words';
+import { useProfile } from '@/lib/api/account';
+import { firstOpenStep } from '@/lib/draft/steps';
+import { fullAddress } from '@/lib/places';
+import type { DraftStep, ScreenProps } from '@/lib/routes';
+
+const phoneField = z.object({ phone });
+
+export default function DraftSummaryScreen({ navigation }: ScreenProps<'DraftSummary'>): ReactNode {
+  const { t, format } = useWords();
+  const { draftId, draft, change } = useDraftStep();
+  const { category, pin, window, photos, editing } = draft;
+  const lacksPhone = useProfile().data?.phone === null;
+  const { control, whenValid } = useSchemaForm(phoneField, { phone: draft.phone }, change);
+  const post = useSubmitDraft(draftId);
+  const sent = photos.filter(({ photoId }) => photoId).length;
+  const revisit = (step: DraftStep): void => navigation.push(step, { draftId, fromSummary: true });
+
+  function submit(): void {
+    // The window may have ended while this screen was open.
+    const step = firstOpenStep(draft, new Date());
+    if (step !== 'DraftSummary') revisit(step);
+    else if (lacksPhone) whenValid((typed) => post.mutate(typed))();
+    else post.mutate({});
+  }
+
+  return (
+    <DraftFrame
+      title={t('draft.summary.title')}
+      hint={t(editing ? 'draft.summary.editHint' : 'draft.summary.hint')}
+      footer={
+        <Button
+          needsNetwork
+          label={t(editing ? 'draft.summary.save' : 'draft.summary.post')}
+          busy={post.isPending}
+          onPress={submit}
+        />
+      }
+    >
+      {category && pin && window && !editing && (
+        <ReachPreview job={{ category, ...pin, ...window }} />
+      )}
+      {lacksPhone && (
+        <FormField
+          control={control}
+          name="phone"
+          kind="phone"
+          label={t('account.phone')}
+          hint={t('account.phoneIsPrivate')}
+        />
+      )}
+      <RowGroup>
+        <ActionRow
+          icon="shape-outline"
+          label={t('draft.summary.category')}
+          detail={category && t(`category.${category}`)}
+          onPress={() => revisit('DraftCategory')}
+        />
+        <ActionRow
+          icon="text-box-outline"
+          label={draft.title}
+          detail={draft.description}
+          onPress={() => revisit('DraftDescription')}
+        />
+        <ActionRow
+          icon="image-multiple-outline"
+          tone={sent < photos.length ? 'warning' : 'brand'}
+          label={t('draft.summary.photos')}
+          detail={
+            photos.length > 0
+              ? t('draft.summary.photosSent', { sent, total: photos.length })
+              : t('draft.summary.noPhotos')
+          }
+          onPress={() => revisit('DraftDescription')}
+        />
+        <ActionRow
+          icon="map-marker-outline"
+          label={t('draft.summary.where')}
+          detail={pin && fullAddress({ ...pin, address: draft.address.trim() })}
+          onPress={() => revisit('DraftPlace')}
+        />
+        <ActionRow
+          icon="clock-outline"
+          label={t('draft.summary.when')}
+          detail={window && format.window(window)}
+          onPress={() => revisit('DraftWindow')}
+        />
+      </RowGroup>
+    </DraftFrame>
+  );
+}

@@ -1,0 +1,113 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactNode, useState } from 'react';
+import { Portal } from 'react-native-paper';
+
+import { AlertBanner } from '@/components/alerts/alert-banner';
+import { AlertListener } from '@/components/alerts/alert-listener';
+import { UnderOverlays } from '@/components/ui/overlay';
+import { firstScreens } from '@/lib/auth/first-screens';
+import { useAccount } from '@/lib/auth/session';
+import type { Routes } from '@/lib/routes';
+import { navigationTheme } from '@/lib/theme';
+
+import AboutScreen from './about';
+import AccountEditScreen from './account-edit';
+import DraftCategoryScreen from './draft-category';
+import DraftDescriptionScreen from './draft-description';
+import DraftPlaceScreen from './draft-place';
+import DraftSummaryScreen from './draft-summary';
+import DraftWindowScreen from './draft-window';
+import EmailChangeScreen from './email-change';
+import EmailConfirmScreen from './email-confirm';
+import InactivePeriodScreen from './inactive-period';
+import InstallerProfileScreen from './installer-profile';
+import NotificationsScreen from './notifications';
+import PasswordForgotScreen from './password-forgot';
+import PasswordResetScreen from './password-reset';
+import PrivacyScreen from './privacy';
+import RequestClientScreen from './request-client';
+import RequestInstallerScreen from './request-installer';
+import ScheduleScreen from './schedule';
+import SetupAreaScreen from './setup-area';
+import SetupIdentityScreen from './setup-identity';
+import SetupServicesScreen from './setup-services';
+import SignInScreen from './sign-in';
+import SignUpDetailsScreen from './sign-up-details';
+import SignUpRoleScreen from './sign-up-role';
+import { TabNavigator } from './tabs/navigator';
+import TopRatedScreen from './top-rated';
+import WelcomeScreen from './welcome';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const idOf = ({ params }: { params: { id: string } }): string => params.id;
+
+export function Navigator(): ReactNode {
+  const role = useAccount()?.role;
+  const [initialState] = useState(() => ({ routes: firstScreens() }));
+  const [ready, setReady] = useState(false);
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    >
+      <Portal.Host>
+        <UnderOverlays>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Installer" component={InstallerProfileScreen} getId={idOf} />
+            <Stack.Screen name="TopRated" component={TopRatedScreen} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
+            {!role && (
+              <>
+                <Stack.Screen name="Welcome" component={WelcomeScreen} />
+                <Stack.Screen name="SignIn" component={SignInScreen} />
+                <Stack.Screen name="SignUpRole" component={SignUpRoleScreen} />
+                <Stack.Screen name="SignUpDetails" component={SignUpDetailsScreen} />
+                <Stack.Screen name="PasswordForgot" component={PasswordForgotScreen} />
+                <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
+              </>
+            )}
+            {role && (
+              <>
+                <Stack.Screen
+                  name="Request"
+                  component={role === 'client' ? RequestClientScreen : RequestInstallerScreen}
+                  getId={idOf}
+                />
+                <Stack.Screen name="Notifications" component={NotificationsScreen} />
+                <Stack.Screen name="EmailConfirm" component={EmailConfirmScreen} />
+                <Stack.Screen name="EmailChange" component={EmailChangeScreen} />
+              </>
+            )}
+            {role === 'client' && (
+              <>
+                <Stack.Screen name="DraftCategory" component={DraftCategoryScreen} />
+                <Stack.Screen name="DraftDescription" component={DraftDescriptionScreen} />
+                <Stack.Screen name="DraftPlace" component={DraftPlaceScreen} />
+                <Stack.Screen name="DraftWindow" component={DraftWindowScreen} />
+                <Stack.Screen name="DraftSummary" component={DraftSummaryScreen} />
+                <Stack.Screen name="AccountEdit" component={AccountEditScreen} />
+              </>
+            )}
+            {role === 'installer' && (
+              <>
+                <Stack.Screen name="SetupIdentity" component={SetupIdentityScreen} />
+                <Stack.Screen name="SetupServices" component={SetupServicesScreen} />
+                <Stack.Screen name="SetupArea" component={SetupAreaScreen} />
+                <Stack.Screen name="Schedule" component={ScheduleScreen} />
+                <Stack.Screen name="InactivePeriod" component={InactivePeriodScreen} />
+              </>
+            )}
+          </Stack.Navigator>
+        </UnderOverlays>
+      </Portal.Host>
+      <AlertBanner />
+      {ready && <AlertListener />}
+    </NavigationContainer>
+  );
+}

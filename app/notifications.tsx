@@ -1,0 +1,69 @@
+import { alertPath } from '@racord/domain/links';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AlertContent } from '@/components/alerts/alert-content';
+import { PagedList } from '@/components/data/paged-list';
+import { IconButton } from '@/components/ui/button';
+import { BackHeader } from '@/components/ui/header';
+import { Screen } from '@/components/ui/screen';
+import { EmptyState } from '@/components/ui/states';
+import { Tappable } from '@/components/ui/tappable';
+import { useOpenAlert } from '@/hooks/use-open-alert';
+import { useWords } from '@/hooks/use-words';
+import { useAlerts, useMarkRead, useUnreadCount } from '@/lib/api/notifications';
+import { colors, radii, space } from '@/lib/theme';
+
+export default function NotificationsScreen(): ReactNode {
+  const { t, format } = useWords();
+  const read = useAlerts();
+  const openAlert = useOpenAlert();
+  const markRead = useMarkRead();
+  const markAll = useUnreadCount() > 0 && (
+    <IconButton
+      icon="check-all"
+      color={colors.brand}
+      label={t('alerts.markAll')}
+      onPress={() => markRead.mutate({})}
+    />
+  );
+  return (
+    <Screen header={<BackHeader title={t('alerts.title')} action={markAll} />}>
+      <PagedList
+        flush
+        read={read}
+        items={read.data}
+        empty={<EmptyState drawing="bell" title={t('alerts.empty')} hint={t('alerts.emptyHint')} />}
+        renderItem={(alert) => (
+          <Tappable
+            role="link"
+            style={[styles.row, !alert.read && styles.unread]}
+            onPress={() => openAlert({ id: alert.id, link: alertPath(alert) })}
+          >
+            <AlertContent alert={alert} footnote={format.moment(alert.createdAt)} />
+            {!alert.read && (
+              <View role="img" aria-label={t('alerts.isUnread')} style={styles.dot} />
+            )}
+          </Tappable>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  unread: { backgroundColor: colors.brandTint },
+  dot: {
+    width: 8,
+    height: 8,
+    marginTop: space.sm,
+    borderRadius: radii.round,
+    backgroundColor: colors.brand,
+  },
+});

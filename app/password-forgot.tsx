@@ -1,0 +1,37 @@
+import { forgotPasswordInput } from '@racord/domain/schemas/accounts';
+import type { ReactNode } from 'react';
+
+import { FormField, FormRefusal } from '@/components/ui/form';
+import { FormScreen } from '@/components/ui/form-screen';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useWords } from '@/hooks/use-words';
+import { useRequestReset } from '@/lib/api/auth';
+import type { ScreenProps } from '@/lib/routes';
+
+export default function PasswordForgotScreen({
+  navigation,
+  route,
+}: ScreenProps<'PasswordForgot'>): ReactNode {
+  const { t } = useWords();
+  const requestReset = useRequestReset();
+  const { control, getValues, sendWith } = useSchemaForm(forgotPasswordInput, route.params);
+  const submit = sendWith(requestReset, () =>
+    navigation.navigate('PasswordReset', { email: getValues('email').trim() }),
+  );
+  return (
+    <FormScreen
+      title={t('password.title')}
+      hint={t('password.forgotHint')}
+      submit={{ label: t('password.sendCode'), busy: requestReset.isPending, onPress: submit }}
+    >
+      <FormRefusal control={control} />
+      <FormField
+        control={control}
+        name="email"
+        kind="email"
+        label={t('auth.email')}
+        onSubmitEditing={submit}
+      />
+    </FormScreen>
+  );
+}

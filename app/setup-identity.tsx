@@ -1,0 +1,73 @@
+import { LIMITS } from '@racord/domain/limits';
+import { INSTALLER_KINDS } from '@racord/domain/schemas/installers';
+import type { ReactNode } from 'react';
+
+import { LeavingRows } from '@/components/account/leaving-rows';
+import { AvatarField } from '@/components/photos/avatar-field';
+import { Button } from '@/components/ui/button';
+import { FormField } from '@/components/ui/form';
+import { Segments } from '@/components/ui/segments';
+import { StepScreen } from '@/components/ui/step-screen';
+import { useAvatarUpload } from '@/hooks/use-avatar-upload';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useWords } from '@/hooks/use-words';
+import { useAccount } from '@/lib/auth/session';
+import { changeSetup, identityFields, useSetup } from '@/lib/installer-setup';
+import { type ScreenProps, SETUP_STEPS } from '@/lib/routes';
+
+export default function SetupIdentityScreen({
+  navigation,
+}: ScreenProps<'SetupIdentity'>): ReactNode {
+  const { t } = useWords();
+  const isNew = !useAccount()?.isPublished;
+  const { displayName, companyName, phone, kind, photoUrl } = useSetup();
+  const avatar = useAvatarUpload(changeSetup);
+  const { control, whenValid } = useSchemaForm(
+    identityFields,
+    { displayName, companyName, phone },
+    changeSetup,
+  );
+  const next = whenValid(() => {
+    changeSetup({ step: 'SetupServices' });
+    navigation.navigate('SetupServices');
+  });
+  return (
+    <StepScreen
+      steps={SETUP_STEPS}
+      title={t('setup.identity')}
+      hint={t('setup.identityHint')}
+      footer={<Button label={t('common.next')} busy={avatar.busy} onPress={next} />}
+    >
+      <AvatarField person={{ displayName, photoUrl }} avatar={avatar} />
+      <Segments
+        options={INSTALLER_KINDS}
+        value={kind}
+        labelOf={(option) => t(`installer.kind.${option}`)}
+        onChange={(option) => changeSetup({ kind: option })}
+      />
+      <FormField
+        control={control}
+        name="displayName"
+        kind="name"
+        limit={LIMITS.name}
+        label={t('setup.displayName')}
+      />
+      {kind === 'company' && (
+        <FormField
+          control={control}
+          name="companyName"
+          limit={LIMITS.name}
+          label={t('setup.companyName')}
+        />
+      )}
+      <FormField
+        control={control}
+        name="phone"
+        kind="phone"
+        label={t('account.phone')}
+        hint={t('setup.phoneIsPublic')}
+      />
+      {isNew && <LeavingRows />}
+    </StepScreen>
+  );
+}

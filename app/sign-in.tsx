@@ -1,0 +1,52 @@
+import { credentialsInput } from '@racord/domain/schemas/accounts';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { FormField, FormRefusal } from '@/components/ui/form';
+import { FormScreen } from '@/components/ui/form-screen';
+import { PageIntro } from '@/components/ui/labels';
+import { useDevice } from '@/context/DeviceContext';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useWords } from '@/hooks/use-words';
+import { useSignIn } from '@/lib/api/auth';
+import { beginSession } from '@/lib/auth/lifecycle';
+import { useSession } from '@/lib/auth/session';
+import type { ScreenProps } from '@/lib/routes';
+
+export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
+  const { t } = useWords();
+  const device = useDevice();
+  const { expired } = useSession();
+  const signIn = useSignIn();
+  const { control, getValues, sendWith } = useSchemaForm(credentialsInput, {
+    email: '',
+    password: '',
+  });
+  const submit = sendWith(signIn, (session) => beginSession(device, session));
+  return (
+    <FormScreen
+      title={t('auth.signInTitle')}
+      submit={{ label: t('auth.signIn'), busy: signIn.isPending, onPress: submit }}
+      alternative={{ label: t('auth.noAccount'), onPress: () => navigation.navigate('SignUpRole') }}
+    >
+      <PageIntro
+        title={t('auth.welcomeBack')}
+        hint={t(expired ? 'auth.expired' : 'auth.signInHint')}
+      />
+      <FormRefusal control={control} />
+      <FormField control={control} name="email" kind="email" label={t('auth.email')} />
+      <FormField
+        control={control}
+        name="password"
+        kind="password"
+        label={t('auth.password')}
+        onSubmitEditing={submit}
+      />
+      <Button
+        kind="link"
+        label={t('password.forgot')}
+        onPress={() => navigation.navigate('PasswordForgot', { email: getValues('email') })}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,140 @@
+import { formatPhone } from '@racord/domain/phone';
+import type { ReactNode } from 'react';
+
+import { LanguageSwitch } from '@/components/account/language-switch';
+import { LeavingRows } from '@/components/account/leaving-rows';
+import { EmailReminder } from '@/components/alerts/alert-obstacles';
+import { Awaiting } from '@/components/data/awaiting';
+import { TabHeader } from '@/components/navigation/tab-header';
+import { Avatar } from '@/components/ui/avatar';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Column, Row } from '@/components/ui/layout';
+import { ActionRow, GroupCaption, RowGroup } from '@/components/ui/rows';
+import { Screen } from '@/components/ui/screen';
+import { Scroller } from '@/components/ui/scroller';
+import { Text } from '@/components/ui/text';
+import { useGo } from '@/hooks/use-go';
+import { useNotificationPermission } from '@/hooks/use-notification-permission';
+import { useWords } from '@/hooks/use-words';
+import { useChangeProfile, useProfile } from '@/lib/api/account';
+import { useOwnInstaller } from '@/lib/api/installers';
+import { useAccount } from '@/lib/auth/session';
+
+function GuestCard(): ReactNode {
+  const { t } = useWords();
+  const go = useGo();
+  return (
+    <Card>
+      <Text color="secondary">{t('auth.signInHint')}</Text>
+      <Button label={t('auth.signIn')} onPress={go.signInFirst} />
+      <Button kind="secondary" label={t('auth.signUp')} onPress={() => go.navigate('SignUpRole')} />
+    </Card>
+  );
+}
+
+function OwnProfile(): ReactNode {
+  const { t } = useWords();
+  const go = useGo();
+  const read = useProfile();
+  const installer = useOwnInstaller().data;
+  const change = useChangeProfile();
+  const permission = useNotificationPermission();
+  if (!read.data) return <Awaiting read={read} />;
+
+  const { id, role, displayName, phone, photoUrl, email, emailAlerts } = read.data;
+  return (
+    <>
+      <Card>
+        <Row gap="md">
+          <Avatar person={read.data} size={64} />
+          <Column fill>
+            <Text variant="cardTitle">{displayName}</Text>
+            <Text color="secondary">{email}</Text>
+            {phone && <Text color="secondary">{formatPhone(phone)}</Text>}
+          </Column>
+        </Row>
+      </Card>
+      <EmailReminder />
+      <RowGroup caption={t('account.profile')}>
+        {role === 'client' && (
+          <ActionRow
+            icon="account-edit-outline"
+            label={t('account.edit')}
+            onPress={() => go.navigate('AccountEdit', { displayName, phone, photoUrl })}
+          />
+        )}
+        {installer && (
+          <ActionRow
+            icon="account-edit-outline"
+            label={t('account.edit')}
+            onPress={() => go.editInstaller(installer)}
+          />
+        )}
+        {installer && (
+          <ActionRow
+            icon="eye-outline"
+            tone="good"
+            label={t('account.publicProfile')}
+            onPress={() => go.navigate('Installer', { id })}
+          />
+        )}
+        <ActionRow
+          icon="email-edit-outline"
+          tone="info"
+          label={t('email.change')}
+          onPress={() => go.navigate('EmailChange')}
+        />
+      </RowGroup>
+      <RowGroup caption={t('alerts.title')}>
+        <ActionRow
+          icon="email-fast-outline"
+          label={t('account.emailAlerts')}
+          detail={t('account.emailAlertsHint')}
+          on={emailAlerts}
+          onPress={() => change.mutate({ emailAlerts: !emailAlerts })}
+        />
+        {permission.missing && (
+          <ActionRow
+            icon="bell-off-outline"
+            tone="warning"
+            label={t('alerts.permit')}
+            onPress={permission.fix}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}
+
+export default function AccountTab(): ReactNode {
+  const { t } = useWords();
+  const go = useGo();
+  const account = useAccount();
+  return (
+    <Screen header={<TabHeader title={t('tabs.account')} />}>
+      <Scroller>
+        {account ? <OwnProfile /> : <GuestCard />}
+        <Column gap="sm">
+          <GroupCaption text={t('account.language')} />
+          <LanguageSwitch />
+        </Column>
+        <RowGroup caption={t('common.appName')}>
+          <ActionRow
+            icon="shield-lock-outline"
+            tone="info"
+            label={t('account.privacy')}
+            onPress={() => go.navigate('Privacy')}
+          />
+          <ActionRow
+            icon="information-outline"
+            tone="info"
+            label={t('about.title')}
+            onPress={() => go.navigate('About')}
+          />
+        </RowGroup>
+        {account && <LeavingRows />}
+      </Scroller>
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+
+import { SignInPrompt } from '@/components/account/sign-in-prompt';
+import { PagedList } from '@/components/data/paged-list';
+import { InstallerItem } from '@/components/installers/installer-item';
+import { TabHeader } from '@/components/navigation/tab-header';
+import { Screen } from '@/components/ui/screen';
+import { EmptyState } from '@/components/ui/states';
+import { useWords } from '@/hooks/use-words';
+import { useFavourites } from '@/lib/api/favourites';
+import { useAccount } from '@/lib/auth/session';
+import type { TabRoutes } from '@/lib/routes';
+import { useOrigin } from '@/lib/search/state';
+
+function SavedInstallers({ onSearch }: { onSearch: () => void }): ReactNode {
+  const { t } = useWords();
+  const read = useFavourites(useOrigin());
+  return (
+    <PagedList
+      read={read}
+      items={read.data}
+      renderItem={(installer) => <InstallerItem installer={installer} />}
+      empty={
+        <EmptyState
+          drawing="heart"
+          title={t('favourites.empty')}
+          hint={t('favourites.hint')}
+          action={{ label: t('welcome.browse'), onPress: onSearch }}
+        />
+      }
+    />
+  );
+}
+
+export default function FavouritesTab({
+  navigation,
+}: BottomTabScreenProps<TabRoutes, 'favourites'>): ReactNode {
+  const { t } = useWords();
+  return (
+    <Screen header={<TabHeader title={t('tabs.favourites')} />}>
+      {useAccount() ? (
+        <SavedInstallers onSearch={() => navigation.navigate('search')} />
+      ) : (
+        <SignInPrompt drawing="heart" hint={t('favourites.hint')} />
+      )}
+    </Screen>
+  );
+}

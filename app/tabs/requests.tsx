@@ -1,0 +1,95 @@
+import type { ClientRequest } from '@racord/domain/schemas/requests';
+import { type ReactNode, useState } from 'react';
+
+import { SignInPrompt } from '@/components/account/sign-in-prompt';
+import { PagedList } from '@/components/data/paged-list';
+import { TabHeader } from '@/components/navigation/tab-header';
+import { RequestItem } from '@/components/requests/request-parts';
+import { StatusBadge } from '@/components/requests/status-badge';
+import { Badge } from '@/components/ui/labels';
+import { ActionRow, RowGroup } from '@/components/ui/rows';
+import { Screen } from '@/components/ui/screen';
+import { Segments } from '@/components/ui/segments';
+import { EmptyState } from '@/components/ui/states';
+import { useGo } from '@/hooks/use-go';
+import { useWords } from '@/hooks/use-words';
+import { useOwnRequests } from '@/lib/api/requests';
+import { useAccount } from '@/lib/auth/session';
+import { NEW_DRAFT, useDraft } from '@/lib/draft/state';
+
+const GROUPS = ['open', 'assigned', 'closed'] as const;
+const CLOSED = ['completed', 'cancelled', 'expired'] as const;
+
+function Badges({ request }: { request: ClientRequest }): ReactNode {
+  const { t } = useWords();
+  const count = request.applications.filter(({ status }) => status === 'pending').length;
+  const awaitsReview =
+    request.status === 'completed' && !request.reviewed && request.assignedInstallerId !== null;
+  return (
+    <>
+      <StatusBadge status={request.status} />
+      {count > 0 && <Badge tone="brand" label={t('application.count', { count })} />}
+      {awaitsReview && <Badge tone="warning" label={t('review.form.open')} />}
+    </>
+  );
+}
+
+function OwnRequests(): ReactNode {
+  const { t } = useWords();
+  const go = useGo();
+  const { category, title } = useDraft(NEW_DRAFT);
+  const [group, setGroup] = useState<(typeof GROUPS)[number]>('open');
+  const read = useOwnRequests(group === 'closed' ? CLOSED : [group]);
+  const write = (): void => go.openDraft(NEW_DRAFT);
+  const header = (
+    <>
+      <Segments
+        options={GROUPS}
+        value={group}
+        labelOf={(option) => t(`myRequests.group.${option}`)}
+        onChange={setGroup}
+      />
+      {category && (
+        <RowGroup>
+          <ActionRow
+            icon="pencil-outline"
+            label={t('myRequests.continueDraft')}
+            detail={title || t(`category.${category}`)}
+            onPress={write}
+          />
+        </RowGroup>
+      )}
+    </>
+  );
+  return (
+    <PagedList
+      read={read}
+      items={read.data}
+      header={header}
+      renderItem={(request) => (
+        <RequestItem request={request} badges={<Badges request={request} />} />
+      )}
+      empty={
+        <EmptyState
+          drawing="pipes"
+          title={t(`myRequests.empty.${group}`)}
+          hint={t('myRequests.hint')}
+          action={{ label: t('myRequests.write'), onPress: write }}
+        />
+      }
+    />
+  );
+}
+
+export default function RequestsTab(): ReactNode {
+  const { t } = useWords();
+  return (
+    <Screen header={<TabHeader title={t('myRequests.title')} />}>
+      {useAccount() ? (
+        <OwnRequests />
+      ) : (
+        <SignInPrompt drawing="pipes" hint={t('myRequests.hint')} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import { LANGUAGES } from '@racord/domain/wording/languages';
+import type { ReactNode } from 'react';
+
+import { Segments } from '@/components/ui/segments';
+import { useWords } from '@/hooks/use-words';
+import { shareLanguage } from '@/lib/auth/mail-language';
+import { chooseLanguage } from '@/lib/i18n';
+
+export function LanguageSwitch(): ReactNode {
+  const { t, language } = useWords();
+  return (
+    <Segments
+      options={LANGUAGES}
+      value={language}
+      labelOf={(option) => t(`account.languageName.${option}`)}
+      onChange={(option) => void chooseLanguage(option).then(shareLanguage)}
+    />
+  );
+}

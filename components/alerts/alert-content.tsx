@@ -1,0 +1,42 @@
+import type { Alert, AlertType } from '@racord/domain/schemas/notifications';
+import type { ReactNode } from 'react';
+
+import { type IconName, IconTile } from '@/components/ui/icon';
+import { Column, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { useWords } from '@/hooks/use-words';
+import { type Tone, tones } from '@/lib/theme';
+
+const LOOKS: Record<AlertType, [IconName, Tone]> = {
+  new_request_nearby: ['map-marker-radius-outline', 'info'],
+  new_application: ['account-wrench-outline', 'info'],
+  application_accepted: ['check-circle-outline', 'good'],
+  application_rejected: ['close-circle-outline', 'neutral'],
+  request_cancelled: ['cancel', 'danger'],
+  request_updated: ['pencil-outline', 'warning'],
+  request_expired: ['clock-alert-outline', 'neutral'],
+  review_received: ['star-outline', 'warning'],
+};
+
+/** An alert as both the banner and the list show it. */
+export function AlertContent({ alert, footnote }: { alert: Alert; footnote?: string }): ReactNode {
+  const { t, format } = useWords();
+  const [icon, tone] = LOOKS[alert.type];
+  return (
+    <Row fill top gap="md">
+      <IconTile round name={icon} look={tones[tone]} size={48} />
+      <Column fill gap="xs">
+        <Text variant="strong">{t(`alertType.${alert.type}`)}</Text>
+        <Text numberOfLines={2}>{format.requestTitle(alert)}</Text>
+        <Text variant="meta" color="secondary">
+          {format.alertFacts(alert)}
+        </Text>
+        {footnote && (
+          <Text variant="meta" color="secondary">
+            {footnote}
+          </Text>
+        )}
+      </Column>
+    </Row>
+  );
+}

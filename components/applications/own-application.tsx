@@ -1,0 +1,48 @@
+import type { Application } from '@racord/domain/schemas/applications';
+import { isAllowed, type RequestStatus } from '@racord/domain/transitions';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Confirm } from '@/components/ui/confirm';
+import { SectionTitle } from '@/components/ui/labels';
+import { useWords } from '@/hooks/use-words';
+import { useWithdraw } from '@/lib/api/applications';
+
+import { Offer } from './offer';
+
+export function OwnApplication({
+  application,
+  requestStatus,
+}: {
+  application: Application;
+  requestStatus: RequestStatus;
+}): ReactNode {
+  const { t } = useWords();
+  const withdraw = useWithdraw(application.id);
+  return (
+    <>
+      <SectionTitle title={t('application.yours')} />
+      <Card>
+        <Offer application={application} />
+        {application.status === 'pending' && isAllowed('withdraw', 'installer', requestStatus) && (
+          <Confirm
+            danger
+            words={t('application.withdraw', { returnObjects: true })}
+            action={withdraw}
+          >
+            {(ask) => (
+              <Button
+                compact
+                needsNetwork
+                kind="danger"
+                label={t('application.withdraw.yes')}
+                onPress={ask}
+              />
+            )}
+          </Confirm>
+        )}
+      </Card>
+    </>
+  );
+}

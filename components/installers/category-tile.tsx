@@ -1,0 +1,25 @@
+import type { Category } from '@racord/domain/categories';
+import type { ReactNode } from 'react';
+
+import { type IconName, IconTile } from '@/components/ui/icon';
+import { categoryColors, colors } from '@/lib/theme';
+
+const ICONS: Record<Category, IconName> = {
+  thermal: 'radiator',
+  sanitary: 'shower',
+  ventilation: 'fan',
+  water: 'water-pump',
+  electrical: 'lightning-bolt-outline',
+  renewable: 'solar-power-variant-outline',
+  post_install_repair: 'format-paint',
+};
+
+export function CategoryTile({ category, size }: { category: Category; size?: number }): ReactNode {
+  return (
+    <IconTile
+      name={ICONS[category]}
+      size={size}
+      look={{ text: colors.surface, fill: categoryColors[category] }}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Avatar } from '@/components/ui/avatar';
+import { Card } from '@/components/ui/card';
+import { SectionTitle } from '@/components/ui/labels';
+import { Column } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { useGo } from '@/hooks/use-go';
+import { useWords } from '@/hooks/use-words';
+import { useTopRated } from '@/lib/api/installers';
+import { useOrigin } from '@/lib/search/state';
+import { space } from '@/lib/theme';
+
+import { Rating } from './installer-facts';
+
+const SHOWN = 8;
+
+/** Under filters only the link shows, since these cards do not obey them. */
+export function TopRatedRow({ withCards }: { withCards: boolean }): ReactNode {
+  const { t } = useWords();
+  const go = useGo();
+  const { data = [] } = useTopRated(useOrigin());
+  return (
+    <Column>
+      <SectionTitle
+        title={t('topRated.title')}
+        action={{ label: t('topRated.seeAll'), onPress: () => go.navigate('TopRated') }}
+      />
+      {withCards && data.length > 0 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.bleed}
+          contentContainerStyle={styles.row}
+        >
+          {data.slice(0, SHOWN).map((installer) => (
+            <Card
+              key={installer.id}
+              style={styles.card}
+              onPress={() => go.navigate('Installer', { id: installer.id })}
+            >
+              <Avatar person={installer} size={64} />
+              <Text variant="strong" centred numberOfLines={2}>
+                {installer.displayName}
+              </Text>
+              <Rating installer={installer} />
+              <Text variant="meta" color="secondary" centred>
+                {installer.city}
+              </Text>
+            </Card>
+          ))}
+        </ScrollView>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  bleed: { marginHorizontal: -space.lg },
+  row: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.md },
+  card: {
+    width: 153,
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: space.xs,
+    padding: space.md,
+  },
+});

@@ -1,0 +1,112 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Tappable } from '@/components/ui/tappable';
+import { Text } from '@/components/ui/text';
+import { useGo } from '@/hooks/use-go';
+import { useWords } from '@/hooks/use-words';
+import { useAccount } from '@/lib/auth/session';
+import { NEW_DRAFT } from '@/lib/draft/state';
+import type { TabName } from '@/lib/routes';
+import { colors, radii, raised, space } from '@/lib/theme';
+
+const POST_SIZE = 64;
+
+const ICONS: Record<TabName, [idle: IconName, active: IconName]> = {
+  search: ['magnify', 'magnify'],
+  requests: ['clipboard-text-outline', 'clipboard-text'],
+  favourites: ['heart-outline', 'heart'],
+  opportunities: ['map-marker-radius-outline', 'map-marker-radius'],
+  applications: ['clipboard-check-outline', 'clipboard-check'],
+  availability: ['calendar-clock-outline', 'calendar-clock'],
+  account: ['account-outline', 'account'],
+};
+
+function Label({ text, active }: { text: string; active?: boolean }): ReactNode {
+  return (
+    <Text
+      variant="badge"
+      color={active ? 'brand' : 'secondary'}
+      numberOfLines={1}
+      allowFontScaling={false}
+    >
+      {text}
+    </Text>
+  );
+}
+
+function PostButton(): ReactNode {
+  const { t } = useWords();
+  const go = useGo();
+  const account = useAccount();
+  return (
+    <Tappable
+      style={[styles.item, styles.post]}
+      onPress={() => (account ? go.openDraft(NEW_DRAFT) : go.signInFirst('posting'))}
+    >
+      <View style={styles.postCircle}>
+        <Icon name="plus" size={28} color={colors.surface} />
+      </View>
+      <Label text={t('tabs.post')} />
+    </Tappable>
+  );
+}
+
+/** A client's and a guest's bar has the raised Post button in its middle. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useWords();
+  const canPost = useAccount()?.role !== 'installer';
+  const tabs = state.routes.map((route, index) => {
+    const name = route.name as TabName;
+    const active = index === state.index;
+    return (
+      <Tappable
+        key={name}
+        role="tab"
+        aria-selected={active}
+        style={styles.item}
+        onPress={() => navigation.navigate(name)}
+      >
+        <Icon name={ICONS[name][active ? 1 : 0]} color={active ? colors.brand : colors.icon} />
+        <Label text={t(`tabs.${name}`)} active={active} />
+      </Tappable>
+    );
+  });
+  return (
+    <View
+      role="navigation"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, space.md) }]}
+    >
+      <View role="tablist" style={styles.half}>
+        {tabs.slice(0, 2)}
+      </View>
+      {canPost && <PostButton />}
+      <View role="tablist" style={styles.half}>
+        {tabs.slice(2)}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    paddingTop: space.md,
+    backgroundColor: colors.surface,
+  },
+  half: { flex: 2, flexDirection: 'row' },
+  item: { flex: 1, alignItems: 'center', gap: space.xs },
+  post: { marginTop: -40 },
+  postCircle: {
+    ...raised,
+    width: POST_SIZE,
+    height: POST_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.brand,
+  },
+});

@@ -1,0 +1,70 @@
+import { useQuery } from '@tanstack/react-query';
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { IconButton } from '@/components/ui/button';
+import { Badge } from '@/components/ui/labels';
+import { Row } from '@/components/ui/layout';
+import { useDevice } from '@/context/DeviceContext';
+import { useWords } from '@/hooks/use-words';
+import { describeFailure, isRefusal } from '@/lib/api/failure';
+import { removePhoto } from '@/lib/draft/photos';
+import type { DraftPhoto } from '@/lib/draft/state';
+import { upload, useUploads } from '@/lib/draft/uploads';
+import { colors, radii } from '@/lib/theme';
+
+interface Props {
+  draftId: string;
+  photo: DraftPhoto;
+  number: number;
+}
+
+export function DraftPhotoRow({ draftId, photo, number }: Props): ReactNode {
+  const { t } = useWords();
+  const { photoFiles } = useDevice();
+  const { running, error } = useUploads((uploads) => uploads[photo.key]) ?? {};
+  const { data: uri } = useQuery({
+    queryKey: ['draft-photo', photo.key],
+    queryFn: () => photo.remoteUrl ?? photoFiles.uriOf(photo.key),
+    networkMode: 'always',
+    staleTime: Infinity,
+  });
+  const sending = running !== undefined && !photo.photoId;
+  const failed = !sending && !photo.photoId;
+  return (
+    <Row>
+      <Image source={uri} alt={t('photos.numbered', { number })} style={styles.thumbnail} />
+      <Row fill wrap aria-live="polite">
+        {photo.photoId && <Badge tone="good" label={t('photos.sent')} />}
+        {sending && <ActivityIndicator aria-hidden size={16} />}
+        {sending && <Badge tone="neutral" label={t('photos.sending')} />}
+        {failed && (
+          <Badge
+            tone="danger"
+            label={isRefusal(error) ? describeFailure(error) : t('photos.failed')}
+          />
+        )}
+      </Row>
+      {failed && (
+        <IconButton
+          filled
+          icon="refresh"
+          label={t('photos.retry', { number })}
+          onPress={() => void upload(photoFiles, draftId, photo)}
+        />
+      )}
+      <IconButton
+        icon="trash-can-outline"
+        color={colors.icon}
+        label={t('photos.remove', { number })}
+        onPress={() => void removePhoto(photoFiles, draftId, photo.key)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { width: 72, height: 72, borderRadius: radii.sm, backgroundColor: colors.sunken },
+});

@@ -1,0 +1,59 @@
+import { boundsAround } from '@racord/domain/geo';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { useDevice } from '@/context/DeviceContext';
+import type { MapCircle } from '@/lib/device/types';
+import { colors, radii } from '@/lib/theme';
+
+const PIN_SIZE = 44;
+
+/** A pin whose tip marks the centre of the map under it. */
+export function CentrePin(): ReactNode {
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.pin]}>
+      <Icon name="map-marker" size={PIN_SIZE} color={colors.brand} />
+    </View>
+  );
+}
+
+interface Props extends Pick<MapCircle, 'centre'> {
+  label: string;
+  /** Draws a circle. */
+  radiusKm?: number;
+  /** The centre is only approximate, so it gets no pin. */
+  approximate?: boolean;
+}
+
+/** A small picture of a place. A build without maps shows nothing. */
+export function AreaMap({ label, centre, radiusKm, approximate }: Props): ReactNode {
+  const { Map } = useDevice();
+  if (!Map) return null;
+  return (
+    <View accessible role="img" aria-label={label} style={styles.frame}>
+      <Map
+        still
+        bounds={boundsAround(centre, Math.max(1.5, (radiusKm ?? 0) * 1.15))}
+        circles={radiusKm ? [{ centre, radiusKm }] : []}
+      />
+      {!approximate && <CentrePin />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    height: 168,
+    overflow: 'hidden',
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  pin: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingBottom: PIN_SIZE * 0.84,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,106 @@
+import { SORTS } from '@racord/domain/schemas/search';
+import { type ReactNode, useState } from 'react';
+
+import { CategoryChips } from '@/components/installers/category-chips';
+import { PlacePicker } from '@/components/places/place-picker';
+import { Button } from '@/components/ui/button';
+import { Chip, Chips } from '@/components/ui/chip';
+import { Field, Select } from '@/components/ui/field';
+import { Row } from '@/components/ui/layout';
+import { Sheet } from '@/components/ui/overlay';
+import { Segments } from '@/components/ui/segments';
+import { useWords } from '@/hooks/use-words';
+import {
+  applyFilters,
+  DISTANCE_CAPS_KM,
+  type Filters,
+  NO_FILTERS,
+  sortedBy,
+} from '@/lib/search/state';
+
+import { placeFilterLabel } from './active-filters';
+
+/** Choices are staged until Apply. */
+export function FilterSheet({
+  filters,
+  onClose,
+}: {
+  filters: Filters;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useWords();
+  const [staged, setStaged] = useState(filters);
+  const [picking, setPicking] = useState(false);
+  const stage = (changes: Partial<Filters>): void => setStaged({ ...staged, ...changes });
+
+  function apply(): void {
+    applyFilters(staged);
+    onClose();
+  }
+
+  if (picking) {
+    return (
+      <PlacePicker
+        countyCode={staged.countyCode}
+        onPick={(place) => stage({ countyCode: place.countyCode, place })}
+        onPickCounty={({ code }) => stage({ countyCode: code, place: undefined })}
+        onClose={() => setPicking(false)}
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      title={t('filters.title')}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            grow
+            kind="secondary"
+            label={t('filters.reset')}
+            onPress={() => setStaged(NO_FILTERS)}
+          />
+          <Button grow label={t('filters.apply')} onPress={apply} />
+        </>
+      }
+    >
+      <Segments
+        options={SORTS}
+        value={staged.sort}
+        labelOf={(sort) => t(`filters.sort.${sort}`)}
+        onChange={(sort) => setStaged(sortedBy(staged, sort))}
+      />
+      <Field label={t('filters.distance')}>
+        <Chips>
+          {[undefined, ...DISTANCE_CAPS_KM].map((km) => (
+            <Chip
+              key={km ?? 0}
+              role="radio"
+              label={km ? t('common.km', { km }) : t('filters.anyDistance')}
+              selected={staged.radiusKm === km}
+              onPress={() => stage({ radiusKm: km })}
+            />
+          ))}
+        </Chips>
+      </Field>
+      <Field label={t('filters.categories')}>
+        <CategoryChips
+          chosen={staged.categories}
+          onChange={(categories) => stage({ categories })}
+        />
+      </Field>
+      <Field label={t('filters.basedIn')}>
+        <Row>
+          <Select
+            icon="map-marker-outline"
+            label={t('filters.basedIn')}
+            value={placeFilterLabel(t, staged)}
+            placeholder={t('filters.anywhere')}
+            onPress={() => setPicking(true)}
+          />
+        </Row>
+      </Field>
+    </Sheet>
+  );
+}

@@ -1,0 +1,34 @@
+import { monogram } from '@racord/domain/names';
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii } from '@/lib/theme';
+
+import { Text } from './text';
+
+interface Props {
+  person: { displayName: string; photoUrl: string | null };
+  size?: number;
+}
+
+export function Avatar({ person, size = 52 }: Props): ReactNode {
+  return (
+    <View aria-hidden style={[styles.avatar, { width: size, height: size }]}>
+      <Text variant="section" color="brandStrong" allowFontScaling={false}>
+        {monogram(person.displayName)}
+      </Text>
+      {person.photoUrl && <Image source={person.photoUrl} alt="" style={StyleSheet.absoluteFill} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.sm,
+    backgroundColor: colors.brandMuted,
+  },
+});

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { type Action, Button } from './button';
+import { BackHeader } from './header';
+import { Screen } from './screen';
+import { Scroller } from './scroller';
+import { Text } from './text';
+
+interface Props {
+  title: string;
+  hint?: string;
+  submit: Action & { busy: boolean };
+  /** A link under the main button. */
+  alternative?: Action;
+  children: ReactNode;
+}
+
+/** A screen that is one form for the server. */
+export function FormScreen({ title, hint, submit, alternative, children }: Props): ReactNode {
+  const footer = (
+    <>
+      <Button needsNetwork {...submit} />
+      {alternative && <Button kind="link" {...alternative} />}
+    </>
+  );
+  return (
+    <Screen header={<BackHeader title={title} />} footer={footer}>
+      <Scroller>
+        {hint && <Text color="secondary">{hint}</Text>}
+        {children}
+      </Scroller>
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { useWords } from '@/hooks/use-words';
+
+import { Question } from './confirm';
+
+interface Props {
+  /** There is typed text that leaving would lose. */
+  when: boolean;
+  /** It has been saved and the screen should close. */
+  done?: boolean;
+}
+
+export function LeaveGuard({ when, done }: Props): ReactNode {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  usePreventRemove(when && !done, ({ data }) => setLeaving(data.action));
+  useEffect(() => {
+    if (done) navigation.goBack();
+  }, [done, navigation]);
+  return (
+    leaving && (
+      <Question
+        danger
+        words={t('common.leave', { returnObjects: true })}
+        action={() => navigation.dispatch(leaving)}
+        onClose={() => setLeaving(undefined)}
+      />
+    )
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { radii, space, type Tone, tones } from '@/lib/theme';
+
+import { type Action, Button } from './button';
+import { Icon, type IconName } from './icon';
+import { Column, Row } from './layout';
+import { Text } from './text';
+
+interface Props {
+  tone: Tone;
+  icon: IconName;
+  title?: string;
+  text: string;
+  action?: Action;
+}
+
+/** Something that the person should know, with its remedy if it has one. */
+export function Notice({ tone, icon, title, text, action }: Props): ReactNode {
+  return (
+    <Row
+      top
+      aria-live="polite"
+      style={[styles.notice, action && styles.withAction, { backgroundColor: tones[tone].fill }]}
+    >
+      <Icon name={icon} size={20} color={tones[tone].text} />
+      <Column fill style={styles.words}>
+        {title && (
+          <Text variant="strong" tone={tone}>
+            {title}
+          </Text>
+        )}
+        <Text tone={tone}>{text}</Text>
+        {action && (
+          <Row>
+            <Button kind="link" {...action} />
+          </Row>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: space.md, borderRadius: radii.md },
+  withAction: { paddingBottom: 0 },
+  words: { gap: 2 },
+});

@@ -1,0 +1,140 @@
+/** What covers a screen for a moment. Android's Back closes it. */
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import {
+  Animated,
+  BackHandler,
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+
+import { useWords } from '@/hooks/use-words';
+import { colors, radii, space } from '@/lib/theme';
+
+import { IconButton } from './button';
+import { BAR_TEXT_SCALE, TitleBar } from './header';
+import { Column, Row } from './layout';
+import { Screen } from './screen';
+import { Scroller } from './scroller';
+import { Text } from './text';
+
+const useOpenCount = create(() => 0);
+
+/** Hides the screens from screen readers while something covers them. */
+export function UnderOverlays({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Column fill aria-hidden={useOpenCount() > 0}>
+      {children}
+    </Column>
+  );
+}
+
+interface OverlayProps {
+  title: string;
+  onClose: () => void;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** It waits out of sight while an alert has taken the person to another screen. */
+function Overlay(props: OverlayProps): ReactNode {
+  return useIsFocused() && <Cover {...props} />;
+}
+
+function Cover({ title, onClose, children }: OverlayProps): ReactNode {
+  const [opacity] = useState(() => new Animated.Value(0));
+  const close = useEffectEvent(onClose);
+
+  useEffect(() => {
+    Animated.timing(opacity, { toValue: 1, duration: 150, useNativeDriver: true }).start();
+    const count = (change: number): void => {
+      Keyboard.dismiss();
+      useOpenCount.setState((open) => open + change);
+    };
+    count(1);
+    return () => count(-1);
+  }, [opacity]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      close();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <Portal>
+      <Animated.View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={[StyleSheet.absoluteFill, { opacity }]}
+      >
+        {children}
+      </Animated.View>
+    </Portal>
+  );
+}
+
+export function FullOverlay({ title, onClose, footer, children }: OverlayProps): ReactNode {
+  return (
+    <Overlay title={title} onClose={onClose}>
+      <Screen header={<TitleBar title={title} onBack={onClose} />} footer={footer}>
+        {children}
+      </Screen>
+    </Overlay>
+  );
+}
+
+export function Sheet({ title, onClose, footer, children }: OverlayProps): ReactNode {
+  const { t } = useWords();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Overlay title={title} onClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={{ flexGrow: 1, minHeight: top + space.xl }}
+        />
+        <View style={[styles.sheet, { paddingBottom: bottom + space.lg }]}>
+          <Row spread style={styles.sheetTitle}>
+            <Text role="heading" variant="section" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </Row>
+          <Scroller snug>{children}</Scroller>
+          {footer && (
+            <Row wrap style={styles.sheetFooter}>
+              {footer}
+            </Row>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  sheetTitle: { paddingTop: space.md, paddingLeft: space.lg, paddingRight: space.sm },
+  sheetFooter: { paddingHorizontal: space.lg, paddingTop: space.sm },
+});

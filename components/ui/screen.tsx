@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+
+import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { useOnline } from '@/hooks/use-online';
+import { useWords } from '@/hooks/use-words';
+import { colors, space } from '@/lib/theme';
+
+import { Icon } from './icon';
+import { Column, Row } from './layout';
+import { Text } from './text';
+
+function OfflineBanner(): ReactNode {
+  const { t } = useWords();
+  return (
+    <Row role="status" aria-live="polite" style={styles.offline}>
+      <Icon name="wifi-off" size={16} color={colors.surface} />
+      <Text variant="meta" color="surface">
+        {t('common.offline')}
+      </Text>
+    </Row>
+  );
+}
+
+interface Props {
+  header: ReactNode;
+  /** The main action, kept in reach above the keyboard and the home bar. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({ header, footer, children }: Props): ReactNode {
+  const online = useOnline();
+  const bottom = useBottomInset();
+  return (
+    // Android draws edge to edge and no longer resizes the window, so it needs the padding too.
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {header}
+      {!online && <OfflineBanner />}
+      <Column fill>{children}</Column>
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: bottom + space.lg }]}>{footer}</View>
+      ) : (
+        <View style={{ height: bottom }} />
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.canvas },
+  offline: { justifyContent: 'center', padding: space.sm, backgroundColor: colors.ink },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    backgroundColor: colors.surface,
+  },
+});

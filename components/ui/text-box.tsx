@@ -1,0 +1,58 @@
+import { type ComponentProps, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TextInput } from 'react-native-paper';
+
+import { useWords } from '@/hooks/use-words';
+import { colors, radii, sizes, space, typography } from '@/lib/theme';
+
+import { IconButton } from './button';
+
+export interface TextBoxProps extends Omit<ComponentProps<typeof TextInput>, 'label'> {
+  /** For screen readers. `Field` draws the visible one. */
+  label: string;
+  /** Hides the text, with an eye to show it. */
+  secret?: boolean;
+}
+
+export function TextBox({ label, secret, ...rest }: TextBoxProps): ReactNode {
+  const { t } = useWords();
+  const [revealed, setRevealed] = useState(false);
+  return (
+    <View style={styles.frame}>
+      <TextInput
+        {...rest}
+        {...(secret && { secureTextEntry: !revealed, autoCapitalize: 'none', autoCorrect: false })}
+        aria-label={label}
+        mode="outlined"
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={colors.placeholder}
+        style={styles.input}
+        outlineStyle={styles.outline}
+        contentStyle={[rest.multiline ? styles.lines : styles.line, secret && styles.besideEye]}
+      />
+      {secret && (
+        <View style={styles.eye}>
+          <IconButton
+            icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+            color={colors.icon}
+            label={t(revealed ? 'common.hidePassword' : 'common.showPassword')}
+            onPress={() => setRevealed(!revealed)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+// A line height makes iOS draw a one-line input's text too low.
+const { lineHeight, ...inputFace } = typography.label;
+
+const styles = StyleSheet.create({
+  frame: { justifyContent: 'center' },
+  input: { ...inputFace, backgroundColor: colors.surface },
+  outline: { borderRadius: radii.sm },
+  line: { height: 'auto', minHeight: sizes.control },
+  lines: { minHeight: 125, paddingTop: space.md, paddingBottom: space.md },
+  besideEye: { paddingRight: sizes.control },
+  eye: { position: 'absolute', right: space.xs },
+});
