@@ -1,0 +1,32 @@
+/** The browser entry: the shipped app, with stand-ins for what a browser lacks or shares between tabs. */
+import './phone-frame.css';
+
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { Root } from '@/app/root';
+import { socketRealtime } from '@/lib/alerts/socket';
+import { socketPushGateway } from '@/lib/alerts/socket-push';
+import type { DeviceServices } from '@/lib/device/types';
+
+import { browserNotifications } from './notifications';
+import { OutlineMap } from './outline-map';
+import { tabPhotoFiles } from './photo-files';
+import { tabStorage } from './storage';
+
+const apiUrl = process.env.EXPO_PUBLIC_PREVIEW_API ?? location.origin;
+const realtime = socketRealtime(apiUrl);
+
+const device: DeviceServices = {
+  apiUrl,
+  // `?no-map` is an Android build without a Maps key.
+  Map: new URLSearchParams(location.search).has('no-map') ? undefined : OutlineMap,
+  secrets: tabStorage,
+  storage: tabStorage,
+  notifications: browserNotifications,
+  photoFiles: tabPhotoFiles,
+  realtime,
+  push: socketPushGateway(realtime),
+};
+
+registerRootComponent(() => createElement(Root, { device }));

@@ -1,0 +1,27 @@
+body {
+  background: #e0e0ea;
+}
+
+#root {
+  max-width: 390px;
+  margin: 0 auto;
+}
+
+.map-marker {
+  display: grid;
+  place-items: center;
+  box-sizing: border-box;
+  border: 3px solid #ffffff;
+  border-radius: 50%;
+  background: #6c3bff;
+  color: #ffffff;
+  font: 13px Geist_500Medium;
+}
+
+.map-place {
+  display: flex;
+  justify-content: center;
+  color: #4a4a60;
+  font: 11px Geist_500Medium;
+  white-space: nowrap;
+}

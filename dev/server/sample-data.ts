@@ -1,0 +1,173 @@
+/** Fills an empty database through the server's own operations, so that every screen has something. */
+import { readFile } from 'node:fs/promises';
+
+import type { Category } from '@racord/domain/categories';
+import { periodOfDays } from '@racord/domain/inactive-period';
+import type { InstallerInput } from '@racord/domain/schemas/installers';
+import { inBucharest } from '@racord/domain/time';
+import { presetWindow } from '@racord/domain/window';
+import sql from 'sql-template-tag';
+
+import { apply } from '../../server/src/applications/apply';
+import { setInactivePeriod } from '../../server/src/availability/inactive-periods';
+import { addFavourite } from '../../server/src/favourites/queries';
+import { markOpened } from '../../server/src/notifications/queries';
+import { storePhoto } from '../../server/src/photos/store-photo';
+import type { Caller } from '../../server/src/platform/routes';
+import { inTransaction, type Scope } from '../../server/src/platform/services';
+import {
+  acceptApplication,
+  cancelRequest,
+  completeRequest,
+  expireRequests,
+} from '../../server/src/requests/close-request';
+import { postRequest } from '../../server/src/requests/post-request';
+import { writeReview } from '../../server/src/reviews/write-review';
+import { Population } from './population';
+import { SAMPLE_LOGINS, SAMPLE_TOWN, SamplePeople } from './sample-people';
+
+const JOBS = {
+  leak: [
+    'sanitary',
+    'Țeavă spartă sub chiuvetă',
+    'Curge de azi-dimineață. Am oprit apa de la robinetul principal.',
+  ],
+  boiler: [
+    'thermal',
+    'Centrala pierde presiune',
+    'Scade sub 1 bar în câteva ore și se oprește cu eroare.',
+  ],
+  radiator: [
+    'thermal',
+    'Înlocuit două calorifere',
+    'Caloriferele noi sunt cumpărate. Apartament la etajul 3.',
+  ],
+  drain: [
+    'sanitary',
+    'Scurgere înfundată la cadă',
+    'Apa se duce foarte greu. Soluția de desfundat nu a ajutat.',
+  ],
+  tap: ['sanitary', 'Montat baterie de duș', 'Bateria veche picură și vreau una cu termostat.'],
+  tank: ['sanitary', 'Rezervorul WC curge', 'Rezervor încastrat. Apa curge continuu în vas.'],
+} satisfies Record<string, [Category, title: string, description: string]>;
+
+const COMMENTS = [
+  'A venit la ora promisă și a lăsat curat.',
+  'Lucrare bună, la prețul stabilit.',
+  'Mi-a explicat tot și a terminat repede.',
+  null,
+];
+const MESSAGES = [
+  'Pot ajunge mâine dimineață. Prețul include manopera.',
+  'Sunt în zonă după-amiază și am piesele în mașină.',
+];
+
+async function fill(scope: Scope): Promise<void> {
+  const population = new Population(1);
+  const { helpers, number } = population.faker;
+  const people = new SamplePeople(scope, population);
+  const daysAgo = (days: number): Scope => ({
+    ...scope,
+    now: new Date(scope.now.getTime() - days * 86_400_000),
+  });
+  const local = (fields: Partial<InstallerInput>, email?: string): Promise<Caller> =>
+    people.installer(
+      {
+        ...population.pin(SAMPLE_TOWN),
+        categories: ['thermal', 'sanitary'],
+        radiusKm: 25,
+        ...fields,
+      },
+      email,
+    );
+
+  const client = await people.account('client', SAMPLE_LOGINS.client);
+  const installer = await local({ kind: 'person' }, SAMPLE_LOGINS.installer);
+  const company = await local(
+    { kind: 'company', categories: ['thermal', 'sanitary', 'ventilation'] },
+    SAMPLE_LOGINS.company,
+  );
+  const away = await local({}, SAMPLE_LOGINS.away);
+  const neighbour = await local({ categories: ['thermal', 'sanitary', 'renewable'] });
+  for (let made = 0; made < 500; made++) await people.installer();
+
+  /** Posts a request and has each applicant apply. With `assign`, the first of them gets the job. */
+  async function post(
+    at: Scope,
+    owner: Caller,
+    job: keyof typeof JOBS,
+    applicants: Caller[],
+    { assign = false, photoIds = [] as string[] } = {},
+  ): Promise<string> {
+    const [category, title, description] = JOBS[job];
+    const where = { ...population.pin(SAMPLE_TOWN), address: 'Strada Exemplului 12, ap. 4' };
+    const id = await postRequest(at, owner.id, {
+      category,
+      title,
+      description,
+      photoIds,
+      ...where,
+      ...presetWindow('thisWeek', at.now),
+    });
+    const applications = [];
+    for (const applicant of applicants) {
+      await markOpened(at, applicant.id, id);
+      applications.push(
+        await apply(at, applicant, id, {
+          message: helpers.arrayElement(MESSAGES),
+          priceEstimateRon: number.int({ min: 3, max: 12 }) * 50,
+        }),
+      );
+    }
+    if (assign && applications[0]) await acceptApplication(at, owner, id, applications[0].id);
+    return id;
+  }
+
+  for (let days = 120; days > 30; days -= 4) {
+    const at = daysAgo(days);
+    const author = await people.account('client');
+    const id = await post(
+      at,
+      author,
+      helpers.objectKey(JOBS),
+      [helpers.arrayElement([installer, company, away, neighbour])],
+      { assign: true },
+    );
+    await completeRequest(at, author, id);
+    await writeReview(at, author, id, {
+      stars: helpers.arrayElement([4, 5, 5]),
+      comment: helpers.arrayElement(COMMENTS),
+    });
+  }
+
+  await post(daysAgo(25), client, 'tank', []);
+  await expireRequests(daysAgo(16));
+  await cancelRequest(daysAgo(12), client, await post(daysAgo(12), client, 'drain', [installer]));
+  await completeRequest(
+    daysAgo(6),
+    client,
+    await post(daysAgo(7), client, 'radiator', [company, installer], { assign: true }),
+  );
+  await post(daysAgo(0.2), client, 'boiler', [installer, neighbour], { assign: true });
+  const photo = await storePhoto(
+    scope,
+    client.id,
+    await readFile(new URL('sample-photo.png', import.meta.url)),
+  );
+  await post(daysAgo(0.1), client, 'leak', [company, away], { photoIds: [photo.id] });
+  await post(daysAgo(0.05), await people.account('client'), 'tap', []);
+
+  for (const { id } of [away, installer]) await addFavourite(scope, client.id, id);
+  await setInactivePeriod(
+    scope,
+    away.id,
+    periodOfDays(undefined, inBucharest(scope.now).plus({ days: 14 })),
+  );
+  await scope.db.run(
+    sql`UPDATE notifications SET delivered = true, read = created_at < ${daysAgo(1).now}`,
+  );
+}
+
+export async function fillIfEmpty(scope: Scope): Promise<void> {
+  if (!(await scope.db.first(sql`SELECT FROM profiles LIMIT 1`))) await inTransaction(scope, fill);
+}
