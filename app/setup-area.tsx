@@ -17,6 +17,7 @@ import { useAccount } from '@/lib/auth/session';
 import { changeSetup, clearSetup, useSetup } from '@/lib/installer-setup';
 import { pinAt } from '@/lib/places';
 import { type ScreenProps, SETUP_STEPS } from '@/lib/routes';
+import { showToast } from '@/lib/toasts';
 
 const RADII_KM = [5, 10, 15, 25, 35, 50, 75, 100];
 
@@ -39,7 +40,8 @@ export default function SetupAreaScreen({ navigation }: ScreenProps<'SetupArea'>
       });
       permission.offerOnce();
     } else {
-      navigation.popTo('Tabs');
+      navigation.reset({ routes: [{ name: 'Tabs' }] });
+      showToast(t('setup.saved'));
     }
     clearSetup();
   }

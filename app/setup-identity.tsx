@@ -1,18 +1,19 @@
 import { LIMITS } from '@racord/domain/limits';
 import { INSTALLER_KINDS } from '@racord/domain/schemas/installers';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { LeavingRows } from '@/components/account/leaving-rows';
 import { AvatarField } from '@/components/photos/avatar-field';
 import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form';
+import { LeaveGuard } from '@/components/ui/leave-guard';
 import { Segments } from '@/components/ui/segments';
 import { StepScreen } from '@/components/ui/step-screen';
 import { useAvatarUpload } from '@/hooks/use-avatar-upload';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useWords } from '@/hooks/use-words';
 import { useAccount } from '@/lib/auth/session';
-import { changeSetup, identityFields, useSetup } from '@/lib/installer-setup';
+import { changeSetup, hasEdits, identityFields, useSetup } from '@/lib/installer-setup';
 import { type ScreenProps, SETUP_STEPS } from '@/lib/routes';
 
 export default function SetupIdentityScreen({
@@ -20,7 +21,9 @@ export default function SetupIdentityScreen({
 }: ScreenProps<'SetupIdentity'>): ReactNode {
   const { t } = useWords();
   const isNew = !useAccount()?.isPublished;
-  const { displayName, companyName, phone, kind, photoUrl } = useSetup();
+  const setup = useSetup();
+  const { displayName, companyName, phone, kind, photoUrl } = setup;
+  const [atStart] = useState(setup);
   const avatar = useAvatarUpload(changeSetup);
   const { control, whenValid } = useSchemaForm(
     identityFields,
@@ -67,7 +70,7 @@ export default function SetupIdentityScreen({
         label={t('account.phone')}
         hint={t('setup.phoneIsPublic')}
       />
-      {isNew && <LeavingRows />}
+      {isNew ? <LeavingRows /> : <LeaveGuard when={hasEdits(atStart, setup)} />}
     </StepScreen>
   );
 }

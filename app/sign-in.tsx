@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { FormField, FormRefusal } from '@/components/ui/form';
 import { FormScreen } from '@/components/ui/form-screen';
 import { PageIntro } from '@/components/ui/labels';
+import { Row } from '@/components/ui/layout';
 import { useDevice } from '@/context/DeviceContext';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useWords } from '@/hooks/use-words';
@@ -42,11 +43,13 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): Rea
         label={t('auth.password')}
         onSubmitEditing={submit}
       />
-      <Button
-        kind="link"
-        label={t('password.forgot')}
-        onPress={() => navigation.navigate('PasswordForgot', { email: getValues('email') })}
-      />
+      <Row style={{ justifyContent: 'flex-end' }}>
+        <Button
+          kind="link"
+          label={t('password.forgot')}
+          onPress={() => navigation.navigate('PasswordForgot', { email: getValues('email') })}
+        />
+      </Row>
     </FormScreen>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { LanguageSwitch } from '@/components/account/language-switch';
 import { Button } from '@/components/ui/button';
@@ -16,6 +17,7 @@ import type { ScreenProps } from '@/lib/routes';
 export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
   const { t } = useWords();
   const go = useGo();
+  const { height } = useWindowDimensions();
 
   function browse(): void {
     usePreferences.setState({ browsesAsGuest: true });
@@ -34,7 +36,7 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): R
     <Screen header={header}>
       <Scroller>
         <Column gap="lg" style={{ flexGrow: 1, justifyContent: 'center' }}>
-          <Drawing name="welcome" width={320} />
+          <Drawing name="welcome" width={height < 700 ? 200 : 320} />
           <Text role="heading" variant="display" centred>
             {t('welcome.title')}
           </Text>

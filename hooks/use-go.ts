@@ -3,10 +3,15 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 
 import { type SessionState, useSession } from '@/lib/auth/session';
 import { resumeDraft } from '@/lib/draft/steps';
-import { beginSetup } from '@/lib/installer-setup';
-import type { Navigation } from '@/lib/routes';
+import { beginSetup, clearSetup } from '@/lib/installer-setup';
+import type { Navigation, Routes } from '@/lib/routes';
 
-interface Go extends Pick<Navigation, 'navigate' | 'goBack' | 'canGoBack'> {
+interface Go {
+  navigate: <Name extends keyof Routes>(
+    name: Name,
+    ...params: Routes[Name] extends undefined ? [] : [Routes[Name]]
+  ) => void;
+  goBack: () => void;
   /** Sends a guest to Sign-in, and afterwards on to where they were heading. */
   signInFirst: (heading?: SessionState['heading']) => void;
   openDraft: (draftId: string) => void;
@@ -16,21 +21,22 @@ interface Go extends Pick<Navigation, 'navigate' | 'goBack' | 'canGoBack'> {
 /** Typed navigation for components, with the journeys that take more than one step. */
 export function useGo(): Go {
   const navigation = useNavigation<Navigation>();
+  const navigate = (name: string, params?: object): void =>
+    navigation.dispatch(CommonActions.navigate(name, params));
   return {
-    navigate: navigation.navigate.bind(navigation),
+    navigate,
     goBack: () => navigation.goBack(),
-    canGoBack: () => navigation.canGoBack(),
     signInFirst(heading) {
       useSession.setState({ heading });
       navigation.navigate('SignIn');
     },
     editInstaller(published) {
+      clearSetup();
       beginSetup(published);
       navigation.navigate('SetupIdentity');
     },
     openDraft(draftId) {
-      for (const { name, params } of resumeDraft(draftId))
-        navigation.dispatch(CommonActions.navigate(name, params));
+      for (const { name, params } of resumeDraft(draftId)) navigate(name, params);
     },
   };
 }

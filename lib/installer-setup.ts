@@ -56,6 +56,10 @@ export function clearSetup(): void {
   useSetup.setState(BLANK, true);
 }
 
+export function hasEdits(before: Setup, after: Setup): boolean {
+  return JSON.stringify({ ...before, step: after.step }) !== JSON.stringify(after);
+}
+
 /** Fills the steps in from a new account or a published profile, unless they are under way. */
 export function beginSetup(source: Profile | InstallerProfile): void {
   if (useSetup.getState().step) return;

@@ -59,6 +59,7 @@ export function DayEditor({ weekday, ranges, showProblem, onChange, onCopy }: Pr
                   error={problem !== undefined}
                   inputMode="decimal"
                   selectTextOnFocus
+                  maxFontSizeMultiplier={1.35}
                   onChangeText={(typed) =>
                     onChange(
                       ranges.map((other, at) =>

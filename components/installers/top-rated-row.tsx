@@ -5,6 +5,7 @@ import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
 import { SectionTitle } from '@/components/ui/labels';
 import { Column } from '@/components/ui/layout';
+import { ActionRow, RowGroup } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
 import { useGo } from '@/hooks/use-go';
 import { useWords } from '@/hooks/use-words';
@@ -21,37 +22,45 @@ export function TopRatedRow({ withCards }: { withCards: boolean }): ReactNode {
   const { t } = useWords();
   const go = useGo();
   const { data = [] } = useTopRated(useOrigin());
+  const seeAll = { label: t('topRated.seeAll'), onPress: () => go.navigate('TopRated') };
+  if (!withCards || data.length === 0) {
+    return (
+      <RowGroup>
+        <ActionRow
+          icon="star-outline"
+          tone="warning"
+          label={t('topRated.title')}
+          onPress={seeAll.onPress}
+        />
+      </RowGroup>
+    );
+  }
   return (
     <Column>
-      <SectionTitle
-        title={t('topRated.title')}
-        action={{ label: t('topRated.seeAll'), onPress: () => go.navigate('TopRated') }}
-      />
-      {withCards && data.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.bleed}
-          contentContainerStyle={styles.row}
-        >
-          {data.slice(0, SHOWN).map((installer) => (
-            <Card
-              key={installer.id}
-              style={styles.card}
-              onPress={() => go.navigate('Installer', { id: installer.id })}
-            >
-              <Avatar person={installer} size={64} />
-              <Text variant="strong" centred numberOfLines={2}>
-                {installer.displayName}
-              </Text>
-              <Rating installer={installer} />
-              <Text variant="meta" color="secondary" centred>
-                {installer.city}
-              </Text>
-            </Card>
-          ))}
-        </ScrollView>
-      )}
+      <SectionTitle title={t('topRated.title')} action={seeAll} />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.bleed}
+        contentContainerStyle={styles.row}
+      >
+        {data.slice(0, SHOWN).map((installer) => (
+          <Card
+            key={installer.id}
+            style={styles.card}
+            onPress={() => go.navigate('Installer', { id: installer.id })}
+          >
+            <Avatar person={installer} size={64} />
+            <Text variant="strong" centred numberOfLines={2}>
+              {installer.displayName}
+            </Text>
+            <Rating installer={installer} />
+            <Text variant="meta" color="secondary" centred>
+              {installer.city}
+            </Text>
+          </Card>
+        ))}
+      </ScrollView>
     </Column>
   );
 }

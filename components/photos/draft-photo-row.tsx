@@ -35,7 +35,11 @@ export function DraftPhotoRow({ draftId, photo, number }: Props): ReactNode {
   const failed = !sending && !photo.photoId;
   return (
     <Row>
-      <Image source={uri} alt={t('photos.numbered', { number })} style={styles.thumbnail} />
+      <Image
+        source={uri}
+        accessibilityLabel={t('photos.numbered', { number })}
+        style={styles.thumbnail}
+      />
       <Row fill wrap aria-live="polite">
         {photo.photoId && <Badge tone="good" label={t('photos.sent')} />}
         {sending && <ActivityIndicator aria-hidden size={16} />}

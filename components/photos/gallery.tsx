@@ -34,7 +34,7 @@ export function Gallery({ photos }: { photos: Photo[] }): ReactNode {
           aria-label={t('photos.numbered', { number: index + 1 })}
           onPress={() => setOpenAt(index)}
         >
-          <Image source={thumbnailUrl} alt="" style={styles.thumbnail} />
+          <Image source={thumbnailUrl} accessibilityLabel="" style={styles.thumbnail} />
         </Tappable>
       ))}
       {opened && (
@@ -42,7 +42,7 @@ export function Gallery({ photos }: { photos: Photo[] }): ReactNode {
           <Image
             source={opened.url}
             placeholder={opened.thumbnailUrl}
-            alt={title}
+            accessibilityLabel={title}
             contentFit="contain"
             placeholderContentFit="contain"
             style={styles.full}

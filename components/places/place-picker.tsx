@@ -54,7 +54,7 @@ function PlaceList({ countyCode, lead, onPick, onPickCounty, onClose }: Props): 
     onClose();
   }
 
-  const wholeCounty = county && onPickCounty && (
+  const wholeCounty = county && county.cities.length > 1 && onPickCounty && (
     <ActionRow
       icon="map-outline"
       label={t('places.wholeCounty', { county: county.name })}
@@ -77,7 +77,7 @@ function PlaceList({ countyCode, lead, onPick, onPickCounty, onClose }: Props): 
             <Chip
               selected
               label={county.name}
-              removeLabel={t('places.leaveCounty', { county: county.name })}
+              removeLabel={t('filters.remove', { filter: county.name })}
               onPress={() => setCounty(undefined)}
             />
           </Chips>

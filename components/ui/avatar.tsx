@@ -18,7 +18,9 @@ export function Avatar({ person, size = 52 }: Props): ReactNode {
       <Text variant="section" color="brandStrong" allowFontScaling={false}>
         {monogram(person.displayName)}
       </Text>
-      {person.photoUrl && <Image source={person.photoUrl} alt="" style={StyleSheet.absoluteFill} />}
+      {person.photoUrl && (
+        <Image source={person.photoUrl} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 }

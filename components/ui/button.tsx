@@ -71,7 +71,12 @@ export function Button({
       ) : (
         shownIcon && <Icon name={shownIcon} size={20} color={look.text} />
       )}
-      <Text variant={isLink || compact ? 'medium' : 'label'} centred style={{ color: look.text }}>
+      <Text
+        variant={isLink || compact ? 'medium' : 'label'}
+        centred
+        maxFontSizeMultiplier={1.6}
+        style={{ color: look.text }}
+      >
         {label}
       </Text>
     </Tappable>

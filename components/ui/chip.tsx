@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, space } from '@/lib/theme';
 
@@ -37,15 +37,11 @@ export function Chip({
 }
 
 export function Chips({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <Row wrap style={styles.group}>
-      {children}
-    </Row>
-  );
+  return <View style={styles.group}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
-  group: { rowGap: 0 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   target: { maxWidth: '100%', paddingVertical: space.xs },
   chip: {
     paddingHorizontal: space.lg,

@@ -20,7 +20,12 @@ export type DrawingName = keyof typeof DRAWINGS;
 export function Drawing({ name, width = 160 }: { name: DrawingName; width?: number }): ReactNode {
   return (
     <View aria-hidden style={[styles.drawing, { width }]}>
-      <Image source={DRAWINGS[name]} alt="" contentFit="contain" style={StyleSheet.absoluteFill} />
+      <Image
+        source={DRAWINGS[name]}
+        accessibilityLabel=""
+        contentFit="contain"
+        style={StyleSheet.absoluteFill}
+      />
     </View>
   );
 }
@@ -30,7 +35,7 @@ export function Wordmark(): ReactNode {
   return (
     <Row gap="md">
       <View aria-hidden style={styles.markTile}>
-        <Image source={mark} alt="" style={styles.mark} />
+        <Image source={mark} accessibilityLabel="" style={styles.mark} />
       </View>
       <Text variant="display">{t('common.appName')}</Text>
     </Row>

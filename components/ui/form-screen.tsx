@@ -10,24 +10,19 @@ interface Props {
   title: string;
   hint?: string;
   submit: Action & { busy: boolean };
-  /** A link under the main button. */
+  /** A link under the fields. */
   alternative?: Action;
   children: ReactNode;
 }
 
 /** A screen that is one form for the server. */
 export function FormScreen({ title, hint, submit, alternative, children }: Props): ReactNode {
-  const footer = (
-    <>
-      <Button needsNetwork {...submit} />
-      {alternative && <Button kind="link" {...alternative} />}
-    </>
-  );
   return (
-    <Screen header={<BackHeader title={title} />} footer={footer}>
+    <Screen header={<BackHeader title={title} />} footer={<Button needsNetwork {...submit} />}>
       <Scroller>
         {hint && <Text color="secondary">{hint}</Text>}
         {children}
+        {alternative && <Button kind="link" {...alternative} />}
       </Scroller>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
@@ -62,11 +63,13 @@ interface ProgressProps {
 export function ProgressHeader({ step, total, action }: ProgressProps): ReactNode {
   const { t } = useWords();
   const go = useGo();
+  const { key } = useRoute();
+  const isFirstScreen = useNavigationState(({ routes }) => routes[0]?.key === key);
   const label = t('common.step', { step, total });
   return (
     <HeaderBar>
       <View style={styles.controls}>
-        {go.canGoBack() && <BackButton onPress={go.goBack} />}
+        {!isFirstScreen && <BackButton onPress={go.goBack} />}
         <Row fill style={styles.stepLabel}>
           <Text variant="strong" color="secondary" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
             {label}

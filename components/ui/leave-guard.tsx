@@ -16,7 +16,10 @@ export function LeaveGuard({ when, done }: Props): ReactNode {
   const { t } = useWords();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(when && !done, ({ data }) => setLeaving(data.action));
+  // A reset is the app's own move at the end of a flow, not the person leaving.
+  usePreventRemove(when && !done, ({ data: { action } }) =>
+    action.type === 'RESET' ? navigation.dispatch(action) : setLeaving(action),
+  );
   useEffect(() => {
     if (done) navigation.goBack();
   }, [done, navigation]);

@@ -33,7 +33,7 @@ export function Notice({ tone, icon, title, text, action }: Props): ReactNode {
         )}
         <Text tone={tone}>{text}</Text>
         {action && (
-          <Row>
+          <Row style={styles.action}>
             <Button kind="link" {...action} />
           </Row>
         )}
@@ -45,5 +45,6 @@ export function Notice({ tone, icon, title, text, action }: Props): ReactNode {
 const styles = StyleSheet.create({
   notice: { padding: space.md, borderRadius: radii.md },
   withAction: { paddingBottom: 0 },
+  action: { marginTop: -space.sm },
   words: { gap: 2 },
 });

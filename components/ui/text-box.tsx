@@ -20,11 +20,12 @@ export function TextBox({ label, secret, ...rest }: TextBoxProps): ReactNode {
   return (
     <View style={styles.frame}>
       <TextInput
+        maxFontSizeMultiplier={2}
         {...rest}
         {...(secret && { secureTextEntry: !revealed, autoCapitalize: 'none', autoCorrect: false })}
         aria-label={label}
         mode="outlined"
-        maxFontSizeMultiplier={2}
+        dense
         placeholderTextColor={colors.placeholder}
         style={styles.input}
         outlineStyle={styles.outline}

@@ -19,7 +19,11 @@ export function Text({
   style,
   ...rest
 }: Props): ReactNode {
-  const look = { color: tone ? tones[tone].text : colors[color], flexShrink: 1 };
+  const look = {
+    color: tone ? tones[tone].text : colors[color],
+    flexShrink: 1,
+    maxWidth: '100%',
+  } as const;
   return (
     <NativeText
       {...rest}

@@ -6,6 +6,8 @@ import { useWords } from '@/hooks/use-words';
 import { radii, sizes, space } from '@/lib/theme';
 import { dismissToast, useToast } from '@/lib/toasts';
 
+import { BAR_TEXT_SCALE } from './header';
+
 export function ToastHost(): ReactNode {
   const { t } = useWords();
   const { toast } = useToast();
@@ -17,12 +19,14 @@ export function ToastHost(): ReactNode {
             key={toast.id}
             visible
             role="alert"
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
             duration={toast.retry ? 10_000 : 5000}
             action={
               toast.retry && {
                 label: t('common.retry'),
                 onPress: toast.retry,
                 contentStyle: styles.action,
+                maxFontSizeMultiplier: BAR_TEXT_SCALE,
               }
             }
             onDismiss={() => dismissToast(toast.id)}

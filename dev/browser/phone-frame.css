@@ -7,7 +7,7 @@ body {
   margin: 0 auto;
 }
 
-.map-marker {
+div.map-marker {
   display: grid;
   place-items: center;
   box-sizing: border-box;
@@ -18,7 +18,7 @@ body {
   font: 13px Geist_500Medium;
 }
 
-.map-place {
+div.map-place {
   display: flex;
   justify-content: center;
   color: #4a4a60;

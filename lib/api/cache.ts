@@ -13,6 +13,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { dismissToast } from '../toasts';
 import { call, type Query } from './client';
 import { codeOf, isRefusal, isWorthRetrying, toastFailure } from './failure';
 
@@ -44,6 +45,8 @@ export const queryClient: QueryClient = new QueryClient({
     },
   }),
   mutationCache: new MutationCache({
+    // An old toast's Retry would send values that this change has replaced.
+    onMutate: () => dismissToast(),
     onError(error, input, _result, mutation) {
       const formShowsIt = mutation.meta?.inForm && isRefusal(error);
       if (!formShowsIt)

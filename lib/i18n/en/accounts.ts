@@ -3,7 +3,7 @@ import type { accounts as romanian } from '../ro/accounts';
 
 export const accounts: Translated<typeof romanian> = {
   welcome: {
-    title: 'The right installer, close to you',
+    title: 'The right installer,\nclose to you',
     text: 'Call the nearest one, or post a request and let them apply.',
     browse: 'Find an installer',
   },

@@ -7,7 +7,6 @@ export const finding: Translated<typeof romanian> = {
     search: 'Town, commune or village',
     city: 'City and county',
     wholeCounty: 'All of {{county}} county',
-    leaveCounty: 'Search outside {{county}} too',
     noMatch: 'We cannot find this place',
     noMatchHint: 'The smallest villages are not listed. Type the name of the commune.',
     kind: {
@@ -61,7 +60,7 @@ export const finding: Translated<typeof romanian> = {
       fromCity: 'Installers in {{city}} are over {{km}} km from {{origin}}',
       wider: 'No installer within {{km}} km',
       wholeCounty: 'No matching installer is based in {{city}}',
-      anyPlace: 'No matching installer is based in {{county}} county',
+      anyPlace: 'No matching installer is based in {{county}}',
       anyCategory: 'No installer for {{categories}}',
       noFilters: 'No installer passes all the filters',
     },

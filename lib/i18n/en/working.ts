@@ -17,6 +17,7 @@ export const working: Translated<typeof romanian> = {
       'The pin on the map is public. If you work from home, you can choose just the town.',
     radius: 'Work radius',
     radiusHint: 'You see requests up to this distance.',
+    saved: 'Your profile was saved.',
     publish: 'Publish profile',
   },
   opportunities: {

@@ -1,6 +1,6 @@
 export const accounts = {
   welcome: {
-    title: 'Instalatorul potrivit, aproape de tine',
+    title: 'Instalatorul potrivit,\naproape de tine',
     text: 'Sună-l pe cel mai apropiat sau publică o cerere și primești oferte.',
     browse: 'Caută un instalator',
   },

@@ -4,7 +4,6 @@ export const finding = {
     search: 'Oraș, comună sau sat',
     city: 'Localitate și județ',
     wholeCounty: 'Tot județul {{county}}',
-    leaveCounty: 'Caută și în afara județului {{county}}',
     noMatch: 'Nu găsim această localitate',
     noMatchHint: 'Satele cele mai mici nu sunt în listă. Scrie numele comunei.',
     kind: {
@@ -29,7 +28,7 @@ export const finding = {
     view: { list: 'Listă', map: 'Hartă' },
   },
   search: {
-    title: 'Instalatori aproape',
+    title: 'Instalatori în zonă',
     greeting: 'Bună, {{name}}',
     fromDevice: 'De la poziția ta · {{place}}',
     fromPlace: 'Distanțe de la {{place}}',
@@ -59,7 +58,7 @@ export const finding = {
       fromCity: 'Instalatorii din {{city}} sunt la peste {{km}} km de {{origin}}',
       wider: 'Niciun instalator la mai puțin de {{km}} km',
       wholeCounty: 'Niciun instalator potrivit din {{city}}',
-      anyPlace: 'Niciun instalator potrivit din județul {{county}}',
+      anyPlace: 'Niciun instalator potrivit din {{county}}',
       anyCategory: 'Niciun instalator pentru {{categories}}',
       noFilters: 'Niciun instalator nu trece de toate filtrele',
     },

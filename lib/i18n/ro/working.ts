@@ -14,6 +14,7 @@ export const working = {
       'Punctul de pe hartă este public. Dacă lucrezi de acasă, poți alege doar localitatea.',
     radius: 'Raza de lucru',
     radiusHint: 'Vezi cererile aflate până la această distanță.',
+    saved: 'Profilul a fost salvat.',
     publish: 'Publică profilul',
   },
   opportunities: {
