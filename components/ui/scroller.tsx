@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { Keyboard, ScrollView, StyleSheet, TextInput, View } from 'react-native';
 
 import { space } from '@/lib/theme';
@@ -14,14 +14,17 @@ export function Scroller({ children, snug }: { children: ReactNode; snug?: boole
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
 
+  function revealFocusedField(): void {
+    if (!content.current || !Keyboard.isVisible()) return;
+    const input = TextInput.State.currentlyFocusedInput() as View | null;
+    input?.measureLayout(content.current, (_left, top) =>
+      scroll.current?.scrollTo({ y: Math.max(0, top - LABEL_ROOM) }),
+    );
+  }
+
+  const onKeyboardShown = useEffectEvent(revealFocusedField);
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      const input = TextInput.State.currentlyFocusedInput() as View | null;
-      if (!content.current) return;
-      input?.measureLayout(content.current, (_left, top) =>
-        scroll.current?.scrollTo({ y: Math.max(0, top - LABEL_ROOM) }),
-      );
-    });
+    const subscription = Keyboard.addListener('keyboardDidShow', () => onKeyboardShown());
     return () => subscription.remove();
   }, []);
 
@@ -32,6 +35,8 @@ export function Scroller({ children, snug }: { children: ReactNode; snug?: boole
       contentContainerStyle={styles.grow}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
+      // Android announces the keyboard before the screen has shrunk, when it cannot scroll yet.
+      onLayout={revealFocusedField}
     >
       <View ref={content} collapsable={false} style={[styles.content, snug && styles.snug]}>
         {children}

@@ -59,7 +59,8 @@ export function PhoneMap({
         ))}
         {markers.map(({ id, point, text, label, onPress }) => (
           <Marker
-            key={id}
+            // Android draws a marker into a bitmap, and does not redraw it for a new text.
+            key={`${id} ${text}`}
             coordinate={toLatLng(point)}
             anchor={{ x: 0.5, y: 0.5 }}
             accessibilityLabel={label}

@@ -5,30 +5,51 @@ import {
   clearLastNotificationResponse,
   dismissAllNotificationsAsync,
   getLastNotificationResponse,
+  getNotificationChannelAsync,
   getPermissionsAsync,
   type NotificationResponse,
+  PermissionStatus,
   requestPermissionsAsync,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
+  setNotificationHandler,
 } from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { i18n } from '../i18n';
 import type { SystemNotifications } from './types';
 
 const CHANNEL = 'alerts';
 
-/** Android shows neither the permission prompt nor a notification without one. iOS ignores it. */
+// Without a handler, a notification sent just as the app returns to the front is dropped unseen.
+setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+/** Android shows neither the permission prompt nor a notification without one. */
 async function ensureChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
   await setNotificationChannelAsync(CHANNEL, {
     name: i18n.t('alerts.title'),
     importance: AndroidImportance.HIGH,
   });
 }
 
+/** Android lets a person turn the channel off while the app keeps its permission. */
+async function isChannelOff(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  return (await getNotificationChannelAsync(CHANNEL))?.importance === AndroidImportance.NONE;
+}
+
 export const phoneNotifications: SystemNotifications = {
   async permission() {
-    const { granted, canAskAgain } = await getPermissionsAsync();
-    if (granted) return 'granted';
+    const { status, canAskAgain } = await getPermissionsAsync();
+    if (status === PermissionStatus.GRANTED) return (await isChannelOff()) ? 'blocked' : 'granted';
     return canAskAgain ? 'askable' : 'blocked';
   },
   async askPermission() {

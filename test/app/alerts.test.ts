@@ -1,0 +1,114 @@
+import { beforeEach, expect, test } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen } from '@testing-library/react-native';
+import { AndroidImportance } from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { Root } from '@/app/root';
+import { phoneNotifications } from '@/lib/device/phone-notifications';
+import { phonePhotoFiles } from '@/lib/device/phone-photo-files';
+import { phoneSecrets } from '@/lib/device/phone-secrets';
+
+import { API_URL, serve } from './support/network';
+import { notificationCentre } from './support/notification-centre';
+import { keepSignedIn, launch, moveApp, quit, settle } from './support/phone';
+import { alertAbout, newInstaller, newRequest, newSession } from './support/replies';
+import { localRealtime, scriptedPush } from './support/scripted-alerts';
+
+const device = {
+  apiUrl: API_URL,
+  secrets: phoneSecrets,
+  storage: AsyncStorage,
+  notifications: phoneNotifications,
+  photoFiles: phonePhotoFiles,
+  realtime: localRealtime(),
+  push: scriptedPush(),
+};
+const request = newRequest();
+const alert = alertAbout(request);
+let callsTo;
+
+const idsSentTo = (route) => callsTo(route).flatMap(({ body }) => JSON.parse(body).ids);
+
+async function deliverAlert(appState) {
+  await moveApp(appState);
+  await act(async () => device.push.deliver([alert]));
+  await settle();
+}
+
+beforeEach(async () => {
+  const session = newSession('installer');
+  callsTo = serve({
+    'GET /me': session.profile,
+    [`GET /installers/${session.profile.id}`]: newInstaller(),
+    [`GET /requests/${request.id}`]: request,
+  });
+  await keepSignedIn(session);
+  await launch(Root, { device });
+  await settle();
+});
+
+test('a ready connection registers the device and reloads the open list', async () => {
+  expect(callsTo('GET /requests/open')).toHaveLength(1);
+  await act(async () => device.realtime.emit({ type: 'ready' }));
+  await settle();
+  expect(device.push.register).toHaveBeenCalledTimes(1);
+  expect(callsTo('GET /requests/open')).toHaveLength(2);
+});
+
+test('in front, an alert is a banner and no notification', async () => {
+  await deliverAlert('active');
+  expect(screen.getByText(request.title)).toBeOnTheScreen();
+  expect(notificationCentre.tray).toEqual([]);
+  expect(idsSentTo('POST /notifications/delivered')).toEqual([alert.id]);
+});
+
+test('in the background, an alert is one notification, however often it comes', async () => {
+  await deliverAlert('background');
+  expect(idsSentTo('POST /notifications/delivered')).toEqual([alert.id]);
+  await deliverAlert('background');
+  expect(notificationCentre.tray).toMatchObject([
+    {
+      content: {
+        title: 'New request near you',
+        body: 'Burst pipe\nSanitary · Cluj-Napoca · 2.4 km',
+      },
+    },
+  ]);
+});
+
+const REFUSALS = Object.entries({
+  'the permission refused': { status: 'denied' },
+  ...(Platform.OS === 'android' && {
+    'the channel turned off': { channel: { importance: AndroidImportance.NONE } },
+  }),
+});
+
+test.each(REFUSALS)('with %s, an alert is left for e-mail', async (_name, settings) => {
+  Object.assign(notificationCentre, settings);
+  await deliverAlert('background');
+  expect(notificationCentre.tray).toEqual([]);
+  expect(idsSentTo('POST /notifications/delivered')).toEqual([]);
+});
+
+test('tapping a notification opens its request and marks it read', async () => {
+  await deliverAlert('background');
+  await moveApp('active');
+  await act(async () => notificationCentre.tap(notificationCentre.tray[0]));
+  expect(await screen.findByText(request.description)).toBeOnTheScreen();
+  expect(idsSentTo('POST /notifications/read')).toEqual([alert.id]);
+});
+
+test('a tap that starts the app opens the request, at that start only', async () => {
+  await deliverAlert('background');
+  await quit();
+  notificationCentre.tap(notificationCentre.tray[0]);
+  await launch(Root, { device });
+  expect(await screen.findByText(request.description)).toBeOnTheScreen();
+
+  await quit();
+  await launch(Root, { device });
+  await settle();
+  expect(idsSentTo('POST /notifications/read')).toEqual([alert.id]);
+  expect(screen.queryByText(request.description)).toBeNull();
+});

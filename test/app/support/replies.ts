@@ -1,0 +1,75 @@
+/** What the server would answer, checked against the schemas that it uses. */
+import { randomUUID } from 'node:crypto';
+
+import { session } from '@racord/domain/schemas/accounts';
+import { installerProfile } from '@racord/domain/schemas/installers';
+import { installerRequest } from '@racord/domain/schemas/requests';
+
+const CLUJ = { lat: 46.78, lng: 23.61, countyCode: 'CJ', city: 'Cluj-Napoca' };
+
+const inHours = (hours) => new Date(Date.now() + hours * 3_600_000).toISOString();
+
+export const newSession = (role) =>
+  session.parse({
+    token: randomUUID(),
+    profile: {
+      id: randomUUID(),
+      role,
+      displayName: 'Ana Pop',
+      phone: null,
+      photoUrl: null,
+      createdAt: inHours(0),
+      email: `${randomUUID()}@example.com`,
+      emailConfirmed: true,
+      language: 'en',
+      emailAlerts: true,
+      ...(role === 'installer' && { isPublished: true, isActive: true }),
+    },
+  });
+
+export const newInstaller = () =>
+  installerProfile.parse({
+    ...CLUJ,
+    id: randomUUID(),
+    displayName: 'Ion Mureșan',
+    kind: 'person',
+    companyName: null,
+    description: '',
+    phone: null,
+    photoUrl: null,
+    categories: ['sanitary'],
+    ratingAvg: null,
+    ratingCount: 0,
+    radiusKm: 25,
+    distanceKm: 1.3,
+    coversOrigin: true,
+    availableNow: true,
+    inactiveUntil: null,
+    schedule: [],
+  });
+
+export const newRequest = () =>
+  installerRequest.parse({
+    id: randomUUID(),
+    category: 'sanitary',
+    title: 'Burst pipe',
+    description: 'Water runs under the sink.',
+    countyCode: CLUJ.countyCode,
+    city: CLUJ.city,
+    area: CLUJ,
+    distanceKm: 2.4,
+    windowStart: inHours(1),
+    windowEnd: inHours(5),
+    status: 'open',
+    createdAt: inHours(0),
+    photos: [],
+    myApplication: null,
+  });
+
+export const alertAbout = (request) => ({
+  ...request,
+  id: randomUUID(),
+  type: 'new_request_nearby',
+  targetId: request.id,
+  read: false,
+});
