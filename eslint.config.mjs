@@ -43,6 +43,11 @@ export default defineConfig(
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
     },
   },
+  // Playwright reads a fixture's needs from its first parameter, which must be a pattern.
+  {
+    files: ['test/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   forbid(PHONE, SERVER),
   LAYERS.slice(1).map((layer) => forbid([`${layer}/**`], SERVER, above(layer))),
   forbid(['components/ui/**'], SERVER, above('components'), {
