@@ -11,7 +11,7 @@ import { alertMatches } from './alert-matches';
 const MOST = raw(String(LIMITS.alertedInstallers));
 
 /** The nearest matches, with all who tie for the last place: adding `id` here would lose the index. */
-function nearestMatches(now: Date, job: ReachQuery): Sql {
+export function nearestMatches(now: Date, job: ReachQuery): Sql {
   return sql`
     SELECT i.id, i.lat, i.lng, i.position <-> ${positionOf(roundPin(job))} AS chord
     FROM installers i
