@@ -11,16 +11,19 @@ export interface TimeWindow {
 export const WINDOW_PRESETS = ['asap', 'tomorrow', 'thisWeek'] as const;
 export type WindowPreset = (typeof WINDOW_PRESETS)[number];
 
+const DAY_MS = 86_400_000;
 const WORKDAY = { start: { hour: 8 }, end: { hour: 20 } };
 
 /** What is wrong with the window's end, if anything. Without `now`, a past window passes. */
 export function windowProblem(window: TimeWindow, now?: Date): FieldCode | undefined {
-  const start = inBucharest(window.windowStart);
-  const end = inBucharest(window.windowEnd);
+  const start = Date.parse(window.windowStart);
+  const end = Date.parse(window.windowEnd);
   if (end <= start) return 'ends_before_start';
-  if (now && end.toMillis() <= now.getTime()) return 'ends_in_past';
-  if (end > start.plus({ days: LIMITS.windowDays })) return 'window_too_long';
-  return undefined;
+  if (now && end <= now.getTime()) return 'ends_in_past';
+  // Time zones are slow to consult, and matter only on the last day.
+  if (end - start < (LIMITS.windowDays - 1) * DAY_MS) return undefined;
+  const latest = inBucharest(window.windowStart).plus({ days: LIMITS.windowDays });
+  return end > latest.toMillis() ? 'window_too_long' : undefined;
 }
 
 export function presetWindow(preset: WindowPreset, now: Date): TimeWindow {

@@ -21,7 +21,7 @@ CREATE UNIQUE INDEX notifications_alerted_once ON notifications (request_id, use
 CREATE INDEX ON notifications (user_id, seq);
 CREATE INDEX ON notifications (request_id);
 CREATE INDEX notifications_unread ON notifications (user_id) WHERE NOT read;
-CREATE INDEX notifications_awaiting_mail ON notifications (created_at) WHERE awaits_mail;
+CREATE INDEX notifications_awaiting_mail ON notifications (user_id, created_at) WHERE awaits_mail;
 
 -- Triggers wake the servers that hold sockets, so no change can forget to, cascades included.
 -- The rows are the truth: a signal only says "<table> <row's key> <user>".

@@ -27,7 +27,7 @@ export function createTasks(services: Services): Tasks {
   const { mailer } = services;
   return {
     mail_code: ({ codeId }) => mailCode(scopeOf(services), mailer, codeId),
-    queue_alert_mail: ({ createdAt }) => queueAlertMail(scopeOf(services), createdAt),
+    queue_alert_mail: ({ batch }) => queueAlertMail(scopeOf(services), batch),
     mail_alerts: ({ userId }) => mailWaitingAlerts(scopeOf(services), mailer, userId),
     expire_requests: () => expireRequests(scopeOf(services)),
     welcome_back: () => welcomeBack(scopeOf(services)),

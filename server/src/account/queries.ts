@@ -86,9 +86,8 @@ export function registerDevice(
   { token, platform }: DeviceInput,
 ): Promise<void> {
   return inTransaction(outer, async ({ db, now }) => {
-    await db.run(
-      sql`DELETE FROM device_tokens WHERE token = ${token} OR session_hash = ${caller.sessionHash}`,
-    );
+    await db.run(sql`DELETE FROM device_tokens WHERE session_hash = ${caller.sessionHash}`);
+    await db.run(sql`DELETE FROM device_tokens WHERE token = ${token}`);
     await db.run(sql`
       INSERT INTO device_tokens (token, user_id, session_hash, platform, updated_at)
       VALUES (${token}, ${caller.id}, ${caller.sessionHash}, ${platform}, ${now})

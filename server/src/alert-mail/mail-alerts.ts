@@ -2,20 +2,22 @@
 import sql from 'sql-template-tag';
 
 import { alertRows, toAlert } from '../notifications/queries';
-import { addJob } from '../platform/jobs';
+import { addJob, type AlertBatch } from '../platform/jobs';
 import type { Mailer } from '../platform/mail';
 import { inTransaction, type Scope } from '../platform/services';
 import { alertMail, type Recipient } from './message';
 
 /**
- * Queues one job a person for the alerts made at `createdAt`. Without it, for all that are overdue:
+ * Queues one job a person for a batch of alerts. Without a batch, for all that are overdue:
  * that run, each minute, replaces jobs that died with their server or backed off during an outage.
  */
-export async function queueAlertMail(scope: Scope, createdAt: string | undefined): Promise<void> {
+export async function queueAlertMail(scope: Scope, batch: AlertBatch | undefined): Promise<void> {
   const overdue = new Date(scope.now.getTime() - scope.config.ALERT_MAIL_DELAY_SECONDS * 1000);
+  const due = batch
+    ? sql`user_id = ANY (${batch.userIds}) AND created_at = ${batch.createdAt}`
+    : sql`created_at <= ${overdue}`;
   const waiting = await scope.db.rows<{ userId: string }>(sql`
-    SELECT DISTINCT user_id AS "userId" FROM notifications
-    WHERE awaits_mail AND ${createdAt ? sql`created_at = ${createdAt}` : sql`created_at <= ${overdue}`}`);
+    SELECT DISTINCT user_id AS "userId" FROM notifications WHERE awaits_mail AND ${due}`);
   for (const { userId } of waiting) {
     await addJob(scope, 'mail_alerts', { userId }, { key: `mail_alerts:${userId}` });
   }
@@ -27,10 +29,7 @@ export function mailWaitingAlerts(outer: Scope, mailer: Mailer, userId: string):
     const { db, config } = scope;
     // Not a row lock, which would make the app's own calls wait for the mail server.
     await db.run(sql`SELECT pg_advisory_xact_lock(hashtext('mail'), hashtext(${userId}))`);
-    const waiting = await alertRows(
-      scope,
-      sql`n.user_id = ${userId} AND NOT n.read AND n.awaits_mail`,
-    );
+    const waiting = await alertRows(scope, sql`n.user_id = ${userId} AND n.awaits_mail`);
     const recipient = await db.first<Recipient>(sql`
       SELECT email, language, unsubscribe_token AS "unsubscribeToken"
       FROM profiles WHERE id = ${userId} AND email_confirmed AND email_alerts`);

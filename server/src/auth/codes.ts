@@ -25,7 +25,7 @@ export function requestCode(outer: Scope, userId: string, purpose: CodePurpose):
     );
     const { id } = await scope.db.one<{ id: string }>(sql`
       INSERT INTO email_codes (user_id, purpose) VALUES (${userId}, ${purpose}) RETURNING id`);
-    await addJob(scope, 'mail_code', { codeId: id });
+    await addJob(scope, 'mail_code', { codeId: id }, { urgent: true });
   });
 }
 

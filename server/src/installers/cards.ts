@@ -26,10 +26,24 @@ export function cardColumns(now: Date): Sql {
     CASE WHEN NOT ${isActive(now)} THEN i.inactive_until END AS "inactiveUntil"`;
 }
 
-export function toCard<Row extends CardRow>(
-  config: Config,
-  row: Row,
-  origin: Point | undefined,
-): Row & InstallerCard {
-  return { ...row, photoUrl: avatarUrl(config, row.photoId), ...measureFrom(origin, row) };
+/** Field by field: spreading pg's rows made V8 spend a fifth of a search on their shapes. */
+export function toCard(config: Config, row: CardRow, origin: Point | undefined): InstallerCard {
+  const { distanceKm, coversOrigin } = measureFrom(origin, row);
+  return {
+    id: row.id,
+    displayName: row.displayName,
+    photoUrl: avatarUrl(config, row.photoId),
+    categories: row.categories,
+    ratingAvg: row.ratingAvg,
+    ratingCount: row.ratingCount,
+    lat: row.lat,
+    lng: row.lng,
+    countyCode: row.countyCode,
+    city: row.city,
+    radiusKm: row.radiusKm,
+    distanceKm,
+    coversOrigin,
+    availableNow: row.availableNow,
+    inactiveUntil: row.inactiveUntil,
+  };
 }

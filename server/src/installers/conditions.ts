@@ -22,9 +22,12 @@ export function hasAnyOf(categories: Category[]): Sql {
   return only && !another ? raw(`i.categories @> '{${only}}'`) : sql`i.categories && ${categories}`;
 }
 
+export const isNoFurther = (position: Sql, centre: Sql, km: Sql | number): Sql =>
+  sql`${position} <-> ${centre} <= chord_km(${km})`;
+
 /** The box lets the index stop early; the distance decides. */
 export function isWithin(position: Sql, centre: Sql, km: Sql | number, boxKm = km): Sql {
-  return sql`${position} <@ cube_enlarge(${centre}, ${boxKm}, 3) AND ${position} <-> ${centre} <= chord_km(${km})`;
+  return sql`${position} <@ cube_enlarge(${centre}, ${boxKm}, 3) AND ${isNoFurther(position, centre, km)}`;
 }
 
 /** Their own radius reaches the rounded pin. */

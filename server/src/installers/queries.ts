@@ -20,7 +20,7 @@ export async function readInstaller(
       ) AS schedule
     FROM installers i JOIN profiles p USING (id)
     WHERE i.id = ${id}`);
-  return toCard(config, row, origin);
+  return { ...row, ...toCard(config, row, origin) };
 }
 
 export async function requireInstaller({ db }: Scope, id: string): Promise<void> {

@@ -5,17 +5,17 @@ import type { Scope } from '../platform/services';
 
 /** Alerts each (installer, request) pair that has not been alerted yet, and says how many that was. */
 export async function alertMatches(scope: Scope, pairs: Sql): Promise<number> {
-  const { count } = await scope.db.one<{ count: number }>(sql`
+  const { userIds } = await scope.db.one<{ userIds: string[] }>(sql`
     WITH alerted AS (
       ${insertNotifications(scope, 'new_request_nearby', pairs)}
       ON CONFLICT (request_id, user_id) WHERE type = 'new_request_nearby' DO NOTHING
-      RETURNING request_id
+      RETURNING user_id, request_id
     ), counted AS (
       UPDATE requests SET notified_count = notified_count + added.count
       FROM (SELECT request_id, count(*) FROM alerted GROUP BY request_id) added
       WHERE id = added.request_id
     )
-    SELECT count(*) FROM alerted`);
-  if (count > 0) await scheduleAlertMail(scope);
-  return count;
+    SELECT ARRAY(SELECT user_id FROM alerted) AS "userIds"`);
+  if (userIds.length > 0) await scheduleAlertMail(scope, userIds);
+  return userIds.length;
 }

@@ -13,12 +13,12 @@ export function insertNotifications({ now }: Scope, type: AlertType, pairs: Sql)
 }
 
 /** After a short wait, mails those of this scope's notifications that no phone has shown. */
-export function scheduleAlertMail(scope: Scope): Promise<void> {
+export function scheduleAlertMail(scope: Scope, userIds: string[]): Promise<void> {
   const delaySeconds = scope.config.ALERT_MAIL_DELAY_SECONDS;
   return addJob(
     scope,
     'queue_alert_mail',
-    { createdAt: scope.now.toISOString() },
+    { batch: { userIds, createdAt: scope.now.toISOString() } },
     { delaySeconds },
   );
 }
@@ -34,5 +34,5 @@ export async function notify(
   await scope.db.run(
     insertNotifications(scope, type, sql`SELECT unnest(${userIds}::uuid[]), ${requestId}::uuid`),
   );
-  await scheduleAlertMail(scope);
+  await scheduleAlertMail(scope, userIds);
 }

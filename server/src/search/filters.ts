@@ -2,7 +2,7 @@ import { boundsAround } from '@racord/domain/geo';
 import type { SearchQuery } from '@racord/domain/schemas/search';
 import sql, { type Sql } from 'sql-template-tag';
 
-import { covers, hasAnyOf, isWithin, positionOf } from '../installers/conditions';
+import { covers, hasAnyOf, isNoFurther, isWithin, positionOf } from '../installers/conditions';
 
 function placeFilters({ countyCode, city, based }: SearchQuery): Sql[] {
   if (!city) return countyCode ? [sql`i.county_code = ${countyCode}`] : [];
@@ -12,12 +12,14 @@ function placeFilters({ countyCode, city, based }: SearchQuery): Sql[] {
 
 function distanceFilters({ origin, radiusKm, sort }: SearchQuery): Sql[] {
   if (!origin || radiusKm === undefined) return [];
-  const inRange = isWithin(sql`i.position`, positionOf(origin), radiusKm);
-  if (sort === 'distance') return [inRange];
+  if (sort === 'distance') return [isWithin(sql`i.position`, positionOf(origin), radiusKm)];
   // The planner has statistics for degrees and none for cubes. With them it can tell a city,
   // where it should walk down the ratings, from a village, where it should sort the few nearby.
   const { south, north, west, east } = boundsAround(origin, radiusKm);
-  return [inRange, sql`i.lat BETWEEN ${south} AND ${north} AND i.lng BETWEEN ${west} AND ${east}`];
+  return [
+    isNoFurther(sql`i.position`, positionOf(origin), radiusKm),
+    sql`i.lat BETWEEN ${south} AND ${north} AND i.lng BETWEEN ${west} AND ${east}`,
+  ];
 }
 
 export function searchFilters(query: SearchQuery): Sql[] {
