@@ -1,6 +1,4 @@
 /** Fills an empty database through the server's own operations, so that every screen has something. */
-import { readFile } from 'node:fs/promises';
-
 import type { Category } from '@racord/domain/categories';
 import { periodOfDays } from '@racord/domain/inactive-period';
 import type { InstallerInput } from '@racord/domain/schemas/installers';
@@ -149,11 +147,7 @@ async function fill(scope: Scope): Promise<void> {
     await post(daysAgo(7), client, 'radiator', [company, installer], { assign: true }),
   );
   await post(daysAgo(0.2), client, 'boiler', [installer, neighbour], { assign: true });
-  const photo = await storePhoto(
-    scope,
-    client.id,
-    await readFile(new URL('sample-photo.png', import.meta.url)),
-  );
+  const photo = await storePhoto(scope, client.id, new URL('sample-photo.png', import.meta.url));
   await post(daysAgo(0.1), client, 'leak', [company, away], { photoIds: [photo.id] });
   await post(daysAgo(0.05), await people.account('client'), 'tap', []);
 

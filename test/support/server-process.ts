@@ -30,6 +30,7 @@ export async function startServerProcess(settings, port?) {
   return {
     url,
     port,
+    pid: child.pid,
     output,
     stop(signal = 'SIGTERM') {
       child.kill(signal);

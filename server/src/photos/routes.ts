@@ -10,15 +10,22 @@ import { storePhoto } from './store-photo';
 import { PHOTOS_PREFIX } from './urls';
 
 const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
+/** Room for a form's boundaries, headers and fields. */
+const FORM_BYTES = 16 * 1024;
 const PHOTO_PATH = /^[\da-f]{2}\/[\w-]{1,60}\.jpg$/;
 
-async function readUpload(request: FastifyRequest): Promise<Buffer> {
+/** Into a temporary file that goes with the reply, so that slow uploads hold no memory. */
+async function receiveUpload(request: FastifyRequest): Promise<string> {
+  if (Number(request.headers['content-length']) > MAX_UPLOAD_BYTES + FORM_BYTES)
+    throw new Refusal('too_large');
   try {
-    const part = await request.file();
-    if (part) return await part.toBuffer();
-  } catch (error) {
-    // Any other failure of the parser means a malformed or interrupted body.
-    if ((error as FastifyError).statusCode === 413) throw error;
+    const [file] = (await request.saveRequestFiles()).files;
+    if (file) return file.filepath;
+  } catch (cause) {
+    const { statusCode, syscall } = cause as FastifyError & NodeJS.ErrnoException;
+    if (statusCode === 413) throw cause;
+    if (syscall) throw new Refusal('unavailable', { cause });
+    // Any other failure means a malformed or interrupted body.
   }
   throw new Refusal('invalid_input', {
     message: 'Send one whole file as multipart/form-data.',
@@ -38,7 +45,7 @@ export const photoRoutes: Routes = async (app, { config }) => {
     async (request, reply) => {
       const { scope, caller } = request;
       await spend(scope, 'upload', caller.id);
-      return reply.code(201).send(await storePhoto(scope, caller.id, await readUpload(request)));
+      return reply.code(201).send(await storePhoto(scope, caller.id, await receiveUpload(request)));
     },
   );
 

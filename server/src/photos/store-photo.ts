@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import type { Photo } from '@racord/domain/schemas/photos';
 import sql from 'sql-template-tag';
 
@@ -13,9 +15,9 @@ const inTurn = workQueue({ maxWaiting: 40 });
 export async function storePhoto(
   { db, now, config }: Scope,
   ownerId: string,
-  upload: Buffer,
+  file: string | URL,
 ): Promise<Photo> {
-  const jpegs = await inTurn(() => encodePhoto(upload));
+  const jpegs = await inTurn(async () => encodePhoto(await readFile(file)));
   // The row comes first, so that the sweep finds whatever a failed write leaves behind.
   const { id } = await db.one<{ id: string }>(sql`
     INSERT INTO photos (owner_id, created_at) VALUES (${ownerId}, ${now}) RETURNING id`);
