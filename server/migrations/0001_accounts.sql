@@ -49,8 +49,11 @@ CREATE TABLE email_codes (
   code_hash text,
   expires_at timestamptz,
   tries integer NOT NULL DEFAULT 0,
+  -- Null once the mail server has taken it.
+  unsent_since timestamptz,
   UNIQUE (user_id, purpose)
 );
+CREATE INDEX email_codes_unsent ON email_codes (unsent_since) WHERE unsent_since IS NOT NULL;
 
 -- When each limited thing was last done, newest first.
 CREATE TABLE allowances (

@@ -5,7 +5,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { Logger, run, type TaskList } from 'graphile-worker';
 
 import { mailWaitingAlerts, queueAlertMail } from './alert-mail/mail-alerts';
-import { mailCode } from './auth/codes';
+import { mailCode, queueUnsentCodes } from './auth/codes';
 import { removeIdleSessions } from './auth/sessions';
 import { welcomeBack } from './availability/inactive-periods';
 import { sweepPhotos } from './photos/sweep-photos';
@@ -16,6 +16,7 @@ import { expireRequests } from './requests/close-request';
 
 const CRONTAB = `
   * * * * * queue_alert_mail ?jobKey=queue_alert_mail
+  * * * * * queue_unsent_codes ?jobKey=queue_unsent_codes
   * * * * * expire_requests ?jobKey=expire_requests
   * * * * * welcome_back ?jobKey=welcome_back
   30 1 * * * tidy_up ?fill=1d
@@ -27,6 +28,7 @@ export function createTasks(services: Services): Tasks {
   const { mailer } = services;
   return {
     mail_code: ({ codeId }) => mailCode(scopeOf(services), mailer, codeId),
+    queue_unsent_codes: () => queueUnsentCodes(scopeOf(services)),
     queue_alert_mail: ({ batch }) => queueAlertMail(scopeOf(services), batch),
     mail_alerts: ({ userId }) => mailWaitingAlerts(scopeOf(services), mailer, userId),
     expire_requests: () => expireRequests(scopeOf(services)),

@@ -5,6 +5,7 @@ import { expect, test } from 'vitest';
 import { caller, times } from '../support/api';
 import { hoursFromNow } from '../support/places';
 import { serverForTests } from '../support/server';
+import { eventually } from '../support/surroundings';
 
 const server = await serverForTests({ TRUST_PROXY: '127.0.0.1' });
 const { guest } = server;
@@ -173,4 +174,25 @@ test('a corrected address needs the password, voids old codes and gets a new one
   expect(await confirmWith(user, oldCode)).toBe(400);
   expect(await confirmWith(user, newCode)).toBe(204);
   expect(await user.get('/me')).toMatchObject({ email, emailConfirmed: true });
+});
+
+test('a code whose job was lost is mailed by the timed sweep, and only once', async () => {
+  const codeJobs = "FROM graphile_worker.jobs WHERE task_identifier = 'mail_code'";
+  await server.stopSmtp();
+  const client = await server.client();
+  await eventually(async () => {
+    await server.query(`SELECT graphile_worker.complete_jobs(ARRAY(SELECT id ${codeJobs}))`);
+    return (await server.query(`SELECT ${codeJobs}`)).length === 0;
+  });
+  await server.startSmtp();
+
+  server.setTime(Date.now() + 60_000);
+  await server.runJob('queue_unsent_codes');
+  const code = await server.nextCode(client.email);
+  const drained = async () => (await server.query(`SELECT ${codeJobs}`)).length === 0;
+  await eventually(drained);
+  await server.runJob('queue_unsent_codes');
+  await eventually(drained);
+  expect(server.inbox.filter(({ to }) => to === client.email)).toEqual([]);
+  expect((await client.call('POST', '/auth/email/confirm', { code })).status).toBe(204);
 });

@@ -15,6 +15,16 @@ import { hashSecret, secretMatches } from './hashing';
 
 const MAX_TRIES = 5;
 
+const queueCode = (scope: Scope, codeId: string): Promise<void> =>
+  addJob(scope, 'mail_code', { codeId }, { key: `mail_code:${codeId}`, urgent: true });
+
+/** Replaces the jobs that died with their server or backed off during an outage. */
+export async function queueUnsentCodes(scope: Scope): Promise<void> {
+  const unsent = await scope.db.rows<{ id: string }>(sql`
+    SELECT id FROM email_codes WHERE unsent_since < ${scope.now}::timestamptz - interval '30 seconds'`);
+  for (const { id } of unsent) await queueCode(scope, id);
+}
+
 /** Voids the previous code of this purpose and queues a new one. */
 export function requestCode(outer: Scope, userId: string, purpose: CodePurpose): Promise<void> {
   return inTransaction(outer, async (scope) => {
@@ -24,8 +34,9 @@ export function requestCode(outer: Scope, userId: string, purpose: CodePurpose):
       sql`DELETE FROM email_codes WHERE user_id = ${userId} AND purpose = ${purpose}`,
     );
     const { id } = await scope.db.one<{ id: string }>(sql`
-      INSERT INTO email_codes (user_id, purpose) VALUES (${userId}, ${purpose}) RETURNING id`);
-    await addJob(scope, 'mail_code', { codeId: id }, { urgent: true });
+      INSERT INTO email_codes (user_id, purpose, unsent_since)
+      VALUES (${userId}, ${purpose}, ${scope.now}) RETURNING id`);
+    await queueCode(scope, id);
   });
 }
 
@@ -38,9 +49,11 @@ export async function mailCode({ db, now }: Scope, mailer: Mailer, codeId: strin
   const order = await db.first<{ email: string; language: Language; purpose: CodePurpose }>(sql`
     UPDATE email_codes c
     SET code_hash = ${await hashSecret(code)}, expires_at = ${new Date(now.getTime() + CODE_MINUTES * 60_000)}
-    FROM profiles p WHERE c.id = ${codeId} AND p.id = c.user_id
+    FROM profiles p WHERE c.id = ${codeId} AND c.unsent_since IS NOT NULL AND p.id = c.user_id
     RETURNING p.email, p.language, c.purpose`);
-  if (order) await mailer.send(codeMail({ ...order, code }));
+  if (!order) return;
+  await mailer.send(codeMail({ ...order, code }));
+  await db.run(sql`UPDATE email_codes SET unsent_since = NULL WHERE id = ${codeId}`);
 }
 
 /** Runs `work` in the transaction that uses the code up. A try counts whatever comes of it. */

@@ -11,6 +11,7 @@ export interface AlertBatch {
 
 export interface JobPayloads {
   mail_code: { codeId: string };
+  queue_unsent_codes: object;
   queue_alert_mail: { batch?: AlertBatch };
   mail_alerts: { userId: string };
   expire_requests: object;
