@@ -48,6 +48,7 @@ CREATE TABLE installers (
 CREATE INDEX installers_near ON installers USING gist (position);
 CREATE INDEX installers_near_county ON installers USING gist (county_code, position);
 CREATE INDEX installers_near_city ON installers USING gist (city, position);
+CREATE INDEX installers_near_elsewhere ON installers USING gist (position, (county_code || city));
 CREATE INDEX installers_near_thermal ON installers USING gist (position)
   WHERE categories @> '{thermal}';
 CREATE INDEX installers_near_sanitary ON installers USING gist (position)

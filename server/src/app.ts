@@ -1,14 +1,11 @@
 /** Assembles the HTTP and WebSocket app from its features. */
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { fastify, type FastifyInstance, LogController } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
+import { z } from 'zod';
 
 import manifest from '../package.json';
 import { accountRoutes } from './account/routes';
@@ -59,7 +56,11 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     frameworkErrors: sendError,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  // The type provider's own serializer cannot use a compiled schema.
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    const compiled = z.compile(schema);
+    return (reply) => JSON.stringify(compiled.parse(reply));
+  });
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw new Refusal('not_found');
@@ -71,7 +72,9 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     done();
   });
 
-  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  // Not @fastify/helmet, which builds this anew for each call.
+  const secure = helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
   await app.register(cors, {
     origin: config.CORS_ORIGIN,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

@@ -6,8 +6,9 @@ import { covers, hasAnyOf, isNoFurther, isWithin, positionOf } from '../installe
 
 function placeFilters({ countyCode, city, based }: SearchQuery): Sql[] {
   if (!city) return countyCode ? [sql`i.county_code = ${countyCode}`] : [];
-  const basedThere = sql`i.city = ${city.name} AND i.county_code = ${city.countyCode}`;
-  return based === 'there' ? [basedThere] : [sql`NOT (${basedThere})`, covers(city)];
+  return based === 'there'
+    ? [sql`i.city = ${city.name} AND i.county_code = ${city.countyCode}`]
+    : [sql`i.county_code || i.city <> ${city.countyCode + city.name}`, covers(city)];
 }
 
 function distanceFilters({ origin, radiusKm, sort }: SearchQuery): Sql[] {
@@ -22,7 +23,13 @@ function distanceFilters({ origin, radiusKm, sort }: SearchQuery): Sql[] {
   ];
 }
 
+function categoryFilters({ categories, based }: SearchQuery): Sql[] {
+  if (categories.length === 0) return [];
+  const offered = hasAnyOf(categories);
+  // IS TRUE hides the category's index, which could not skip a large city's own installers.
+  return [based === 'elsewhere' ? sql`(${offered}) IS TRUE` : offered];
+}
+
 export function searchFilters(query: SearchQuery): Sql[] {
-  const categoryFilters = query.categories.length > 0 ? [hasAnyOf(query.categories)] : [];
-  return [...categoryFilters, ...placeFilters(query), ...distanceFilters(query)];
+  return [...categoryFilters(query), ...placeFilters(query), ...distanceFilters(query)];
 }

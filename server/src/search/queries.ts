@@ -24,6 +24,7 @@ async function rankedCards(
   { origin, cursor, limit }: CardsQuery,
   sort: Sort,
   filters: Sql[],
+  replan = false,
 ): Promise<Page<InstallerCard>> {
   const byRating = sort === 'rating';
   const rank = byRating ? sql`i.rating_rank` : sql`0::bigint`;
@@ -47,7 +48,7 @@ async function rankedCards(
         ) tied ORDER BY rank, chord, id LIMIT ${fetched}
       ) i JOIN profiles p USING (id)
       ORDER BY i.rank, i.chord, i.id`,
-    { replan: byRating },
+    { replan },
   );
   return toPage(
     rows,
@@ -58,7 +59,9 @@ async function rankedCards(
 }
 
 export function searchInstallers(scope: Scope, query: SearchQuery): Promise<Page<InstallerCard>> {
-  return rankedCards(scope, query, query.sort, searchFilters(query));
+  // For these, the best index depends on how crowded the place is.
+  const replan = query.sort === 'rating' || query.based === 'elsewhere';
+  return rankedCards(scope, query, query.sort, searchFilters(query), replan);
 }
 
 export function topRated(scope: Scope, query: CardsQuery): Promise<Page<InstallerCard>> {
