@@ -17,7 +17,7 @@ const ro = {
     why: 'Primești acest e-mail pentru că notificarea nu a putut fi afișată pe telefonul tău.',
   },
   open: {
-    hint: 'Dacă aplicația nu se deschide singură, apasă butonul de pe telefonul pe care este instalată.',
+    hint: 'Dacă aplicația nu se deschide singură, intră pe această pagină de pe telefonul cu Racord și apasă butonul.',
   },
   unsubscribe: {
     action: 'Oprește alertele pe e-mail',

@@ -81,7 +81,7 @@ export const accounts = {
   },
   about: {
     title: 'Despre',
-    text: 'Racord te leagă de instalatorii din apropiere, oriunde în România.',
+    text: 'Racord te pune în legătură cu instalatorii din apropiere, oriunde în România.',
     version: 'Versiunea {{version}}',
     credits: 'Surse și licențe',
     places: {
@@ -101,10 +101,10 @@ export const accounts = {
     more_one: 'și încă o notificare',
     more_few: 'și încă {{count}} notificări',
     more_other: 'și încă {{count}} de notificări',
-    empty: 'Nicio notificare încă',
+    empty: 'Nu ai încă notificări',
     emptyHint: 'Aici afli de cereri, oferte și recenzii, de îndată ce apar.',
     unconfirmed: 'E-mailul nu este confirmat, așa că nu primești alerte cu aplicația închisă.',
-    notPermitted: 'Telefonul nu are voie să îți arate notificări de la Racord.',
+    notPermitted: 'Notificările Racord sunt oprite pe acest telefon.',
     permit: 'Permite notificările',
     mailOff: 'Alertele pe e-mail sunt oprite, așa că nu afli de cereri cu aplicația închisă.',
     turnMailOn: 'Pornește alertele pe e-mail',

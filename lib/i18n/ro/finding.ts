@@ -60,7 +60,7 @@ export const finding = {
       wholeCounty: 'Niciun instalator potrivit din {{city}}',
       anyPlace: 'Niciun instalator potrivit din {{county}}',
       anyCategory: 'Niciun instalator pentru {{categories}}',
-      noFilters: 'Niciun instalator nu trece de toate filtrele',
+      noFilters: 'Niciun instalator nu corespunde filtrelor',
     },
     wayOut: {
       fromCity: 'Măsoară de la {{place}}',
@@ -77,7 +77,7 @@ export const finding = {
     apply: 'Aplică',
     reset: 'Resetează',
     remove: 'Șterge filtrul {{filter}}',
-    sort: { distance: 'Cei mai apropiați', rating: 'Cei mai apreciați' },
+    sort: { distance: 'Cei mai apropiați', rating: 'Cel mai bine cotați' },
     distance: 'Distanță',
     anyDistance: 'Oricare',
     within: 'Până la {{km}} km',
@@ -91,7 +91,7 @@ export const finding = {
     tab: { about: 'Despre', reviews: 'Recenzii' },
     rating: 'Notă',
     distance: 'Distanță',
-    unrated: 'Fără recenzii încă',
+    unrated: 'Fără recenzii',
     reviews_one: 'o recenzie',
     reviews_few: '{{count}} recenzii',
     reviews_other: '{{count}} de recenzii',
@@ -113,7 +113,7 @@ export const finding = {
   favourites: {
     add: 'Adaugă la favoriți',
     remove: 'Scoate de la favoriți',
-    empty: 'Niciun favorit încă',
+    empty: 'Nu ai încă favoriți',
     hint: 'Apasă inima de pe un profil ca să ai instalatorul mereu la îndemână.',
   },
 };
