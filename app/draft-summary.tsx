@@ -6,12 +6,18 @@ import { DraftFrame } from '@/components/requests/draft-frame';
 import { ReachPreview } from '@/components/requests/reach-preview';
 import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form';
+import { LeaveGuard } from '@/components/ui/leave-guard';
+import { Sheet } from '@/components/ui/overlay';
 import { ActionRow, RowGroup } from '@/components/ui/rows';
+import { Loading } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { useDevice } from '@/context/DeviceContext';
 import { useDraftStep } from '@/hooks/use-draft-step';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useSubmitDraft } from '@/hooks/use-submit-draft';
 import { useWords } from '@/hooks/use-words';
 import { useProfile } from '@/lib/api/account';
+import { discardDraft, hasWork } from '@/lib/draft/state';
 import { firstOpenStep } from '@/lib/draft/steps';
 import { fullAddress } from '@/lib/places';
 import type { DraftStep, ScreenProps } from '@/lib/routes';
@@ -24,8 +30,10 @@ export default function DraftSummaryScreen({ navigation }: ScreenProps<'DraftSum
   const { category, pin, window, photos, editing } = draft;
   const lacksPhone = useProfile().data?.phone === null;
   const { control, whenValid } = useSchemaForm(phoneField, { phone: draft.phone }, change);
-  const post = useSubmitDraft(draftId);
+  const { post, callOff } = useSubmitDraft(draftId);
+  const { photoFiles } = useDevice();
   const sent = photos.filter(({ photoId }) => photoId).length;
+  const photosSent = t('draft.summary.photosSent', { sent, total: photos.length });
   const revisit = (step: DraftStep): void => navigation.push(step, { draftId, fromSummary: true });
 
   function submit(): void {
@@ -78,11 +86,7 @@ export default function DraftSummaryScreen({ navigation }: ScreenProps<'DraftSum
           icon="image-multiple-outline"
           tone={sent < photos.length ? 'warning' : 'brand'}
           label={t('draft.summary.photos')}
-          detail={
-            photos.length > 0
-              ? t('draft.summary.photosSent', { sent, total: photos.length })
-              : t('draft.summary.noPhotos')
-          }
+          detail={photos.length > 0 ? photosSent : t('draft.summary.noPhotos')}
           onPress={() => revisit('DraftDescription')}
         />
         <ActionRow
@@ -98,6 +102,16 @@ export default function DraftSummaryScreen({ navigation }: ScreenProps<'DraftSum
           onPress={() => revisit('DraftWindow')}
         />
       </RowGroup>
+      {editing && (
+        <LeaveGuard when={hasWork(draft)} onLeave={() => discardDraft(photoFiles, draftId)} />
+      )}
+      {/* It covers the draft, since a change made now would miss the post. */}
+      {post.isPending && (
+        <Sheet title={t('draft.summary.sending')} onClose={callOff}>
+          <Loading />
+          {sent < photos.length && <Text centred>{photosSent}</Text>}
+        </Sheet>
+      )}
     </DraftFrame>
   );
 }

@@ -5,6 +5,7 @@ import { Awaiting } from '@/components/data/awaiting';
 import { PagedList } from '@/components/data/paged-list';
 import { CallButton } from '@/components/installers/call-button';
 import { HeartButton } from '@/components/installers/heart-button';
+import { InstallerSummary } from '@/components/installers/installer-item';
 import { ProfileAbout, ProfileHead } from '@/components/installers/profile-parts';
 import { ReviewItem } from '@/components/reviews/review-item';
 import { BackHeader } from '@/components/ui/header';
@@ -16,8 +17,10 @@ import { EmptyState } from '@/components/ui/states';
 import { useNow } from '@/hooks/use-now';
 import { useWords } from '@/hooks/use-words';
 import { stillThere } from '@/lib/api/cache';
+import { codeOf } from '@/lib/api/failure';
 import { useInstaller, useReviews } from '@/lib/api/installers';
 import type { ScreenProps } from '@/lib/routes';
+import { seenFrom, useLastResults } from '@/lib/search/last-results';
 import { useOrigin } from '@/lib/search/state';
 
 const PARTS = ['about', 'reviews'] as const;
@@ -72,12 +75,16 @@ function ProfileBody({
 export default function InstallerProfileScreen({ route }: ScreenProps<'Installer'>): ReactNode {
   const { t } = useWords();
   const { id, saveOnArrival, atReviews } = route.params;
-  const read = useInstaller(id, useOrigin());
+  const origin = useOrigin();
+  const read = useInstaller(id, origin);
   const installer = stillThere(read);
-  const footer = installer && (
+  // With a voice signal but no data, the card from the last search is enough to call.
+  const saved = useLastResults(({ cards }) => cards.find((card) => card.id === id));
+  const card = installer ?? (codeOf(read.error) === 'not_found' ? undefined : saved);
+  const footer = card && (
     <Row gap="md">
       <HeartButton id={id} saveOnArrival={saveOnArrival} />
-      <CallButton phone={installer.phone} disabled={installer.inactiveUntil !== null} />
+      <CallButton phone={card.phone} disabled={card.inactiveUntil !== null} />
     </Row>
   );
   return (
@@ -86,6 +93,7 @@ export default function InstallerProfileScreen({ route }: ScreenProps<'Installer
         <ProfileBody installer={installer} atReviews={atReviews} />
       ) : (
         <Scroller>
+          {card && <InstallerSummary installer={seenFrom(origin, card)} />}
           <Awaiting read={read} gone={t('installer.gone', { returnObjects: true })} />
         </Scroller>
       )}

@@ -7,7 +7,7 @@ import { AlertBanner } from '@/components/alerts/alert-banner';
 import { AlertListener } from '@/components/alerts/alert-listener';
 import { UnderOverlays } from '@/components/ui/overlay';
 import { firstScreens } from '@/lib/auth/first-screens';
-import { useAccount } from '@/lib/auth/session';
+import { useAccount, useSession } from '@/lib/auth/session';
 import type { Routes } from '@/lib/routes';
 import { navigationTheme } from '@/lib/theme';
 
@@ -41,7 +41,7 @@ import WelcomeScreen from './welcome';
 
 const Stack = createNativeStackNavigator<Routes>();
 
-const idOf = ({ params }: { params: { id: string } }): string => params.id;
+const forgetHeading = (): void => useSession.setState({ heading: undefined });
 
 export function Navigator(): ReactNode {
   const role = useAccount()?.role;
@@ -58,14 +58,18 @@ export function Navigator(): ReactNode {
         <UnderOverlays>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="Installer" component={InstallerProfileScreen} getId={idOf} />
+            <Stack.Screen name="Installer" component={InstallerProfileScreen} />
             <Stack.Screen name="TopRated" component={TopRatedScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
             {!role && (
               <>
                 <Stack.Screen name="Welcome" component={WelcomeScreen} />
-                <Stack.Screen name="SignIn" component={SignInScreen} />
+                <Stack.Screen
+                  name="SignIn"
+                  component={SignInScreen}
+                  listeners={{ beforeRemove: forgetHeading }}
+                />
                 <Stack.Screen name="SignUpRole" component={SignUpRoleScreen} />
                 <Stack.Screen name="SignUpDetails" component={SignUpDetailsScreen} />
                 <Stack.Screen name="PasswordForgot" component={PasswordForgotScreen} />
@@ -77,7 +81,6 @@ export function Navigator(): ReactNode {
                 <Stack.Screen
                   name="Request"
                   component={role === 'client' ? RequestClientScreen : RequestInstallerScreen}
-                  getId={idOf}
                 />
                 <Stack.Screen name="Notifications" component={NotificationsScreen} />
                 <Stack.Screen name="EmailConfirm" component={EmailConfirmScreen} />

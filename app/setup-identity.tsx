@@ -1,6 +1,6 @@
 import { LIMITS } from '@racord/domain/limits';
 import { INSTALLER_KINDS } from '@racord/domain/schemas/installers';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { LeavingRows } from '@/components/account/leaving-rows';
 import { AvatarField } from '@/components/photos/avatar-field';
@@ -13,7 +13,7 @@ import { useAvatarUpload } from '@/hooks/use-avatar-upload';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useWords } from '@/hooks/use-words';
 import { useAccount } from '@/lib/auth/session';
-import { changeSetup, hasEdits, identityFields, useSetup } from '@/lib/installer-setup';
+import { changeSetup, clearSetup, hasEdits, identityFields, useSetup } from '@/lib/installer-setup';
 import { type ScreenProps, SETUP_STEPS } from '@/lib/routes';
 
 export default function SetupIdentityScreen({
@@ -23,7 +23,6 @@ export default function SetupIdentityScreen({
   const isNew = !useAccount()?.isPublished;
   const setup = useSetup();
   const { displayName, companyName, phone, kind, photoUrl } = setup;
-  const [atStart] = useState(setup);
   const avatar = useAvatarUpload(changeSetup);
   const { control, whenValid } = useSchemaForm(
     identityFields,
@@ -70,7 +69,7 @@ export default function SetupIdentityScreen({
         label={t('account.phone')}
         hint={t('setup.phoneIsPublic')}
       />
-      {isNew ? <LeavingRows /> : <LeaveGuard when={hasEdits(atStart, setup)} />}
+      {isNew ? <LeavingRows /> : <LeaveGuard when={hasEdits(setup)} onLeave={clearSetup} />}
     </StepScreen>
   );
 }

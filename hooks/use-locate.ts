@@ -14,7 +14,10 @@ export interface Locator {
 }
 
 /** Reports silence after 8 seconds, but still takes a position that comes later. */
-export function useLocate(onFound: (position: Point) => void, onProblem?: () => void): Locator {
+export function useLocate(
+  onFound: (position: Point) => void,
+  onProblem?: (problem: LocationProblem) => void,
+): Locator {
   const [state, setState] = useState<LocationProblem | 'locating'>();
   const attempt = useRef<object>(undefined);
 
@@ -25,7 +28,7 @@ export function useLocate(onFound: (position: Point) => void, onProblem?: () => 
     const report = (outcome: Point | LocationProblem): void => {
       if (attempt.current !== mine) return;
       setState(typeof outcome === 'string' ? outcome : undefined);
-      if (typeof outcome === 'string') onProblem?.();
+      if (typeof outcome === 'string') onProblem?.(outcome);
       else onFound(outcome);
     };
     setState('locating');

@@ -1,6 +1,6 @@
 import type { Place } from '@racord/domain/places/register';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { measureFromDevice, measureFromPlace, useSearch } from '@/lib/search/state';
 
@@ -18,12 +18,16 @@ interface OriginChoice {
 /** Follows the phone's position unless a place was chosen, and asks for a place when there is none. */
 export function useOriginChoice(): OriginChoice {
   const [asking, setAsking] = useState(false);
+  const hasAnswered = useRef(false);
   const locator = useLocate(
     (position) => {
+      hasAnswered.current = true;
       measureFromDevice(position);
       setAsking(false);
     },
-    () => {
+    (problem) => {
+      // Indoors a later reading can time out, which is no reason to drop a working search.
+      if (problem === 'silent' && hasAnswered.current) return;
       // Offline, the last position still gives the saved results their distances.
       if (useSearch.getState().origin?.fromDevice && onlineManager.isOnline())
         useSearch.setState({ origin: undefined });

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import type { PagedRead } from '@/lib/api/cache';
 import { useInstallerSearch, useVisitingInstallers } from '@/lib/api/installers';
-import { remeasure, rememberResults, useLastResults } from '@/lib/search/last-results';
+import { rememberResults, searchAmong, useLastResults } from '@/lib/search/last-results';
 import type { Search } from '@/lib/search/state';
 
 import { useOnline } from './use-online';
@@ -32,12 +32,13 @@ export function useSearchResults(search: Search): SearchResults {
     if (locals) rememberResults([...locals, ...(visitors ?? [])]);
   }, [locals, visitors]);
 
-  const saved = !locals && (!online || localRead.isError) && cards.length > 0;
+  const fallback = !locals && (!online || localRead.isError) ? searchAmong(cards, search) : [];
+  const saved = fallback.length > 0;
   const refetch: PagedRead<InstallerCard>['refetch'] = () =>
     localRead.refetch().then(() => visitorRead.refetch());
   return {
     read: visitorsFollow ? { ...visitorRead, refetch } : localRead,
-    locals: saved ? remeasure(cards, search) : locals,
+    locals: saved ? fallback : locals,
     visitors: visitors ?? [],
     saved,
   };

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 import { useDevice } from '@/context/DeviceContext';
 import { changeProfile } from '@/lib/api/account';
 import { type Change, useChange } from '@/lib/api/cache';
 import { discardDraft } from '@/lib/draft/state';
-import { submitDraft } from '@/lib/draft/submit';
+import { finishUploads, submitDraft } from '@/lib/draft/submit';
 import type { Navigation } from '@/lib/routes';
 
 import { useNotificationPermission } from './use-notification-permission';
@@ -12,13 +13,27 @@ import { useNotificationPermission } from './use-notification-permission';
 /** The drafts on their way. A second tap can land before the button has been redrawn as busy. */
 const sending = new Set<string>();
 
+interface Submission {
+  post: Change<{ phone?: string }>;
+  /** Set while the post waits for photos, and can still be called off. */
+  callOff: (() => void) | undefined;
+}
+
 /** Posts a draft, with the phone that the account lacked if one is given, and opens the request. */
-export function useSubmitDraft(draftId: string): Change<{ phone?: string }> {
+export function useSubmitDraft(draftId: string): Submission {
   const { photoFiles } = useDevice();
   const navigation = useNavigation<Navigation>();
   const permission = useNotificationPermission();
+  const [callOff, setCallOff] = useState<() => void>();
+
+  const waitForPhotos = (): Promise<boolean> =>
+    new Promise<boolean>((resolve, reject) => {
+      setCallOff(() => () => resolve(false));
+      finishUploads(photoFiles, draftId).then(() => resolve(true), reject);
+    }).finally(() => setCallOff(undefined));
 
   async function submit(phone?: string): Promise<void> {
+    if (!(await waitForPhotos())) return;
     if (phone) await changeProfile({ phone });
     const { id } = await submitDraft(photoFiles, draftId);
     navigation.reset({
@@ -31,12 +46,13 @@ export function useSubmitDraft(draftId: string): Change<{ phone?: string }> {
     permission.offerOnce();
   }
 
-  return useChange(
-    async ({ phone }) => {
+  const post = useChange(
+    async ({ phone }: { phone?: string }) => {
       if (sending.has(draftId)) return;
       sending.add(draftId);
       await submit(phone).finally(() => sending.delete(draftId));
     },
     { refreshes: ['requests'] },
   );
+  return { post, callOff };
 }

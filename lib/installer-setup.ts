@@ -6,7 +6,7 @@ import { installerFields, type InstallerProfile } from '@racord/domain/schemas/i
 import type { Pin } from '@racord/domain/schemas/location';
 
 import { pinOf } from './places';
-import type { SetupStep } from './routes';
+import { type Destination, SETUP_STEPS, type SetupStep } from './routes';
 import { createSavedStore } from './saved-state';
 
 export interface AvatarChoice {
@@ -15,9 +15,11 @@ export interface AvatarChoice {
   photoId?: string | null;
 }
 
-export interface Setup extends AvatarChoice {
+interface Setup extends AvatarChoice {
   /** The furthest step reached; unset until the fields have been filled in from the account. */
   step?: SetupStep;
+  /** In an edit, the content that it began with. */
+  unedited?: string;
   displayName: string;
   kind: InstallerProfile['kind'];
   companyName: string | null;
@@ -56,17 +58,27 @@ export function clearSetup(): void {
   useSetup.setState(BLANK, true);
 }
 
-export function hasEdits(before: Setup, after: Setup): boolean {
-  return JSON.stringify({ ...before, step: after.step }) !== JSON.stringify(after);
+const contentOf = ({ step, unedited, ...content }: Setup): string => JSON.stringify(content);
+
+export const hasEdits = (setup: Setup): boolean =>
+  setup.unedited !== undefined && setup.unedited !== contentOf(setup);
+
+/** Fills the first step in from the account, unless the steps are under way. */
+export function beginSetup({ displayName, photoUrl, phone }: Profile | InstallerProfile): void {
+  if (useSetup.getState().step) return;
+  changeSetup({ step: 'SetupIdentity', displayName, photoUrl, phone: formatPhone(phone ?? '') });
 }
 
-/** Fills the steps in from a new account or a published profile, unless they are under way. */
-export function beginSetup(source: Profile | InstallerProfile): void {
-  if (useSetup.getState().step) return;
-  const { displayName, photoUrl, phone } = source;
-  changeSetup({ step: 'SetupIdentity', displayName, photoUrl, phone: formatPhone(phone ?? '') });
-  if ('categories' in source) {
-    const { kind, companyName, categories, description, radiusKm } = source;
-    changeSetup({ kind, companyName, categories, description, radiusKm, pin: pinOf(source) });
-  }
+/** Fills the steps in from a published profile, unless an edit of it was interrupted. */
+export function beginEdit(published: InstallerProfile): void {
+  if (hasEdits(useSetup.getState())) return;
+  const { kind, companyName, categories, description, radiusKm } = published;
+  clearSetup();
+  beginSetup(published);
+  changeSetup({ kind, companyName, categories, description, radiusKm, pin: pinOf(published) });
+  changeSetup({ unedited: contentOf(useSetup.getState()) });
+}
+
+export function setupScreens(upTo: SetupStep = 'SetupIdentity'): Destination[] {
+  return SETUP_STEPS.slice(0, SETUP_STEPS.indexOf(upTo) + 1).map((name) => ({ name }));
 }

@@ -91,7 +91,7 @@ export default function OpportunitiesTab(): ReactNode {
               action={
                 installer && {
                   label: t('opportunities.widen'),
-                  onPress: () => go.editInstaller(installer),
+                  onPress: () => go.editInstaller(installer, 'SetupServices'),
                 }
               }
             />

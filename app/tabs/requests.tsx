@@ -6,8 +6,8 @@ import { PagedList } from '@/components/data/paged-list';
 import { TabHeader } from '@/components/navigation/tab-header';
 import { RequestItem } from '@/components/requests/request-parts';
 import { StatusBadge } from '@/components/requests/status-badge';
+import { UnsentDrafts } from '@/components/requests/unsent-drafts';
 import { Badge } from '@/components/ui/labels';
-import { ActionRow, RowGroup } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
 import { EmptyState } from '@/components/ui/states';
@@ -15,7 +15,7 @@ import { useGo } from '@/hooks/use-go';
 import { useWords } from '@/hooks/use-words';
 import { useOwnRequests } from '@/lib/api/requests';
 import { useAccount } from '@/lib/auth/session';
-import { NEW_DRAFT, useDraft } from '@/lib/draft/state';
+import { NEW_DRAFT } from '@/lib/draft/state';
 
 const GROUPS = ['open', 'assigned', 'closed'] as const;
 const CLOSED = ['completed', 'cancelled', 'expired'] as const;
@@ -37,7 +37,6 @@ function Badges({ request }: { request: ClientRequest }): ReactNode {
 function OwnRequests(): ReactNode {
   const { t } = useWords();
   const go = useGo();
-  const { category, title } = useDraft(NEW_DRAFT);
   const [group, setGroup] = useState<(typeof GROUPS)[number]>('open');
   const read = useOwnRequests(group === 'closed' ? CLOSED : [group]);
   const write = (): void => go.openDraft(NEW_DRAFT);
@@ -49,16 +48,7 @@ function OwnRequests(): ReactNode {
         labelOf={(option) => t(`myRequests.group.${option}`)}
         onChange={setGroup}
       />
-      {category && (
-        <RowGroup>
-          <ActionRow
-            icon="pencil-outline"
-            label={t('myRequests.continueDraft')}
-            detail={title || t(`category.${category}`)}
-            onPress={write}
-          />
-        </RowGroup>
-      )}
+      <UnsentDrafts />
     </>
   );
   return (

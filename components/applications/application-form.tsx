@@ -4,13 +4,16 @@ import type { ReactNode } from 'react';
 
 import { FormSheet } from '@/components/data/form-sheet';
 import { FormField } from '@/components/ui/form';
-import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useSavedForm } from '@/hooks/use-saved-form';
 import { useWords } from '@/hooks/use-words';
 import { useApply } from '@/lib/api/applications';
 
 export function ApplicationForm({ requestId }: { requestId: string }): ReactNode {
   const { t } = useWords();
-  const form = useSchemaForm(typedApplication, { message: '', priceEstimateRon: '' });
+  const form = useSavedForm(`application:${requestId}`, typedApplication, {
+    message: '',
+    priceEstimateRon: '',
+  });
   return (
     <FormSheet
       form={form}

@@ -1,16 +1,16 @@
 import { type ReactNode, useState } from 'react';
-import { type FieldValues, useFormState } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 
 import { Button } from '@/components/ui/button';
 import { FormRefusal } from '@/components/ui/form';
 import { LeaveGuard } from '@/components/ui/leave-guard';
 import { Sheet } from '@/components/ui/overlay';
-import type { SchemaForm } from '@/hooks/use-schema-form';
+import type { SavedForm } from '@/hooks/use-saved-form';
 import type { Change } from '@/lib/api/cache';
 import { showToast } from '@/lib/toasts';
 
 interface Props<Typed extends FieldValues, Valid> {
-  form: SchemaForm<Typed, Valid>;
+  form: SavedForm<Typed, Valid>;
   change: Change<Valid>;
   words: { open: string; send: string; sent: string };
   children: ReactNode;
@@ -24,9 +24,9 @@ export function FormSheet<Typed extends FieldValues, Valid>({
   children,
 }: Props<Typed, Valid>): ReactNode {
   const [open, setOpen] = useState(false);
-  const { isDirty } = useFormState({ control: form.control });
   const send = form.sendWith(change, () => {
     setOpen(false);
+    form.forget();
     showToast(words.sent);
   });
   return (
@@ -37,7 +37,7 @@ export function FormSheet<Typed extends FieldValues, Valid>({
         busy={change.isSuccess}
         onPress={() => setOpen(true)}
       />
-      <LeaveGuard when={isDirty && !change.isSuccess} />
+      <LeaveGuard when={form.hasInput} onLeave={form.forget} />
       {open && (
         <Sheet
           title={words.open}

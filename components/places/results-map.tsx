@@ -38,6 +38,8 @@ interface Props<Item> {
   pointOf: (item: Item) => Point | null;
   /** Draws each point as an area. */
   areaKm?: number;
+  /** How many of the first points are in view; all of them if left out. */
+  inView?: number;
   describe: (group: [Item, ...Item[]]) => { text: string; label: string };
   /** `leave` closes the sheet, before going to another screen. */
   renderItem: (item: Item, leave: () => void) => ReactNode;
@@ -51,6 +53,7 @@ export function ResultsMap<Item>({
   home,
   pointOf,
   areaKm,
+  inView,
   describe,
   renderItem,
 }: Props<Item>): ReactNode {
@@ -67,7 +70,7 @@ export function ResultsMap<Item>({
       <Column fill>
         {Map && (
           <Map
-            bounds={boundsOf([home, ...groups.map(({ point }) => point)])}
+            bounds={boundsOf([home, ...groups.slice(0, inView).map(({ point }) => point)])}
             circles={
               areaKm
                 ? groups.map(({ point }) => ({ centre: point, radiusKm: areaKm }))

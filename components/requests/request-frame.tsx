@@ -1,6 +1,6 @@
 import type { ClientRequest, InstallerRequest } from '@racord/domain/schemas/requests';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { Awaiting } from '@/components/data/awaiting';
 import { BackHeader } from '@/components/ui/header';
@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/screen';
 import { Scroller } from '@/components/ui/scroller';
 import { useWords } from '@/hooks/use-words';
 import { stillThere } from '@/lib/api/cache';
+import { markRequestRead } from '@/lib/api/notifications';
 import { useRequest } from '@/lib/api/requests';
 
 interface Props<View> {
@@ -25,6 +26,9 @@ export function RequestFrame<View extends ClientRequest | InstallerRequest>({
   const { t } = useWords();
   const read = useRequest<View>(id, useIsFocused());
   const request = stillThere(read);
+  useEffect(() => {
+    if (read.isSuccess) markRequestRead(id);
+  }, [read.isSuccess, id]);
   return (
     <Screen header={<BackHeader title={t('request.title')} />} footer={request && footer(request)}>
       <Scroller>

@@ -6,7 +6,7 @@ import { Controller } from 'react-hook-form';
 import { FormSheet } from '@/components/data/form-sheet';
 import { Field } from '@/components/ui/field';
 import { FormField } from '@/components/ui/form';
-import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useSavedForm } from '@/hooks/use-saved-form';
 import { useWords } from '@/hooks/use-words';
 import { useWriteReview } from '@/lib/api/requests';
 
@@ -14,7 +14,7 @@ import { StarsInput } from './stars';
 
 export function ReviewForm({ requestId }: { requestId: string }): ReactNode {
   const { t } = useWords();
-  const form = useSchemaForm(reviewInput, { comment: '' });
+  const form = useSavedForm(`review:${requestId}`, reviewInput, { comment: '' });
   return (
     <FormSheet
       form={form}

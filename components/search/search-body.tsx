@@ -1,3 +1,4 @@
+import { LIMITS } from '@racord/domain/limits';
 import { monogram } from '@racord/domain/names';
 import { type ReactNode, useState } from 'react';
 
@@ -13,6 +14,9 @@ import { ActiveFilters } from './active-filters';
 import { CategoryStrip } from './category-strip';
 import { FilterSheet } from './filter-sheet';
 import { ResultsList } from './results-list';
+
+/** Until more are asked for. Fitting a whole page piles the nearest onto one spot. */
+const FIRST_IN_VIEW = 8;
 
 /** The Search tab once it knows where to measure from. */
 export function SearchBody({ search }: { search: Search }): ReactNode {
@@ -47,6 +51,7 @@ export function SearchBody({ search }: { search: Search }): ReactNode {
           read={results.read}
           items={found}
           home={search.origin}
+          inView={found.length > LIMITS.page.standard ? undefined : FIRST_IN_VIEW}
           pointOf={(installer) => installer}
           describe={({ 0: { displayName }, length: count }) =>
             count > 1

@@ -52,7 +52,7 @@ export function DayPicker({
       locale={language}
       label={label}
       startWeekOnMonday
-      inputEnabled={false}
+      allowEditing={false}
       startYear={earliest.year}
       endYear={earliest.year + 2}
       onDismiss={onClose}

@@ -10,9 +10,11 @@ interface Props {
   when: boolean;
   /** It has been saved and the screen should close. */
   done?: boolean;
+  /** The person chose to leave without saving. */
+  onLeave?: () => unknown;
 }
 
-export function LeaveGuard({ when, done }: Props): ReactNode {
+export function LeaveGuard({ when, done, onLeave }: Props): ReactNode {
   const { t } = useWords();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
@@ -28,7 +30,10 @@ export function LeaveGuard({ when, done }: Props): ReactNode {
       <Question
         danger
         words={t('common.leave', { returnObjects: true })}
-        action={() => navigation.dispatch(leaving)}
+        action={() => {
+          navigation.dispatch(leaving);
+          onLeave?.();
+        }}
         onClose={() => setLeaving(undefined)}
       />
     )

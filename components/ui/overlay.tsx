@@ -16,7 +16,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
 import { useWords } from '@/hooks/use-words';
-import { colors, radii, space } from '@/lib/theme';
+import { colors, radii, sizes, space } from '@/lib/theme';
 
 import { IconButton } from './button';
 import { BAR_TEXT_SCALE, TitleBar } from './header';
@@ -38,7 +38,8 @@ export function UnderOverlays({ children }: { children: ReactNode }): ReactNode 
 
 interface OverlayProps {
   title: string;
-  onClose: () => void;
+  /** Undefined while it cannot be closed. */
+  onClose: (() => void) | undefined;
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -50,7 +51,7 @@ function Overlay(props: OverlayProps): ReactNode {
 
 function Cover({ title, onClose, children }: OverlayProps): ReactNode {
   const [opacity] = useState(() => new Animated.Value(0));
-  const close = useEffectEvent(onClose);
+  const close = useEffectEvent(() => onClose?.());
 
   useEffect(() => {
     Animated.timing(opacity, { toValue: 1, duration: 150, useNativeDriver: true }).start();
@@ -86,7 +87,12 @@ function Cover({ title, onClose, children }: OverlayProps): ReactNode {
   );
 }
 
-export function FullOverlay({ title, onClose, footer, children }: OverlayProps): ReactNode {
+export function FullOverlay({
+  title,
+  onClose,
+  footer,
+  children,
+}: OverlayProps & { onClose: () => void }): ReactNode {
   return (
     <Overlay title={title} onClose={onClose}>
       <Screen header={<TitleBar title={title} onBack={onClose} />} footer={footer}>
@@ -113,7 +119,7 @@ export function Sheet({ title, onClose, footer, children }: OverlayProps): React
             <Text role="heading" variant="section" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
               {title}
             </Text>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            {onClose && <IconButton icon="close" label={t('common.close')} onPress={onClose} />}
           </Row>
           <Scroller snug>{children}</Scroller>
           {footer && (
@@ -135,6 +141,11 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  sheetTitle: { paddingTop: space.md, paddingLeft: space.lg, paddingRight: space.sm },
+  sheetTitle: {
+    minHeight: sizes.target + space.md,
+    paddingTop: space.md,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+  },
   sheetFooter: { paddingHorizontal: space.lg, paddingTop: space.sm },
 });

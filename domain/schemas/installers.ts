@@ -29,6 +29,7 @@ export type InstallerInput = z.output<typeof installerInput>;
 export const installerCard = z.object({
   id: z.string(),
   displayName: z.string(),
+  phone: z.string().nullable(),
   photoUrl: z.string().nullable(),
   categories: z.array(category),
   ratingAvg: z.number().nullable(),
@@ -49,7 +50,6 @@ export const installerProfile = installerCard.extend({
   kind: z.enum(INSTALLER_KINDS),
   companyName: z.string().nullable(),
   description: z.string(),
-  phone: z.string().nullable(),
   schedule: z.array(slot),
 });
 export type InstallerProfile = z.output<typeof installerProfile>;

@@ -41,4 +41,7 @@ export const alertPage = pageOf(alert).extend({ unreadCount: z.number() });
 export type AlertPage = z.output<typeof alertPage>;
 
 export const deliveredInput = z.object({ ids: z.array(id).max(LIMITS.page.max) });
-export const readInput = deliveredInput.partial().nullish();
+
+/** Each field narrows which alerts are marked; with neither, all are. */
+export const readInput = deliveredInput.extend({ requestId: id }).partial().nullish();
+export type ReadInput = NonNullable<z.output<typeof readInput>>;

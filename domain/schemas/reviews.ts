@@ -4,7 +4,7 @@ import { LIMITS } from '../limits';
 import { orBlank, text, timestamp } from './fields';
 
 export const reviewInput = z.object({
-  stars: z.int().min(1).max(5),
+  stars: z.int('no_stars').min(1).max(5),
   comment: orBlank(text(LIMITS.reviewComment)).optional(),
 });
 export type ReviewInput = z.output<typeof reviewInput>;

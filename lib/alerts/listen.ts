@@ -17,10 +17,8 @@ export function listenForAlerts(device: DeviceServices, token: string): () => vo
         void shareLanguage();
         return void refresh('notifications', 'requests');
       case 'notification.created':
-        return void refresh(
-          'notifications',
-          event.notification.type === 'review_received' ? 'installers' : 'requests',
-        );
+        if (event.notification.type === 'review_received') void refresh('installers');
+        return void refresh('notifications', 'requests');
       case 'application.updated':
         return void refresh('requests');
       case 'revoked':

@@ -1,7 +1,7 @@
 import { LIMITS } from '@racord/domain/limits';
-import type { Alert, AlertPage } from '@racord/domain/schemas/notifications';
+import type { Alert, AlertPage, ReadInput } from '@racord/domain/schemas/notifications';
 
-import { type Change, type PagedRead, useChange, usePages, useRead } from './cache';
+import { type Change, type PagedRead, refresh, useChange, usePages, useRead } from './cache';
 import { call } from './client';
 
 export function useAlerts(): PagedRead<Alert> {
@@ -15,11 +15,18 @@ export function useUnreadCount(): number {
   );
 }
 
-/** Without ids, marks them all. */
-export function useMarkRead(): Change<{ ids?: string[] }> {
+export function useMarkRead(): Change<ReadInput> {
   return useChange((body) => call('POST', '/notifications/read', { body }), {
     refreshes: ['notifications'],
   });
+}
+
+/** Nobody asked for this, so a failure shows no toast: the alerts just stay unread. */
+export function markRequestRead(requestId: string): void {
+  call('POST', '/notifications/read', { body: { requestId } }).then(
+    () => refresh('notifications'),
+    () => undefined,
+  );
 }
 
 export function fetchUnseenAlerts(cursor?: string): Promise<AlertPage> {

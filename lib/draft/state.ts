@@ -21,6 +21,8 @@ export interface Draft {
   editing?: string;
   /** The `Idempotency-Key`, drawn at the first try. */
   postKey?: string;
+  /** In an edit or a repost, the content that it began with. */
+  unedited?: string;
   category?: Category;
   title: string;
   description: string;
@@ -59,11 +61,17 @@ export async function discardDraft(files: PhotoFiles, id: string): Promise<void>
   await Promise.allSettled(photos.map(({ key }) => files.remove(key)));
 }
 
+const contentOf = ({ unedited, ...content }: Draft): string => JSON.stringify(content);
+
+/** It holds something that the person chose or typed. */
+export const hasWork = (draft: Draft | undefined): draft is Draft & { category: Category } =>
+  draft?.category !== undefined && draft.unedited !== contentOf(draft);
+
 /** Fills a draft in from a request, unless one is already under way, and gives its id. */
 export function draftFrom(request: ClientRequest, purpose: 'edit' | 'repost'): string {
   const id = `${purpose}:${request.id}`;
   const { category, title, description, address, windowStart, windowEnd } = request;
-  if (!useDrafts.getState().byId[id]) {
+  if (!hasWork(getDraft(id))) {
     changeDraft(id, {
       category,
       title,
@@ -77,6 +85,7 @@ export function draftFrom(request: ClientRequest, purpose: 'edit' | 'repost'): s
       })),
       ...(purpose === 'edit' && { editing: request.id, window: { windowStart, windowEnd } }),
     });
+    changeDraft(id, { unedited: contentOf(getDraft(id)) });
   }
   return id;
 }

@@ -21,8 +21,9 @@ export function firstOpenStep(draft: Draft, now: Date): DraftStep {
 /** The screens up to where a draft was left. Its one-tap window is counted afresh from now. */
 export function resumeDraft(draftId: string): Destination[] {
   const now = new Date();
-  const { preset } = getDraft(draftId);
+  const { preset, editing } = getDraft(draftId);
   if (preset) changeDraft(draftId, { window: presetWindow(preset, now) });
+  if (editing) return [{ name: 'DraftSummary', params: { draftId } }];
   const reached = DRAFT_STEPS.indexOf(firstOpenStep(getDraft(draftId), now));
   return DRAFT_STEPS.slice(0, reached + 1).map((name) => ({ name, params: { draftId } }));
 }

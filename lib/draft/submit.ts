@@ -14,12 +14,16 @@ import { useResizing } from './photos';
 import { changeDraft, getDraft } from './state';
 import { uploadMissing, useUploads } from './uploads';
 
-async function inputWithAllPhotos(files: PhotoFiles, draftId: string): Promise<RequestInput> {
+export async function finishUploads(files: PhotoFiles, draftId: string): Promise<void> {
   await useResizing.getState().done;
   await uploadMissing(files, draftId);
-  const draft = getDraft(draftId);
-  const failed = draft.photos.find(({ photoId }) => !photoId);
+  const failed = getDraft(draftId).photos.find(({ photoId }) => !photoId);
   if (failed) throw new CallFailure(codeOf(useUploads.getState()[failed.key]?.error));
+}
+
+async function inputWithAllPhotos(files: PhotoFiles, draftId: string): Promise<RequestInput> {
+  await finishUploads(files, draftId);
+  const draft = getDraft(draftId);
   return requestInput.parse({
     ...draft,
     ...draft.pin,

@@ -1,5 +1,5 @@
 /** The last search's cards, which are public: the only server data that goes to disk. */
-import { haversineKm, measureFrom } from '@racord/domain/geo';
+import { haversineKm, measureFrom, type Point } from '@racord/domain/geo';
 import { LIMITS } from '@racord/domain/limits';
 import type { InstallerCard } from '@racord/domain/schemas/installers';
 
@@ -15,14 +15,26 @@ export function rememberResults(cards: InstallerCard[]): void {
   if (cards.length > 0) useLastResults.setState({ cards: cards.slice(0, LIMITS.page.max) });
 }
 
-/** Distances are worked out afresh, since the phone may have moved. "Available now" cannot be. */
-export function remeasure(cards: InstallerCard[], { origin, filters }: Search): InstallerCard[] {
-  const measured = cards.map((card) => ({
-    ...card,
-    ...measureFrom(origin, card),
-    availableNow: false,
-  }));
+function passes(card: InstallerCard, { origin, filters }: Search): boolean {
+  const { categories, radiusKm = Infinity, countyCode = card.countyCode, place } = filters;
+  const isBasedThere = card.countyCode === countyCode && (!place || card.city === place.city);
+  return (
+    (categories.length === 0 || categories.some((one) => card.categories.includes(one))) &&
+    haversineKm(origin, card) <= radiusKm &&
+    (isBasedThere || measureFrom(place, card).coversOrigin === true)
+  );
+}
+
+/** The distance is worked out afresh, since the phone may have moved. "Available now" cannot be. */
+export function seenFrom(origin: Point | undefined, card: InstallerCard): InstallerCard {
+  return { ...card, ...measureFrom(origin, card), availableNow: false };
+}
+
+/** Answers a search from saved cards alone. */
+export function searchAmong(cards: InstallerCard[], search: Search): InstallerCard[] {
+  const { origin, filters } = search;
+  const found = cards.filter((card) => passes(card, search)).map((card) => seenFrom(origin, card));
   return filters.sort === 'rating'
-    ? measured
-    : measured.sort((a, b) => haversineKm(origin, a) - haversineKm(origin, b));
+    ? found
+    : found.sort((a, b) => haversineKm(origin, a) - haversineKm(origin, b));
 }

@@ -2,7 +2,7 @@
 import { haversineKm } from '@racord/domain/geo';
 import type { InstallerCard } from '@racord/domain/schemas/installers';
 
-import { DISTANCE_CAPS_KM, isFiltered, NO_FILTERS, originAt, type Search } from './state';
+import { DISTANCE_CAPS_KM, NO_FILTERS, originAt, type Search } from './state';
 
 export interface WayOut extends Search {
   step: 'fromCity' | 'wider' | 'wholeCounty' | 'anyPlace' | 'anyCategory' | 'noFilters';
@@ -22,7 +22,8 @@ export function waysOut({ origin, filters }: Search): WayOut[] {
     });
   if (categories.length > 0)
     ways.push({ step: 'anyCategory', origin, filters: { ...filters, categories: [] } });
-  if (isFiltered(filters)) ways.push({ step: 'noFilters', origin, filters: NO_FILTERS });
+  if ([radiusKm, countyCode, categories[0]].filter(Boolean).length > 1)
+    ways.push({ step: 'noFilters', origin, filters: NO_FILTERS });
   return ways;
 }
 

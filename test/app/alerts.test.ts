@@ -28,7 +28,7 @@ const request = newRequest();
 const alert = alertAbout(request);
 let callsTo;
 
-const idsSentTo = (route) => callsTo(route).flatMap(({ body }) => JSON.parse(body).ids);
+const idsSentTo = (route) => callsTo(route).flatMap(({ body }) => JSON.parse(body).ids ?? []);
 
 async function deliverAlert(appState) {
   await moveApp(appState);

@@ -156,3 +156,12 @@ test('a request reads as expired when its window ends; the job then stores that 
   expect(await client.alertTypes()).toEqual(['request_expired', 'new_application']);
   expect(await installer.alertTypes()).toEqual(['application_rejected', 'new_request_nearby']);
 });
+
+test('a client keeps a phone number while a request awaits a call', async () => {
+  const client = await server.client();
+  const { id } = await client.postRequest();
+  const clear = () => client.call('PATCH', '/me', { phone: '' });
+  expect((await clear()).body.fields).toEqual({ phone: 'phone_in_use' });
+  await client.post(`/requests/${id}/cancel`);
+  expect((await clear()).body.phone).toBeNull();
+});

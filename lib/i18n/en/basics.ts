@@ -84,6 +84,8 @@ export const basics: Translated<typeof romanian> = {
     invalid_phone: 'Enter one number, of ten digits.',
     foreign_phone: 'Only Romanian numbers (+40) are accepted.',
     premium_phone: 'Premium-rate numbers are not accepted.',
+    phone_in_use: 'Keep a number while a request is open or under way: the installer calls it.',
+    no_stars: 'Choose from 1 to 5 stars.',
     invalid_price: 'Enter one amount in lei, such as 250.',
     fractional_price: 'Enter whole lei, with no comma or decimals.',
     price_too_high: 'The price can be at most a million lei.',

@@ -67,6 +67,7 @@ export const requests: Translated<typeof romanian> = {
       noPhotos: 'None',
       where: 'Where',
       when: 'When',
+      sending: 'Sending the request…',
       post: 'Post request',
       save: 'Save changes',
     },
@@ -127,6 +128,7 @@ export const requests: Translated<typeof romanian> = {
     },
     hint: 'Describe the job, and we alert the nearest installers.',
     write: 'Write a request',
+    continueEdit: 'Finish the changes you started',
     continueDraft: 'Finish the request you started',
   },
   application: {

@@ -83,6 +83,8 @@ export const basics = {
     invalid_phone: 'Scrie un singur număr, de zece cifre.',
     foreign_phone: 'Acceptăm doar numere din România (+40).',
     premium_phone: 'Nu acceptăm numere cu suprataxă.',
+    phone_in_use: 'Ai o cerere deschisă sau în lucru, iar instalatorul are nevoie de numărul tău.',
+    no_stars: 'Alege între 1 și 5 stele.',
     invalid_price: 'Scrie o singură sumă în lei, de exemplu 250.',
     fractional_price: 'Scrie suma în lei întregi, fără virgulă sau zecimale.',
     price_too_high: 'Suma poate fi de cel mult un milion de lei.',

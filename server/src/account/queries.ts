@@ -6,9 +6,10 @@ import { isActive } from '../installers/conditions';
 import { claimPhotos } from '../photos/queries';
 import { avatarUrl } from '../photos/urls';
 import { isUniqueViolation } from '../platform/database';
-import { Refusal } from '../platform/errors';
+import { checkField, Refusal } from '../platform/errors';
 import type { Caller } from '../platform/routes';
 import { inTransaction, type Scope } from '../platform/services';
+import { requestStatus } from '../requests/summary';
 
 type ProfileRow = Omit<Profile, 'photoUrl'> & { photoId: string | null };
 
@@ -56,6 +57,12 @@ export async function changeProfile(
 ): Promise<void> {
   const { displayName, phone, photoId, language, emailAlerts } = changes;
   if (photoId) await claimPhotos(scope, userId, [photoId], 'photoId');
+  if (phone === null) {
+    const awaitsCall = await scope.db.first(sql`
+      SELECT FROM requests r
+      WHERE client_id = ${userId} AND ${requestStatus(scope.now)} IN ('open', 'assigned') LIMIT 1`);
+    checkField('phone', awaitsCall ? 'phone_in_use' : undefined);
+  }
   await scope.db.run(sql`
     UPDATE profiles SET
       display_name = coalesce(${displayName}, display_name),

@@ -16,7 +16,7 @@ export type CardRow = Omit<InstallerCard, 'photoUrl' | 'distanceKm' | 'coversOri
 export function cardColumns(now: Date): Sql {
   const { weekday, minute } = wallClock(now);
   return sql`
-    i.id, p.display_name AS "displayName", p.photo_id AS "photoId", i.categories,
+    i.id, p.display_name AS "displayName", p.phone, p.photo_id AS "photoId", i.categories,
     i.rating_avg AS "ratingAvg", i.rating_count AS "ratingCount", i.lat, i.lng,
     i.county_code AS "countyCode", i.city, i.radius_km AS "radiusKm",
     ${isActive(now)} AND EXISTS (
@@ -32,6 +32,7 @@ export function toCard(config: Config, row: CardRow, origin: Point | undefined):
   return {
     id: row.id,
     displayName: row.displayName,
+    phone: row.phone,
     photoUrl: avatarUrl(config, row.photoId),
     categories: row.categories,
     ratingAvg: row.ratingAvg,

@@ -13,7 +13,7 @@ export async function readInstaller(
   origin?: Point,
 ): Promise<InstallerProfile> {
   const row = await db.one<ProfileRow>(sql`
-    SELECT ${cardColumns(now)}, i.kind, i.company_name AS "companyName", i.description, p.phone,
+    SELECT ${cardColumns(now)}, i.kind, i.company_name AS "companyName", i.description,
       ARRAY(
         SELECT json_build_object('weekday', weekday, 'startMin', start_min, 'endMin', end_min)
         FROM schedule_slots WHERE installer_id = i.id ORDER BY weekday, start_min

@@ -1,4 +1,9 @@
-import type { Alert, AlertPage, AlertsQuery } from '@racord/domain/schemas/notifications';
+import type {
+  Alert,
+  AlertPage,
+  AlertsQuery,
+  ReadInput,
+} from '@racord/domain/schemas/notifications';
 import type { RequestStatus } from '@racord/domain/transitions';
 import sql, { empty, type Sql } from 'sql-template-tag';
 
@@ -43,11 +48,15 @@ export async function listAlerts(
   return { ...toPage(rows, query.limit, bySequence, toAlert), unreadCount: count };
 }
 
-/** Without ids, marks them all. */
-export function markRead({ db }: Scope, userId: string, ids: string[] | undefined): Promise<void> {
+export function markRead(
+  { db }: Scope,
+  userId: string,
+  { ids, requestId }: ReadInput,
+): Promise<void> {
   return db.run(sql`
     UPDATE notifications SET read = true
-    WHERE user_id = ${userId} AND NOT read ${ids ? sql`AND id = ANY (${ids})` : empty}`);
+    WHERE user_id = ${userId} AND NOT read ${ids ? sql`AND id = ANY (${ids})` : empty}
+      ${requestId ? sql`AND request_id = ${requestId} AND type <> 'review_received'` : empty}`);
 }
 
 export function markDelivered({ db }: Scope, userId: string, ids: string[]): Promise<void> {

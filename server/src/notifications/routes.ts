@@ -19,7 +19,7 @@ export const notificationRoutes: Routes = async (app) => {
     '/notifications/read',
     { schema: { body: readInput, response: NO_CONTENT } },
     async ({ scope, caller, body }, reply) => {
-      await markRead(scope, caller.id, body?.ids);
+      await markRead(scope, caller.id, body ?? {});
       return reply.code(204).send();
     },
   );
