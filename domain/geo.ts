@@ -5,7 +5,7 @@ export interface Point {
   lng: number;
 }
 
-export const EARTH_RADIUS_KM = 6371;
+const EARTH_RADIUS_KM = 6371;
 
 /** About 1 km each way at Romania's latitude, in thousandths of a degree. */
 const AREA_CELL = { lat: 9, lng: 13 };
@@ -13,7 +13,7 @@ const AREA_CELL = { lat: 9, lng: 13 };
 /** A circle this wide around an area's centre holds its whole cell. */
 export const AREA_RADIUS_KM = 0.75;
 
-export const radians = (degrees: number): number => (degrees * Math.PI) / 180;
+const radians = (degrees: number): number => (degrees * Math.PI) / 180;
 
 export function haversineKm(from: Point, to: Point): number {
   const halfChordSquared =

@@ -2,6 +2,9 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 
 import type { Reading } from './errors';
 
+/** Landlines, mobiles and free numbers. The library's small metadata carries no number types. */
+const CALLABLE = /^(2[13-6]|[367]\d|80)\d{7}$/;
+
 /** Reads a Romanian number, however it is spaced or prefixed, into E.164. */
 export function readPhone(typed: string): Reading<string> {
   // Contact apps wrap copied numbers in invisible direction marks and no-break spaces.
@@ -11,9 +14,10 @@ export function readPhone(typed: string): Reading<string> {
   const phone = parsePhoneNumberFromString(visible, { defaultCountry: 'RO', extract: false });
   if (phone && phone.countryCallingCode !== '40') return { problem: 'foreign_phone' };
   if (!phone?.isValid() || phone.ext) return { problem: 'invalid_phone' };
-  // Romania's premium range is 090x. The library's small metadata carries no number types.
   if (phone.nationalNumber.startsWith('90')) return { problem: 'premium_phone' };
-  return { value: phone.number };
+  return CALLABLE.test(phone.nationalNumber)
+    ? { value: phone.number }
+    : { problem: 'invalid_phone' };
 }
 
 export function formatPhone(e164: string): string {

@@ -26,12 +26,15 @@ const MOST_COUNTY_WORDS = 3;
 let countySpellings: { code: string; names: string[] }[] | undefined;
 
 /** The start of a county's name is enough, so that results stay while it is being typed. */
-function countiesMeant(words: string[]): string[] {
+function countiesMeant(
+  words: string[],
+  fits = (name: string, typed: string): boolean => name.startsWith(typed),
+): string[] {
   countySpellings ??= counties.map(({ code, name }) => ({ code, names: spellings(name) }));
   const typed = words.filter((word) => !COUNTY_WORDS.includes(word)).join('');
   const typedCode = typed.toUpperCase();
   return countySpellings
-    .filter(({ code, names }) => code === typedCode || names.some((name) => name.startsWith(typed)))
+    .filter(({ code, names }) => code === typedCode || names.some((name) => fits(name, typed)))
     .map(({ code }) => code);
 }
 
@@ -45,16 +48,7 @@ function withAndWithoutCounty(words: string[]): Reading[] {
   return found;
 }
 
-/** Only in the capital is the larger place written first, as in "București, sector 3". */
-function withSectorFirst(words: string[]): string[] {
-  const [city = '', ...sector] = words;
-  const isCapital = spellings('București').includes(city);
-  return isCapital && sector[0]?.startsWith('s') ? [...sector, city] : words;
-}
-
-/** What the text may mean, the most literal first: Vânători-Neamț is a whole name. */
-export function readings(typed: string): Reading[] {
-  const words = withSectorFirst(plainWords(typed));
+function withAndWithoutKind(words: string[]): Reading[] {
   const [first = '', ...rest] = words;
   const literal = withAndWithoutCounty(words);
   const kinds = KIND_WORDS.find((kind) => kind.words.includes(first))?.kinds;
@@ -62,4 +56,21 @@ export function readings(typed: string): Reading[] {
   // The kind is a preference, since people still call a young town a commune.
   const ofAnyKind = withAndWithoutCounty(rest);
   return [...literal, ...ofAnyKind.map((reading) => ({ ...reading, kinds })), ...ofAnyKind];
+}
+
+/** As in "jud. Cluj, Florești" or "București, sector 3". Here the county must be typed in full. */
+function withCountyFirst(words: string[]): Reading[] {
+  return words.slice(1, MOST_COUNTY_WORDS + 1).flatMap((_, last) => {
+    const countyCodes = countiesMeant(words.slice(0, last + 1), (name, typed) => name === typed);
+    const rest = countyCodes.length > 0 ? withAndWithoutKind(words.slice(last + 1)) : [];
+    return rest
+      .filter((reading) => !reading.countyCodes)
+      .map((reading) => ({ ...reading, countyCodes }));
+  });
+}
+
+/** What the text may mean, the most literal first: Vânători-Neamț is a whole name. */
+export function readings(typed: string): Reading[] {
+  const words = plainWords(typed);
+  return [...withAndWithoutKind(words), ...withCountyFirst(words)];
 }

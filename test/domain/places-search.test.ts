@@ -19,6 +19,8 @@ const CITY_BY_TYPED = {
   'Dr. Tr. Severin': 'Drobeta-Turnu Severin MH',
   Bucharest: 'București B',
   'floresti cluj': 'Florești CJ',
+  'jud. Cluj, com. Floresti': 'Florești CJ',
+  'Ilfov, Chiajna': 'Chiajna IF',
   'com. Florești, jud. Mehedinți': 'Florești MH',
   'mun. Slobozia': 'Slobozia IL',
   'comuna Voluntari': 'Voluntari IF',

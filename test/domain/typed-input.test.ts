@@ -31,6 +31,9 @@ test.each([
   ['00373 69 123 456', { problem: 'foreign_phone' }],
   ['0900 123 456', { problem: 'premium_phone' }],
   ['0906 123 456', { problem: 'premium_phone' }],
+  ['234567', { problem: 'invalid_phone' }],
+  ['0264 123', { problem: 'invalid_phone' }],
+  ['0822123456', { problem: 'invalid_phone' }],
   ['0722 123 45', { problem: 'invalid_phone' }],
   ['0722123456 sau 0733123456', { problem: 'invalid_phone' }],
 ])('the phone %j reads as %j', (typed, reading) => {
