@@ -10,7 +10,7 @@ import { Column, Row } from './layout';
 import { Tappable } from './tappable';
 import { Text } from './text';
 
-export function FieldProblem({ problem }: { problem: string | undefined }): ReactNode {
+function FieldProblem({ problem }: { problem: string | undefined }): ReactNode {
   const { t } = useWords();
   return (
     problem && (

@@ -5,6 +5,8 @@ CREATE TABLE notifications (
   seq bigint GENERATED ALWAYS AS IDENTITY,
   user_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,
   request_id uuid NOT NULL REFERENCES requests ON DELETE CASCADE,
+  -- For a new application, so that the alert goes when its installer's account does.
+  application_id uuid REFERENCES applications ON DELETE CASCADE,
   created_at timestamptz NOT NULL,
   type text NOT NULL,
   -- A phone has shown it.
@@ -20,6 +22,7 @@ CREATE UNIQUE INDEX notifications_alerted_once ON notifications (request_id, use
   WHERE type = 'new_request_nearby';
 CREATE INDEX ON notifications (user_id, seq);
 CREATE INDEX ON notifications (request_id);
+CREATE INDEX ON notifications (application_id) WHERE application_id IS NOT NULL;
 CREATE INDEX notifications_unread ON notifications (user_id) WHERE NOT read;
 CREATE INDEX notifications_awaiting_mail ON notifications (user_id, created_at) WHERE awaits_mail;
 

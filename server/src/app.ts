@@ -3,11 +3,10 @@ import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { fastify, type FastifyInstance, LogController } from 'fastify';
-import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
 import { z } from 'zod';
 
-import manifest from '../package.json';
 import { accountRoutes } from './account/routes';
 import { applicationRoutes } from './applications/routes';
 import { guardRoutes } from './auth/guard';
@@ -21,6 +20,7 @@ import { photoRoutes } from './photos/routes';
 import { sendError } from './platform/error-replies';
 import { Refusal } from './platform/errors';
 import { logCall, loggerOptions } from './platform/logging';
+import { OPENAPI } from './platform/openapi';
 import type { Services } from './platform/services';
 import { realtimeRoutes } from './realtime/routes';
 import { requestRoutes } from './requests/routes';
@@ -83,14 +83,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     global: false,
     errorResponseBuilder: () => new Refusal('too_often'),
   });
-  await app.register(swagger, {
-    openapi: {
-      info: { title: 'Racord', version: manifest.version },
-      components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
-      security: [{ token: [] }, {}],
-    },
-    transform: jsonSchemaTransform,
-  });
+  await app.register(swagger, OPENAPI);
 
   guardRoutes(app, services);
   for (const feature of FEATURES) await app.register(feature, services);

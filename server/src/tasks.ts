@@ -11,26 +11,31 @@ import { welcomeBack } from './availability/inactive-periods';
 import { sweepPhotos } from './photos/sweep-photos';
 import { removeOldUses } from './platform/allowances';
 import type { JobPayloads } from './platform/jobs';
+import type { Bounce } from './platform/mail';
 import { scopeOf, type Services } from './platform/services';
 import { expireRequests } from './requests/close-request';
 
+/** The priority keeps these ahead of mail, which a hanging mail server can pile up. */
 const CRONTAB = `
-  * * * * * queue_alert_mail ?jobKey=queue_alert_mail
-  * * * * * queue_unsent_codes ?jobKey=queue_unsent_codes
-  * * * * * expire_requests ?jobKey=expire_requests
-  * * * * * welcome_back ?jobKey=welcome_back
+  * * * * * queue_alert_mail ?jobKey=queue_alert_mail&priority=-2
+  * * * * * queue_unsent_codes ?jobKey=queue_unsent_codes&priority=-2
+  * * * * * expire_requests ?jobKey=expire_requests&priority=-2
+  * * * * * welcome_back ?jobKey=welcome_back&priority=-2
   30 1 * * * tidy_up ?fill=1d
 `;
 
 type Tasks = { [Name in keyof JobPayloads]: (payload: JobPayloads[Name]) => Promise<void> };
 
-export function createTasks(services: Services): Tasks {
+export function createTasks(services: Services, log: FastifyBaseLogger): Tasks {
   const { mailer } = services;
+  const report = (bounce?: Bounce): void => {
+    if (bounce) log.warn(bounce, 'mail was refused for good');
+  };
   return {
-    mail_code: ({ codeId }) => mailCode(scopeOf(services), mailer, codeId),
+    mail_code: ({ codeId }) => mailCode(scopeOf(services), mailer, codeId).then(report),
     queue_unsent_codes: () => queueUnsentCodes(scopeOf(services)),
     queue_alert_mail: ({ batch }) => queueAlertMail(scopeOf(services), batch),
-    mail_alerts: ({ userId }) => mailWaitingAlerts(scopeOf(services), mailer, userId),
+    mail_alerts: ({ userId }) => mailWaitingAlerts(scopeOf(services), mailer, userId).then(report),
     expire_requests: () => expireRequests(scopeOf(services)),
     welcome_back: () => welcomeBack(scopeOf(services)),
     remove_ownerless_photos: () => sweepPhotos(scopeOf(services), 'ownerless'),
@@ -51,7 +56,7 @@ export async function runJobs(
 ): Promise<void> {
   const runner = await run({
     pgPool: services.db.pool,
-    taskList: createTasks(services) as TaskList,
+    taskList: createTasks(services, log) as TaskList,
     crontab: CRONTAB,
     concurrency: 5,
     pollInterval: 1000,

@@ -23,6 +23,7 @@ const ro = {
     action: 'Oprește alertele pe e-mail',
     warning: 'Cât timp aplicația este închisă, nu vei mai afla de cereri sau de oferte noi.',
     done: 'Alertele pe e-mail sunt oprite',
+    dead: 'Linkul nu mai este valabil',
     undo: 'Le poți porni din nou în aplicație, din Cont.',
   },
 };
@@ -48,6 +49,7 @@ const en: typeof ro = {
     action: 'Turn off e-mail alerts',
     warning: 'While the app is closed, you will no longer hear about new requests or applications.',
     done: 'E-mail alerts are off',
+    dead: 'This link is no longer valid.',
     undo: 'You can turn them on again in the app, under Account.',
   },
 };

@@ -45,3 +45,13 @@ test("nobody can mark another person's alerts", async () => {
   await client.post('/notifications/delivered', { ids: [alert.id] });
   expect((await installer.get('/notifications', { unseen: true })).items).toEqual([alert]);
 });
+
+test('the published API describes errors and uploads', async () => {
+  const { requestBody, responses } = (await server.guest.get('/openapi.json')).paths['/photos']
+    .post;
+  expect(requestBody.content['multipart/form-data'].schema.required).toEqual(['file']);
+  expect(responses.default.content['application/json'].schema.required).toEqual([
+    'code',
+    'message',
+  ]);
+});

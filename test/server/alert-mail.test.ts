@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { times } from '../support/api';
+import { requestBody, times } from '../support/api';
 import { CLUJ, northOf } from '../support/places';
 import { serverForTests } from '../support/server';
 import { eventually } from '../support/surroundings';
@@ -146,4 +146,19 @@ test('the privacy notice names the operator and a contact, in both languages', a
     for (const part of ['Exemplu &lt;SRL&gt;', 'alerte@racord.example', deletion])
       expect(page).toContain(part);
   }
+});
+
+test("no mail goes out about a request edited out of the installer's trade", async () => {
+  const installer = await confirmed(server.installer());
+  const client = await server.client();
+  const { id } = await client.postRequest();
+  await client.put(`/requests/${id}`, requestBody({ category: 'electrical' }));
+  await letMailGoOut();
+  expect(server.alertMails(installer)).toEqual([]);
+});
+
+test('an unsubscribe link that no longer belongs to anyone shows a page', async () => {
+  const { status, body } = await server.guest.call('GET', `/unsubscribe/${crypto.randomUUID()}`);
+  expect(status).toBe(404);
+  expect(body).toContain('This link is no longer valid.');
 });

@@ -96,3 +96,25 @@ test("a deleted installer's job is cancelled, and the client's other requests go
     'installer_gone',
   );
 });
+
+test("the client's alert about an application goes with its installer", async () => {
+  const [leaving, staying] = [await server.installer(), await server.installer()];
+  const client = await server.client();
+  const request = await client.postRequest();
+  await Promise.all([leaving.apply(request), staying.apply(request)]);
+  await leaving.delete('/account');
+  expect(await client.alertTypes()).toEqual(['new_application']);
+});
+
+test("a deletion that races the installer's review never deadlocks", async () => {
+  for (let round = 0; round < 12; round++) {
+    const [installer, client] = [await server.installer(), await server.client()];
+    const { id } = await server.completedJob(client, installer);
+    const [deletion, review] = await Promise.all([
+      installer.call('DELETE', '/account'),
+      client.call('POST', `/requests/${id}/review`, { stars: 5 }),
+    ]);
+    expect(deletion.status).toBe(204);
+    expect([201, 409]).toContain(review.status);
+  }
+});

@@ -143,6 +143,9 @@ test(
     expect(stored).toEqual(
       acknowledged.sort().map((title) => ({ title, status: 'assigned', accepted: 1, alerts })),
     );
+    expect(
+      await around.query(`SELECT cardinality(uses) FROM allowances WHERE kind = 'upload'`),
+    ).toEqual([{ cardinality: ROUNDS }]);
     expect([...statuses].sort()).toEqual([200, 201, 409, 503]);
     expect(await eventually(() => around.alertMails(installers[0]).length)).toBeGreaterThan(0);
   },

@@ -187,3 +187,13 @@ test('nothing that an installer receives holds the address, the pin or the phone
     expect.arrayContaining([expect.stringMatching(/^(address|lat|client)/)]),
   );
 });
+
+test('an installer who applied unalerted is not then told of a new request', async () => {
+  await times(20, () => server.installer());
+  const farther = await server.installer(northOf(CLUJ, 6));
+  const client = await server.client();
+  const request = await client.postRequest();
+  await farther.apply(request);
+  await client.put(`/requests/${request.id}`, requestBody(northOf(CLUJ, 6)));
+  expect(await farther.alertTypes()).toEqual(['request_updated']);
+});

@@ -143,3 +143,8 @@ test('a hundred uploads a day', async () => {
   for (let batch = 0; batch < 10; batch++) await times(10, () => client.upload(dot));
   await expect(client.upload(dot)).rejects.toThrow('upload_limit');
 });
+
+test('a missing photo is not cached as missing', async () => {
+  const reply = await fetch(`${server.url}/photos/ab/missing.jpg`);
+  expect([reply.status, reply.headers.get('cache-control')]).toEqual([404, 'no-store']);
+});

@@ -99,6 +99,7 @@ test('a card holds the public fields and no others', async () => {
     {
       id,
       displayName: 'Ion Instalatorul',
+      phone: '+40733111222',
       photoUrl: null,
       categories: ['sanitary'],
       ratingAvg: null,

@@ -38,7 +38,7 @@ export async function serverForTests(settings = {}) {
     url,
     setTime: (time) => void (fixedTime = time),
     /** Runs a timed job now. */
-    runJob: (name) => createTasks({ ...given, db })[name]({}),
+    runJob: (name) => createTasks({ ...given, db }, app.log)[name]({}),
     confirm: async (user) =>
       user.post('/auth/email/confirm', { code: await around.nextCode(user.email) }),
     /** Follows a link that the server gave out. */

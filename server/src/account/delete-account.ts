@@ -16,14 +16,14 @@ export function deleteAccount(outer: Scope, userId: string): Promise<void> {
     await lockMatching(scope, 'installers');
     const { email } = await lockProfile(scope, userId);
 
-    // Requests that they only applied to are locked too, so that no accept slips in meanwhile.
-    const unfinished = await lockRequests(
+    // Requests that they only applied to are locked too, so that no accept or review slips in.
+    const involved = await lockRequests(
       scope,
-      sql`r.status IN ('open', 'assigned') AND r.id IN (
+      sql`r.status IN ('open', 'assigned', 'completed') AND r.id IN (
         SELECT id FROM requests WHERE client_id = ${userId}
         UNION SELECT request_id FROM applications WHERE installer_id = ${userId})`,
     );
-    for (const request of unfinished) {
+    for (const request of involved) {
       const isParty = request.clientId === userId || request.assignedInstallerId === userId;
       if (request.status === 'expired') await expireRequest(scope, request);
       if (request.status === 'assigned' && isParty)

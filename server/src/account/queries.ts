@@ -76,8 +76,8 @@ export async function changeProfile(
 export function findSubscriber(
   { db }: Scope,
   token: string,
-): Promise<{ id: string; language: Language }> {
-  return db.one(sql`SELECT id, language FROM profiles WHERE unsubscribe_token = ${token}`);
+): Promise<{ id: string; language: Language } | undefined> {
+  return db.first(sql`SELECT id, language FROM profiles WHERE unsubscribe_token = ${token}`);
 }
 
 export function refuseTakenEmail(error: unknown): never {

@@ -1,9 +1,9 @@
 /** E-mail for the alerts that no phone has shown. */
 import sql from 'sql-template-tag';
 
-import { alertRows, toAlert } from '../notifications/queries';
+import { type AlertRow, alertRows, toAlert } from '../notifications/queries';
 import { addJob, type AlertBatch } from '../platform/jobs';
-import type { Mailer } from '../platform/mail';
+import type { Bounce, Mailer } from '../platform/mail';
 import { inTransaction, type Scope } from '../platform/services';
 import { alertMail, type Recipient } from './message';
 
@@ -23,8 +23,20 @@ export async function queueAlertMail(scope: Scope, batch: AlertBatch | undefined
   }
 }
 
+const GIVE_UP_MS = 3 * 86_400_000;
+
+/** A new request may since have closed, or been edited out of the installer's area or trade. */
+function isStillNews({ type, isOpportunity, createdAt }: AlertRow, now: Date): boolean {
+  if (now.getTime() - Date.parse(createdAt) > GIVE_UP_MS) return false;
+  return type !== 'new_request_nearby' || isOpportunity;
+}
+
 /** The alerts count as mailed only once the mail server has taken the message. */
-export function mailWaitingAlerts(outer: Scope, mailer: Mailer, userId: string): Promise<void> {
+export function mailWaitingAlerts(
+  outer: Scope,
+  mailer: Mailer,
+  userId: string,
+): Promise<Bounce | undefined> {
   return inTransaction(outer, async (scope) => {
     const { db, config } = scope;
     // Not a row lock, which would make the app's own calls wait for the mail server.
@@ -33,13 +45,14 @@ export function mailWaitingAlerts(outer: Scope, mailer: Mailer, userId: string):
     const recipient = await db.first<Recipient>(sql`
       SELECT email, language, unsubscribe_token AS "unsubscribeToken"
       FROM profiles WHERE id = ${userId} AND email_confirmed AND email_alerts`);
-    const news = waiting.filter(
-      ({ type, status }) => type !== 'new_request_nearby' || status === 'open',
-    );
-    if (recipient && news.length > 0)
-      await mailer.send(alertMail(config, recipient, news.map(toAlert)));
+    const news = waiting.filter((alert) => isStillNews(alert, scope.now));
+    const bounce =
+      recipient && news.length > 0
+        ? await mailer.send(alertMail(config, recipient, news.map(toAlert)))
+        : undefined;
     await db.run(
       sql`UPDATE notifications SET mail_settled = true WHERE id = ANY (${waiting.map(({ id }) => id)})`,
     );
+    return bounce;
   });
 }

@@ -29,7 +29,7 @@ export function apply(
       VALUES (${requestId}, ${installer.id}, ${input.message}, ${input.priceEstimateRon}, ${now})
       ON CONFLICT (request_id, installer_id) DO NOTHING RETURNING id`);
     if (!created) throw new Refusal('already_applied');
-    await notify(scope, 'new_application', requestId, [clientId]);
+    await notify(scope, 'new_application', requestId, [clientId], created.id);
     return readOwnApplication(scope, installer.id, created.id);
   });
 }

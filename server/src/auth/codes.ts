@@ -8,7 +8,7 @@ import { lockProfile } from '../account/queries';
 import { spend } from '../platform/allowances';
 import { Refusal } from '../platform/errors';
 import { addJob } from '../platform/jobs';
-import type { Mailer } from '../platform/mail';
+import type { Bounce, Mailer } from '../platform/mail';
 import { inTransaction, type Scope } from '../platform/services';
 import { CODE_MINUTES, codeMail, type CodePurpose } from './code-mail';
 import { hashSecret, secretMatches } from './hashing';
@@ -21,7 +21,8 @@ const queueCode = (scope: Scope, codeId: string): Promise<void> =>
 /** Replaces the jobs that died with their server or backed off during an outage. */
 export async function queueUnsentCodes(scope: Scope): Promise<void> {
   const unsent = await scope.db.rows<{ id: string }>(sql`
-    SELECT id FROM email_codes WHERE unsent_since < ${scope.now}::timestamptz - interval '30 seconds'`);
+    SELECT id FROM email_codes
+    WHERE unsent_since IS NOT NULL AND ${scope.now} - unsent_since BETWEEN '30 seconds' AND '1 day'`);
   for (const { id } of unsent) await queueCode(scope, id);
 }
 
@@ -44,16 +45,21 @@ export function voidCodes({ db }: Scope, userId: string): Promise<void> {
   return db.run(sql`DELETE FROM email_codes WHERE user_id = ${userId}`);
 }
 
-export async function mailCode({ db, now }: Scope, mailer: Mailer, codeId: string): Promise<void> {
+export async function mailCode(
+  { db, now }: Scope,
+  mailer: Mailer,
+  codeId: string,
+): Promise<Bounce | undefined> {
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const order = await db.first<{ email: string; language: Language; purpose: CodePurpose }>(sql`
     UPDATE email_codes c
     SET code_hash = ${await hashSecret(code)}, expires_at = ${new Date(now.getTime() + CODE_MINUTES * 60_000)}
     FROM profiles p WHERE c.id = ${codeId} AND c.unsent_since IS NOT NULL AND p.id = c.user_id
     RETURNING p.email, p.language, c.purpose`);
-  if (!order) return;
-  await mailer.send(codeMail({ ...order, code }));
+  if (!order) return undefined;
+  const bounce = await mailer.send(codeMail({ ...order, code }));
   await db.run(sql`UPDATE email_codes SET unsent_since = NULL WHERE id = ${codeId}`);
+  return bounce;
 }
 
 /** Runs `work` in the transaction that uses the code up. A try counts whatever comes of it. */

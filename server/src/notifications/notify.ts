@@ -6,10 +6,15 @@ import { addJob } from '../platform/jobs';
 import type { Scope } from '../platform/services';
 
 /** `pairs` selects a user's id and a request's id. */
-export function insertNotifications({ now }: Scope, type: AlertType, pairs: Sql): Sql {
+export function insertNotifications(
+  { now }: Scope,
+  type: AlertType,
+  pairs: Sql,
+  applicationId?: string,
+): Sql {
   return sql`
-    INSERT INTO notifications (user_id, request_id, type, created_at)
-    SELECT pair.*, ${type}, ${now} FROM (${pairs}) pair (user_id, request_id)`;
+    INSERT INTO notifications (user_id, request_id, type, created_at, application_id)
+    SELECT pair.*, ${type}, ${now}, ${applicationId} FROM (${pairs}) pair (user_id, request_id)`;
 }
 
 /** After a short wait, mails those of this scope's notifications that no phone has shown. */
@@ -28,11 +33,17 @@ export async function notify(
   type: AlertType,
   requestId: string,
   users: (string | null)[],
+  applicationId?: string,
 ): Promise<void> {
   const userIds = users.filter((user) => user !== null);
   if (userIds.length === 0) return;
   await scope.db.run(
-    insertNotifications(scope, type, sql`SELECT unnest(${userIds}::uuid[]), ${requestId}::uuid`),
+    insertNotifications(
+      scope,
+      type,
+      sql`SELECT unnest(${userIds}::uuid[]), ${requestId}::uuid`,
+      applicationId,
+    ),
   );
   await scheduleAlertMail(scope, userIds);
 }

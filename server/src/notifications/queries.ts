@@ -4,17 +4,16 @@ import type {
   AlertsQuery,
   ReadInput,
 } from '@racord/domain/schemas/notifications';
-import type { RequestStatus } from '@racord/domain/transitions';
 import sql, { empty, type Sql } from 'sql-template-tag';
 
+import { hasOpportunity } from '../installers/conditions';
 import { bySequence, newestFirst, type Sequenced, toPage } from '../platform/paging';
 import type { Scope } from '../platform/services';
 import { type PinAndBase, PIN_AND_BASE, seenFromBase } from '../requests/installer-view';
-import { requestStatus } from '../requests/summary';
 
 export type AlertRow = Omit<Alert, 'distanceKm'> &
   PinAndBase &
-  Sequenced & { status: RequestStatus };
+  Sequenced & { isOpportunity: boolean };
 
 /** `selection` ends a WHERE over `notifications n`. Newest first. */
 export function alertRows({ db, now }: Scope, selection: Sql): Promise<AlertRow[]> {
@@ -22,14 +21,14 @@ export function alertRows({ db, now }: Scope, selection: Sql): Promise<AlertRow[
     SELECT n.id, n.seq, n.user_id AS "userId", n.type, n.read, n.created_at AS "createdAt",
       CASE n.type WHEN 'review_received' THEN n.user_id ELSE n.request_id END AS "targetId",
       r.category, r.title, r.city, r.window_start AS "windowStart", r.window_end AS "windowEnd",
-      ${requestStatus(now)} AS status, ${PIN_AND_BASE}
+      (${hasOpportunity(now)}) IS TRUE AS "isOpportunity", ${PIN_AND_BASE}
     FROM (SELECT * FROM notifications n WHERE ${selection}) n
       JOIN requests r ON r.id = n.request_id
       LEFT JOIN installers i ON i.id = n.user_id
     ORDER BY n.seq DESC`);
 }
 
-export function toAlert({ pin, base, seq, status, ...alert }: AlertRow): Alert {
+export function toAlert({ pin, base, seq, isOpportunity, ...alert }: AlertRow): Alert {
   return { ...alert, distanceKm: seenFromBase({ pin, base }).distanceKm };
 }
 

@@ -7,7 +7,7 @@ import { z } from 'zod';
 
 import { changeProfile, findSubscriber } from '../account/queries';
 import { PUBLIC, type Routes } from '../platform/routes';
-import { openAppPage, privacyPage, unsubscribedPage, unsubscribePage } from './views';
+import { deadLinkPage, openAppPage, privacyPage, unsubscribedPage, unsubscribePage } from './views';
 
 const querystring = z.object({ lang: language.catch('ro') });
 const target = z.object({ kind: z.enum(['requests', 'installers']), id });
@@ -33,16 +33,17 @@ export const pageRoutes: Routes = async (app, { config }) => {
       sendPage(reply, openAppPage(query.lang, `${APP_LINK_PREFIX}${params.kind}/${params.id}`)),
   );
 
-  const unsubscribe = { config: PUBLIC, schema: { params: z.object({ token: id }) } };
-
-  app.get('/unsubscribe/:token', unsubscribe, async ({ scope, params }, reply) => {
-    const subscriber = await findSubscriber(scope, params.token);
-    return sendPage(reply, unsubscribePage(subscriber.language));
-  });
-
-  app.post('/unsubscribe/:token', unsubscribe, async ({ scope, params }, reply) => {
-    const subscriber = await findSubscriber(scope, params.token);
-    await changeProfile(scope, subscriber.id, { emailAlerts: false });
-    return sendPage(reply, unsubscribedPage(subscriber.language));
+  app.route({
+    method: ['GET', 'POST'],
+    url: '/unsubscribe/:token',
+    config: PUBLIC,
+    schema: { params: z.object({ token: id }) },
+    async handler({ scope, params, method }, reply) {
+      const subscriber = await findSubscriber(scope, params.token);
+      if (!subscriber) return sendPage(reply.code(404), deadLinkPage());
+      if (method !== 'POST') return sendPage(reply, unsubscribePage(subscriber.language));
+      await changeProfile(scope, subscriber.id, { emailAlerts: false });
+      return sendPage(reply, unsubscribedPage(subscriber.language));
+    },
   });
 };

@@ -33,6 +33,15 @@ export function unsubscribedPage(language: Language): string {
   return htmlDocument(language, done, html`<p>${undo}</p>`);
 }
 
+/** In both languages, since no account is left to say which. */
+export function deadLinkPage(): string {
+  return htmlDocument(
+    'ro',
+    WORDING.ro.unsubscribe.dead,
+    html`<p lang="en">${WORDING.en.unsubscribe.dead}</p>`,
+  );
+}
+
 export function privacyPage(language: Language, operator: Operator): string {
   const { title, operatorSection, sections } = PRIVACY_NOTICE[language];
   const parts = [operatorSection(operator), ...sections].map(

@@ -3,8 +3,8 @@ import files from '@fastify/static';
 import { photo } from '@racord/domain/schemas/photos';
 import type { FastifyError, FastifyRequest } from 'fastify';
 
-import { spend } from '../platform/allowances';
-import { Refusal } from '../platform/errors';
+import { refund, spend } from '../platform/allowances';
+import { isOutage, Refusal } from '../platform/errors';
 import { PUBLIC, type Routes } from '../platform/routes';
 import { storePhoto } from './store-photo';
 import { PHOTOS_PREFIX } from './urls';
@@ -45,7 +45,14 @@ export const photoRoutes: Routes = async (app, { config }) => {
     async (request, reply) => {
       const { scope, caller } = request;
       await spend(scope, 'upload', caller.id);
-      return reply.code(201).send(await storePhoto(scope, caller.id, await receiveUpload(request)));
+      try {
+        const stored = await storePhoto(scope, caller.id, await receiveUpload(request));
+        reply.code(201);
+        return stored;
+      } catch (error) {
+        if (isOutage(error)) await refund(scope, 'upload', caller.id);
+        throw error;
+      }
     },
   );
 

@@ -35,6 +35,13 @@ export async function spend({ db, now }: Scope, kind: Allowance, subject: string
   if (!counted) throw new Refusal(ALLOWANCES[kind].refusal);
 }
 
+/** Gives the latest use back. */
+export function refund({ db }: Scope, kind: Allowance, subject: string): Promise<void> {
+  return db.run(
+    sql`UPDATE allowances SET uses = uses[2:] WHERE kind = ${kind} AND subject = ${subject}`,
+  );
+}
+
 export async function refuseIfUsedUp(
   { db, now }: Scope,
   kind: Allowance,
@@ -50,5 +57,7 @@ export function forgetUses({ db }: Scope, owner: string): Promise<void> {
 }
 
 export function removeOldUses({ db, now }: Scope): Promise<void> {
-  return db.run(sql`DELETE FROM allowances WHERE uses[1] + interval '24 hours' < ${now}`);
+  return db.run(
+    sql`DELETE FROM allowances WHERE (uses[1] + interval '24 hours' < ${now}) IS NOT FALSE`,
+  );
 }

@@ -4,7 +4,7 @@ import { userInfo } from 'node:os';
 import { Client, DatabaseError, defaults, Pool, type PoolClient, TypeOverrides, types } from 'pg';
 import sql, { type Sql } from 'sql-template-tag';
 
-import { Refusal } from './errors';
+import { isOutage, Refusal } from './errors';
 
 // Like psql, and unlike pg, which looks only at the USER variable.
 if (!defaults.user) Object.defineProperty(defaults, 'user', { get: () => userInfo().username });
@@ -97,9 +97,6 @@ class Transaction extends Queries {
     return work(this);
   }
 }
-
-const isOutage = (error: unknown): boolean =>
-  error instanceof Refusal && error.code === 'unavailable';
 
 export class Database extends Queries {
   readonly pool: Pool;

@@ -35,5 +35,8 @@ function asRefusal(error: FastifyError): Refusal {
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { statusCode, code, message, fields, cause } = asRefusal(error);
   if (statusCode >= 500) request.log.error({ err: cause ?? error }, message);
-  void reply.code(statusCode).send({ code, message, fields } satisfies ErrorReply);
+  void reply
+    .code(statusCode)
+    .header('cache-control', 'no-store')
+    .send({ code, message, fields } satisfies ErrorReply);
 }

@@ -49,6 +49,9 @@ export class Refusal extends Error {
   }
 }
 
+export const isOutage = (error: unknown): boolean =>
+  error instanceof Refusal && error.code === 'unavailable';
+
 /** Refuses the call if a rule found a problem with a field. */
 export function checkField(field: string, problem: FieldCode | undefined): void {
   if (!problem) return;

@@ -19,13 +19,15 @@ const sortKey = z.tuple([z.int(), z.number(), id]);
 const chordTo = (origin: Point | undefined): Sql =>
   origin ? sql`i.position <-> ${positionOf(origin)}` : sql`0::float8`;
 
-async function rankedCards(
-  { db, now, config }: Scope,
+type RankedRow = CardRow & { rank: number; chord: number };
+
+function rankedRows(
+  { db, now }: Scope,
   { origin, cursor, limit }: CardsQuery,
   sort: Sort,
   filters: Sql[],
-  replan = false,
-): Promise<Page<InstallerCard>> {
+  replan: boolean,
+): Promise<RankedRow[]> {
   const byRating = sort === 'rating';
   const rank = byRating ? sql`i.rating_rank` : sql`0::bigint`;
   const after = readCursor(cursor, sortKey);
@@ -37,7 +39,7 @@ async function rankedCards(
   );
 
   // An index gives the order of the first key only, so ties are fetched whole and broken outside.
-  const rows = await db.rows<CardRow & { rank: number; chord: number }>(
+  return db.rows(
     sql`
       SELECT ${cardColumns(now)}, i.rank, i.chord
       FROM (
@@ -50,6 +52,13 @@ async function rankedCards(
       ORDER BY i.rank, i.chord, i.id`,
     { replan },
   );
+}
+
+function toCards(
+  { config }: Scope,
+  { origin, limit }: CardsQuery,
+  rows: RankedRow[],
+): Page<InstallerCard> {
   return toPage(
     rows,
     limit,
@@ -58,12 +67,23 @@ async function rankedCards(
   );
 }
 
-export function searchInstallers(scope: Scope, query: SearchQuery): Promise<Page<InstallerCard>> {
-  // For these, the best index depends on how crowded the place is.
-  const replan = query.sort === 'rating' || query.based === 'elsewhere';
-  return rankedCards(scope, query, query.sort, searchFilters(query), replan);
+/** For ratings and for visitors the best index depends on how crowded the place is, hence `replan`. */
+export async function searchInstallers(
+  scope: Scope,
+  query: SearchQuery,
+): Promise<Page<InstallerCard>> {
+  const find = (sort: Sort, ...more: Sql[]): Promise<RankedRow[]> => {
+    const replan = sort === 'rating' || query.based === 'elsewhere';
+    return rankedRows(scope, query, sort, [...searchFilters(query), ...more], replan);
+  };
+  if (query.sort === 'distance') return toCards(scope, query, await find('distance'));
+  // The unrated all tie for last, so they are found by distance instead of being fetched whole.
+  const rated = await find('rating', sql`i.rating_rank < 0`);
+  const unrated = rated.length > query.limit ? [] : await find('distance', sql`i.rating_count = 0`);
+  return toCards(scope, query, [...rated, ...unrated]);
 }
 
-export function topRated(scope: Scope, query: CardsQuery): Promise<Page<InstallerCard>> {
-  return rankedCards(scope, query, 'rating', [raw(`i.rating_count >= ${LIMITS.topRatedReviews}`)]);
+export async function topRated(scope: Scope, query: CardsQuery): Promise<Page<InstallerCard>> {
+  const reviewed = raw(`i.rating_count >= ${LIMITS.topRatedReviews}`);
+  return toCards(scope, query, await rankedRows(scope, query, 'rating', [reviewed], false));
 }
