@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
 import { TabBar } from '@/components/navigation/tab-bar';
-import { refresh } from '@/lib/api/cache';
+import { recheck } from '@/lib/api/cache';
 import { useAccount } from '@/lib/auth/session';
 import type { TabRoutes } from '@/lib/routes';
 
@@ -23,7 +23,7 @@ export function TabNavigator(): ReactNode {
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
       // Tabs stay mounted, and a request can close or complete with no event for this account.
-      screenListeners={{ focus: () => void refresh('requests') }}
+      screenListeners={{ focus: () => recheck('requests') }}
     >
       {isInstaller ? (
         <>

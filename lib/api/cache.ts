@@ -65,6 +65,11 @@ export async function refresh(...resources: Resource[]): Promise<void> {
   );
 }
 
+/** Reloads what is not loading already. */
+export function recheck(resource: Resource): void {
+  void queryClient.invalidateQueries({ queryKey: [resource] }, { cancelRefetch: false });
+}
+
 type ReadOptions<Data> = Omit<UseQueryOptions<Data>, 'queryKey'> & { query?: Query };
 
 export function readOptions<Data>(
