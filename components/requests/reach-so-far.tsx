@@ -7,6 +7,7 @@ import { SectionTitle } from '@/components/ui/labels';
 import { Notice } from '@/components/ui/notice';
 import { useWords } from '@/hooks/use-words';
 import { useInstallerSearch } from '@/lib/api/installers';
+import { useReach } from '@/lib/api/requests';
 
 const SUGGESTED = 5;
 
@@ -26,6 +27,19 @@ function NearestToCall({ request }: { request: ClientRequest }): ReactNode {
   );
 }
 
+/** An edit can move a request away from everyone whom it had alerted. */
+function IfStranded({ request }: { request: ClientRequest }): ReactNode {
+  const { t } = useWords();
+  return (
+    useReach(request).data?.count === 0 && (
+      <>
+        <Notice tone="warning" icon="bell-off-outline" text={t('reach.stranded')} />
+        <NearestToCall request={request} />
+      </>
+    )
+  );
+}
+
 /** Whom an open request has reached. It never ends in silence: with nobody, it says whom to call. */
 export function ReachSoFar({ request }: { request: ClientRequest }): ReactNode {
   const { t } = useWords();
@@ -34,12 +48,15 @@ export function ReachSoFar({ request }: { request: ClientRequest }): ReactNode {
     const opened =
       openedCount > 0 ? t('reach.opened', { count: openedCount }) : t('reach.notOpened');
     return (
-      <Notice
-        tone="brand"
-        icon="bell-ring-outline"
-        title={t('reach.alerted', { count: notifiedCount })}
-        text={opened}
-      />
+      <>
+        <Notice
+          tone="brand"
+          icon="bell-ring-outline"
+          title={t('reach.alerted', { count: notifiedCount })}
+          text={opened}
+        />
+        {request.applications.length === 0 && <IfStranded key={notifiedCount} request={request} />}
+      </>
     );
   }
   return (

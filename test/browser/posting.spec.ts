@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 
+import { requestBody } from '../support/api';
 import { expect, test } from '../support/browser';
 import { BRASOV, CLUJ, hoursFromNow, northOf } from '../support/places';
 
@@ -261,4 +262,16 @@ test('a request is edited, cancelled and posted again with its photo, and an old
 
   const installer = await openPhone({ user: worker, path: `/#requests/${request.id}` });
   await installer.see('The request was cancelled and takes no more applications.');
+});
+
+test('a request edited away from everyone it alerted says so, and whom to call', async ({
+  server,
+  openPhone,
+}) => {
+  await server.installer({ displayName: 'Left behind' });
+  const user = await server.client();
+  const { id } = await user.postRequest();
+  await user.put(`/requests/${id}`, requestBody(BRASOV));
+  const phone = await openPhone({ user, path: `/#requests/${id}` });
+  await phone.see(/^Right now, no available installer/, 'Call the nearest', 'Left behind');
 });

@@ -81,6 +81,7 @@ export const requests: Translated<typeof romanian> = {
     postAnyway: 'You can post anyway: we alert whoever turns up, and show you whom to call.',
     staysOpen:
       'No available installer of this category covers your area. The request stays open, and we alert whoever turns up.',
+    stranded: 'Right now, no available installer of this category covers this place.',
     callNearest: 'Call the nearest',
     alerted_one: '1 installer was alerted',
     alerted_other: '{{count}} installers were alerted',

@@ -80,6 +80,7 @@ export const requests = {
     postAnyway: 'Poți publica oricum: îi anunțăm pe cei care apar și îți arătăm pe cine poți suna.',
     staysOpen:
       'Niciun instalator disponibil din această categorie nu acoperă zona ta. Cererea rămâne deschisă și îi anunțăm pe cei care apar.',
+    stranded: 'Acum niciun instalator disponibil din această categorie nu acoperă acest loc.',
     callNearest: 'Sună-i pe cei mai apropiați',
     alerted_one: 'Am anunțat un instalator',
     alerted_few: 'Am anunțat {{count}} instalatori',
