@@ -26,7 +26,8 @@ export function DraftFrame(content: StepContent): ReactNode {
     return discardDraft(photoFiles, draftId);
   }
 
-  const discardButton = draft.category && (
+  // An edit is discarded by leaving it.
+  const discardButton = draft.category && !draft.editing && (
     <Confirm danger words={t('draft.discard', { returnObjects: true })} action={discard}>
       {(ask) => (
         <IconButton

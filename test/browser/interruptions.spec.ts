@@ -57,7 +57,10 @@ test('an edit outlasts an alert and a restart, and leaving it asks and discards'
   await expect(phone.labelled('Title')).toHaveValue('Half done');
 
   await phone.page.reload();
-  await phone.tap('Requests', 'Finish the changes you started', 'Back', 'Leave');
+  await phone.tap('Requests', 'Finish the changes you started');
+  await phone.see('Check your request', 'Half done');
+  await expect(phone.control('Discard draft')).toHaveCount(0);
+  await phone.tap('Back', 'Leave');
   await phone.tap(request.title, 'Edit request');
   await phone.see('Check your request', request.title);
   await phone.tap('Back');
