@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import { configs as typescript } from 'typescript-eslint';
@@ -6,6 +8,57 @@ import { configs as typescript } from 'typescript-eslint';
 const LAYERS = ['app', 'components', 'hooks', 'context', 'lib'];
 const PHONE = ['index.ts', ...LAYERS.map((layer) => `${layer}/**/*.{ts,tsx}`)];
 const SOURCE = [...PHONE, '{domain,server,dev,bench,scripts}/**/*.{ts,mts,tsx}'];
+
+/** Each of these folders may import only those before it. */
+const SERVER_FOLDERS = [
+  'platform',
+  'mail',
+  'photos',
+  'installers',
+  'profiles',
+  'search',
+  'favourites',
+  'fit',
+  'alerts',
+  'matching',
+  'requests',
+  'reviews',
+  'publishing',
+  'availability',
+  'auth',
+  'alert-mail',
+  'realtime',
+  'blocks',
+  'reports',
+  'account',
+  'moderation',
+  'pages',
+  'status',
+  'console',
+];
+const LIB_FOLDERS = [
+  'theme',
+  'i18n',
+  'device',
+  'search',
+  'api',
+  'draft',
+  'requests',
+  'auth',
+  'alerts',
+];
+
+/** A folder that is not listed yet can be imported by none that is. */
+const oneWay = (root, order) =>
+  order
+    .map((folder, place) => ({
+      target: `${root}/${folder}`,
+      from: readdirSync(root, { withFileTypes: true })
+        .filter((entry) => entry.isDirectory() && !order.slice(0, place + 1).includes(entry.name))
+        .map(({ name }) => `${root}/${name}`),
+      message: `The folders of ${root} import one way: ${order.toReversed().join(' → ')}.`,
+    }))
+    .filter(({ from }) => from.length > 0);
 
 const folders = (names, message) => ({
   regex: `^(@/|@racord/|(\\.\\./)+)(${names.join('|')})(/|$)`,
@@ -30,6 +83,23 @@ export default defineConfig(
     extends: [typescript.strictTypeChecked],
     languageOptions: { parserOptions: { project: ['tsconfig.json', 'tsconfig.node.json'] } },
     rules: {
+      // The compiler checks this already, and the rule is slow.
+      'import/namespace': 'off',
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [...oneWay('server/src', SERVER_FOLDERS), ...oneWay('lib', LIB_FOLDERS)] },
+      ],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [
+            { pattern: '@racord/**', group: 'external' },
+            { pattern: '@/**', group: 'internal' },
+          ],
+          alphabetize: { order: 'asc' },
+        },
+      ],
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-confusing-void-expression': [
         'error',
@@ -61,14 +131,14 @@ export default defineConfig(
   }),
   {
     files: PHONE,
-    ignores: ['lib/api/**', 'lib/theme.ts'],
+    ignores: ['lib/api/**', 'lib/theme/**'],
     rules: {
       'no-restricted-globals': ['error', { name: 'fetch', message: 'Only lib/api fetches.' }],
       'no-restricted-syntax': [
         'error',
         {
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i], Property[key.name="fontSize"]',
-          message: 'Colours and type sizes live in lib/theme.ts.',
+          message: 'Colours and type sizes live in lib/theme.',
         },
         {
           selector: 'JSXText[value=/[a-z]{2}/i]',

@@ -1,8 +1,8 @@
 import { CATEGORIES } from '@racord/domain/categories';
 import type { ReactNode } from 'react';
 
+import { DraftFrame } from '@/components/draft/draft-frame';
 import { CategoryTile } from '@/components/installers/category-tile';
-import { DraftFrame } from '@/components/requests/draft-frame';
 import { ChoiceCard } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
 import { useDraftStep } from '@/hooks/use-draft-step';

@@ -1,8 +1,8 @@
 import { LIMITS } from '@racord/domain/limits';
 import type { ReactNode } from 'react';
 
+import { DraftFrame } from '@/components/draft/draft-frame';
 import { DraftPhotos } from '@/components/photos/draft-photos';
-import { DraftFrame } from '@/components/requests/draft-frame';
 import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form';
 import { useDraftStep } from '@/hooks/use-draft-step';

@@ -2,8 +2,8 @@ import { LIMITS } from '@racord/domain/limits';
 import { pinInput } from '@racord/domain/schemas/location';
 import { type ReactNode, useState } from 'react';
 
+import { DraftFrame } from '@/components/draft/draft-frame';
 import { LocationFields } from '@/components/places/location-fields';
-import { DraftFrame } from '@/components/requests/draft-frame';
 import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form';
 import { ActionRow, RowGroup } from '@/components/ui/rows';

@@ -2,8 +2,8 @@ import { phone } from '@racord/domain/schemas/fields';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
-import { DraftFrame } from '@/components/requests/draft-frame';
-import { ReachPreview } from '@/components/requests/reach-preview';
+import { DraftFrame } from '@/components/draft/draft-frame';
+import { ReachPreview } from '@/components/draft/reach-preview';
 import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form';
 import { LeaveGuard } from '@/components/ui/leave-guard';
@@ -58,7 +58,7 @@ export default function DraftSummaryScreen({ navigation }: ScreenProps<'DraftSum
       }
     >
       {category && pin && window && !editing && (
-        <ReachPreview job={{ category, ...pin, ...window }} />
+        <ReachPreview request={{ category, ...pin, ...window }} />
       )}
       {lacksPhone && (
         <FormField

@@ -7,8 +7,8 @@ import {
 } from '@racord/domain/window';
 import type { ReactNode } from 'react';
 
-import { DraftFrame } from '@/components/requests/draft-frame';
-import { MomentField } from '@/components/requests/moment-field';
+import { DraftFrame } from '@/components/draft/draft-frame';
+import { MomentField } from '@/components/draft/moment-field';
 import { Button } from '@/components/ui/button';
 import { ChoiceCard } from '@/components/ui/card';
 import { type IconName, IconTile } from '@/components/ui/icon';
@@ -17,7 +17,7 @@ import { Column } from '@/components/ui/layout';
 import { useDraftStep } from '@/hooks/use-draft-step';
 import { useNow } from '@/hooks/use-now';
 import { useWords } from '@/hooks/use-words';
-import { tones } from '@/lib/theme';
+import { tones } from '@/lib/theme/colors';
 
 const ICONS: Record<WindowPreset, IconName> = {
   asap: 'run-fast',

@@ -11,7 +11,8 @@ import { Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { useNow } from '@/hooks/use-now';
 import { useWords } from '@/hooks/use-words';
-import { useProfile, useSetInactivePeriod } from '@/lib/api/account';
+import { useProfile } from '@/lib/api/account';
+import { useSetInactivePeriod } from '@/lib/api/availability';
 import type { ScreenProps } from '@/lib/routes';
 
 /** How far the last day is from the first. */
@@ -55,27 +56,27 @@ export default function InactivePeriodScreen({
 
   return (
     <FormScreen
-      title={t('away.title')}
-      hint={t('away.hint')}
+      title={t('inactive.title')}
+      hint={t('inactive.hint')}
       submit={{ label: t('common.save'), busy: save.isPending, onPress: submit }}
     >
-      <Field label={t('away.first')}>
+      <Field label={t('inactive.first')}>
         <Row>
           <Select
             icon="calendar-start-outline"
-            label={t('away.first')}
-            value={written(plannedStart) ?? t('away.fromNow')}
+            label={t('inactive.first')}
+            value={written(plannedStart) ?? t('inactive.fromNow')}
             onPress={() => setPicking('first')}
           />
         </Row>
       </Field>
-      <Field label={t('away.last')} problem={problem}>
+      <Field label={t('inactive.last')} problem={problem}>
         <Row>
           <Select
             icon="calendar-end-outline"
-            label={t('away.last')}
+            label={t('inactive.last')}
             value={written(days.last)}
-            placeholder={t('away.chooseDay')}
+            placeholder={t('inactive.chooseDay')}
             invalid={problem !== undefined}
             onPress={() => setPicking('last')}
           />
@@ -87,7 +88,7 @@ export default function InactivePeriodScreen({
             <Chip
               key={name}
               role="radio"
-              label={t(`away.quick.${name}`)}
+              label={t(`inactive.quick.${name}`)}
               selected={days.last?.hasSame(start.plus(length), 'day') ?? false}
               onPress={() => setDays({ ...days, last: start.plus(length) })}
             />
@@ -98,12 +99,12 @@ export default function InactivePeriodScreen({
         <Notice
           tone="brand"
           icon="calendar-check-outline"
-          text={t('away.backOn', { day: written(days.last.plus({ days: 1 })) })}
+          text={t('inactive.backOn', { day: written(days.last.plus({ days: 1 })) })}
         />
       )}
       {picking && (
         <DayPicker
-          label={t(`away.${picking}`)}
+          label={t(`inactive.${picking}`)}
           value={days[picking] ?? start}
           earliest={today}
           onPick={(day) => setDays({ ...days, [picking]: day })}

@@ -6,10 +6,11 @@ import { Portal } from 'react-native-paper';
 import { AlertBanner } from '@/components/alerts/alert-banner';
 import { AlertListener } from '@/components/alerts/alert-listener';
 import { UnderOverlays } from '@/components/ui/overlay';
+import { useTheme } from '@/hooks/use-theme';
 import { firstScreens } from '@/lib/auth/first-screens';
-import { useAccount, useSession } from '@/lib/auth/session';
 import type { Routes } from '@/lib/routes';
-import { navigationTheme } from '@/lib/theme';
+import { useAccount, useSession } from '@/lib/session';
+import { navigationTheme } from '@/lib/theme/libraries';
 
 import AboutScreen from './about';
 import AccountEditScreen from './account-edit';
@@ -44,12 +45,13 @@ const Stack = createNativeStackNavigator<Routes>();
 const forgetHeading = (): void => useSession.setState({ heading: undefined });
 
 export function Navigator(): ReactNode {
+  const { colors } = useTheme();
   const role = useAccount()?.role;
   const [initialState] = useState(() => ({ routes: firstScreens() }));
   const [ready, setReady] = useState(false);
   return (
     <NavigationContainer
-      theme={navigationTheme}
+      theme={navigationTheme(colors)}
       initialState={initialState}
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}

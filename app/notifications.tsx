@@ -1,6 +1,6 @@
-import { alertPath } from '@racord/domain/links';
+import { alertPath } from '@racord/domain/alerts';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AlertContent } from '@/components/alerts/alert-content';
 import { PagedList } from '@/components/data/paged-list';
@@ -10,11 +10,13 @@ import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { Tappable } from '@/components/ui/tappable';
 import { useOpenAlert } from '@/hooks/use-open-alert';
+import { makeStyles } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
-import { useAlerts, useMarkRead, useUnreadCount } from '@/lib/api/notifications';
-import { colors, radii, space } from '@/lib/theme';
+import { useAlerts, useMarkRead, useUnreadCount } from '@/lib/api/alerts';
+import { radii, space } from '@/lib/theme';
 
 export default function NotificationsScreen(): ReactNode {
+  const styles = useStyles();
   const { t, format } = useWords();
   const read = useAlerts();
   const openAlert = useOpenAlert();
@@ -22,7 +24,7 @@ export default function NotificationsScreen(): ReactNode {
   const markAll = useUnreadCount() > 0 && (
     <IconButton
       icon="check-all"
-      color={colors.brand}
+      color="brand"
       label={t('alerts.markAll')}
       onPress={() => markRead.mutate({})}
     />
@@ -51,7 +53,7 @@ export default function NotificationsScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
     gap: space.sm,
@@ -66,4 +68,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.brand,
   },
-});
+}));

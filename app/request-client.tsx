@@ -1,5 +1,5 @@
 import type { ClientRequest } from '@racord/domain/schemas/requests';
-import { isAllowed, type RequestAction } from '@racord/domain/transitions';
+import type { RequestAction } from '@racord/domain/transitions';
 import type { ReactNode } from 'react';
 
 import { EmailReminder } from '@/components/alerts/alert-obstacles';
@@ -24,8 +24,8 @@ import type { ScreenProps } from '@/lib/routes';
 
 const APPLICATION_ORDER = ['accepted', 'pending', 'rejected', 'withdrawn'];
 
-const may = (action: RequestAction, { status }: ClientRequest): boolean =>
-  isAllowed(action, 'client', status);
+const may = (action: RequestAction, { actions }: ClientRequest): boolean =>
+  actions.includes(action);
 
 function Applications({ request }: { request: ClientRequest }): ReactNode {
   const { t } = useWords();
@@ -61,8 +61,8 @@ export default function RequestClientScreen({ route }: ScreenProps<'Request'>): 
         </Confirm>
       );
     }
-    if (may('review', request))
-      return !request.reviewed && request.assignedInstallerId && <ReviewForm requestId={id} />;
+    if (request.status === 'completed')
+      return may('review', request) && <ReviewForm requestId={id} />;
     return (
       request.status !== 'open' && (
         <Button

@@ -1,12 +1,11 @@
 import { AREA_RADIUS_KM } from '@racord/domain/geo';
 import type { InstallerRequest } from '@racord/domain/schemas/requests';
-import { isAllowed } from '@racord/domain/transitions';
 import type { ReactNode } from 'react';
 
 import { ApplicationForm } from '@/components/applications/application-form';
 import { ClientContact } from '@/components/applications/client-contact';
 import { OwnApplication } from '@/components/applications/own-application';
-import { AwayNotice } from '@/components/availability/away-notice';
+import { InactiveNotice } from '@/components/availability/inactive-notice';
 import { AreaMap } from '@/components/places/area-map';
 import { RequestFrame } from '@/components/requests/request-frame';
 import { RequestOverview } from '@/components/requests/request-parts';
@@ -18,18 +17,14 @@ import { useProfile } from '@/lib/api/account';
 import type { ScreenProps } from '@/lib/routes';
 
 const takesApplication = ({ status, myApplication }: InstallerRequest): boolean =>
-  isAllowed('apply', 'installer', status) && !myApplication;
+  status === 'open' && !myApplication;
 
-function Whereabouts({
-  request: { lat, lng, area, city },
-}: {
-  request: InstallerRequest;
-}): ReactNode {
+function Whereabouts({ request }: { request: InstallerRequest }): ReactNode {
   const { t } = useWords();
+  const { area, city } = request;
   if (!area) return null;
   const label = t('places.mapOf', { place: city });
-  if (lat !== undefined && lng !== undefined)
-    return <AreaMap label={label} centre={{ lat, lng }} />;
+  if (request.view === 'contact') return <AreaMap label={label} centre={request} />;
   return (
     <>
       <SectionTitle title={t('request.area')} />
@@ -53,18 +48,18 @@ function Outcome({ request: { status, myApplication } }: { request: InstallerReq
 }
 
 export default function RequestInstallerScreen({ route }: ScreenProps<'Request'>): ReactNode {
-  const away = useProfile().data?.isActive === false;
+  const inactive = useProfile().data?.isActive === false;
   return (
     <RequestFrame<InstallerRequest>
       id={route.params.id}
       footer={(request) =>
-        takesApplication(request) && !away && <ApplicationForm requestId={request.id} />
+        takesApplication(request) && !inactive && <ApplicationForm requestId={request.id} />
       }
     >
       {(request) => (
         <>
           <Outcome request={request} />
-          {takesApplication(request) && <AwayNotice />}
+          {takesApplication(request) && <InactiveNotice />}
           <RequestOverview request={request} />
           <ClientContact request={request} />
           <Whereabouts request={request} />

@@ -8,17 +8,19 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastHost } from '@/components/ui/toast-host';
 import { DeviceContext } from '@/context/DeviceContext';
+import { useTheme } from '@/hooks/use-theme';
 import { queryClient } from '@/lib/api/cache';
-import { useSession } from '@/lib/auth/session';
 import type { DeviceServices } from '@/lib/device/types';
+import { useSession } from '@/lib/session';
 import { startApp } from '@/lib/startup';
-import { paperTheme } from '@/lib/theme';
+import { paperTheme } from '@/lib/theme/libraries';
 
 import { Navigator } from './navigator';
 
 void preventAutoHideAsync();
 
 export function Root({ device }: { device: DeviceServices }): ReactNode {
+  const { colors } = useTheme();
   const [started, setStarted] = useState(false);
   // Each change of person gets a new navigator, so that no screen outlives its account.
   const person = useSession(
@@ -38,7 +40,7 @@ export function Root({ device }: { device: DeviceServices }): ReactNode {
       <SafeAreaProvider>
         <DeviceContext value={device}>
           <QueryClientProvider client={queryClient}>
-            <PaperProvider theme={paperTheme}>
+            <PaperProvider theme={paperTheme(colors)}>
               <StatusBar style="dark" />
               <Navigator key={person} />
               <ToastHost />

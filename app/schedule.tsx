@@ -5,7 +5,7 @@ import { DayEditor } from '@/components/availability/day-editor';
 import { FormScreen } from '@/components/ui/form-screen';
 import { LeaveGuard } from '@/components/ui/leave-guard';
 import { useWords } from '@/hooks/use-words';
-import { useSaveSchedule } from '@/lib/api/account';
+import { useSaveSchedule } from '@/lib/api/availability';
 import type { ScreenProps } from '@/lib/routes';
 import { showToast } from '@/lib/toasts';
 import { onAllWeekdays, readWeek, type TypedWeek, typedWeek } from '@/lib/typed-schedule';

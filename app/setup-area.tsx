@@ -11,12 +11,12 @@ import { useLocate } from '@/hooks/use-locate';
 import { useNotificationPermission } from '@/hooks/use-notification-permission';
 import { useWords } from '@/hooks/use-words';
 import { useProfile } from '@/lib/api/account';
-import { usePublishProfile } from '@/lib/api/installers';
+import { usePublishProfile } from '@/lib/api/publishing';
 import { markPublished } from '@/lib/auth/lifecycle';
-import { useAccount } from '@/lib/auth/session';
 import { changeSetup, clearSetup, useSetup } from '@/lib/installer-setup';
 import { pinAt } from '@/lib/places';
 import { type ScreenProps, SETUP_STEPS } from '@/lib/routes';
+import { useAccount } from '@/lib/session';
 import { showToast } from '@/lib/toasts';
 
 const RADII_KM = [5, 10, 15, 25, 35, 50, 75, 100];

@@ -12,9 +12,9 @@ import { StepScreen } from '@/components/ui/step-screen';
 import { useAvatarUpload } from '@/hooks/use-avatar-upload';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useWords } from '@/hooks/use-words';
-import { useAccount } from '@/lib/auth/session';
 import { changeSetup, clearSetup, hasEdits, identityFields, useSetup } from '@/lib/installer-setup';
 import { type ScreenProps, SETUP_STEPS } from '@/lib/routes';
+import { useAccount } from '@/lib/session';
 
 export default function SetupIdentityScreen({
   navigation,

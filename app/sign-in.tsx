@@ -11,8 +11,8 @@ import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useWords } from '@/hooks/use-words';
 import { useSignIn } from '@/lib/api/auth';
 import { beginSession } from '@/lib/auth/lifecycle';
-import { useSession } from '@/lib/auth/session';
 import type { ScreenProps } from '@/lib/routes';
+import { useSession } from '@/lib/session';
 
 export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useWords();

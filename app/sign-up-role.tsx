@@ -8,11 +8,10 @@ import { Screen } from '@/components/ui/screen';
 import { Scroller } from '@/components/ui/scroller';
 import { useWords } from '@/hooks/use-words';
 import type { ScreenProps } from '@/lib/routes';
-import { categoryColors, colors } from '@/lib/theme';
 
 const ROLES = [
-  { role: 'client', icon: 'home-outline', fill: categoryColors.water },
-  { role: 'installer', icon: 'pipe-wrench', fill: categoryColors.renewable },
+  { role: 'client', icon: 'home-outline', fill: 'water' },
+  { role: 'installer', icon: 'pipe-wrench', fill: 'renewable' },
 ] as const;
 
 export default function SignUpRoleScreen({ navigation }: ScreenProps<'SignUpRole'>): ReactNode {
@@ -24,7 +23,7 @@ export default function SignUpRoleScreen({ navigation }: ScreenProps<'SignUpRole
         {ROLES.map(({ role, icon, fill }) => (
           <ChoiceCard
             key={role}
-            tile={<IconTile name={icon} size={48} look={{ text: colors.surface, fill }} />}
+            tile={<IconTile name={icon} size={48} look={{ text: 'onCategory', fill }} />}
             title={t(`auth.role.${role}.title`)}
             detail={t(`auth.role.${role}.text`)}
             onPress={() => navigation.navigate('SignUpDetails', { role })}

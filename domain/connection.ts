@@ -1,4 +1,6 @@
-/** Timing that both ends of a long-lived connection agree on. */
+/** What both ends of a connection agree on. */
+
+export const VERSION_HEADER = 'Racord-Version';
 
 export const HEARTBEAT_MS = 25_000;
 

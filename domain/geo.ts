@@ -29,10 +29,7 @@ export function shownDistanceKm(from: Point, to: Point): number {
   return Math.round(haversineKm(from, to) * 10) / 10;
 }
 
-/**
- * The pin to three decimals, about 0.1 km. Every radius test uses it: against the exact pin,
- * an installer could find a home by moving their base and watching the request come and go.
- */
+/** The pin to three decimals, about 0.1 km. No radius test is finer than this. */
 export function roundPin({ lat, lng }: Point): Point {
   return { lat: Math.round(lat * 1000) / 1000, lng: Math.round(lng * 1000) / 1000 };
 }
@@ -40,6 +37,7 @@ export function roundPin({ lat, lng }: Point): Point {
 /**
  * The centre of the fixed grid cell that holds the pin: all that installers see before acceptance.
  * Cells are made of whole rounded pins, so the two roundings together narrow nothing down.
+ * The SQL function `area_centre` must give the same point.
  */
 export function approximateArea(pin: Point): Point {
   const centre = (degrees: number, width: number): number =>

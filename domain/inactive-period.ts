@@ -1,4 +1,4 @@
-/** An installer's time away. Without a first day it starts at once. */
+/** An installer's inactive period. Without a first day it starts at once. */
 import type { DateTime } from 'luxon';
 
 import type { FieldCode } from './errors';
@@ -9,7 +9,7 @@ export interface InactivePeriod {
   inactiveUntil: string | null;
 }
 
-/** Both days are days away: "until 15 August" means back on the 16th. */
+/** Both days are inactive: "until 15 August" means back on the 16th. */
 export function periodOfDays(firstDay: DateTime | undefined, lastDay: DateTime): InactivePeriod {
   return {
     inactiveFrom: firstDay ? toInstant(firstDay.startOf('day')) : null,

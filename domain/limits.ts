@@ -17,6 +17,11 @@ export const LIMITS = {
   photoEdgePx: 1600,
   photoBytes: 1_000_000,
   alertedInstallers: 20,
+  /** How long a request may go without an application before its client is told. */
+  silentMinutes: { urgent: 15, otherwise: 240 },
+  /** The unread count stops here, so that it costs the same however many there are. */
+  unreadCount: 1000,
+  alertDays: 180,
   topRatedReviews: 3,
   page: { standard: 20, max: 100 },
 } as const;

@@ -1,18 +1,24 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { parsePhoneNumberFromString, type PhoneNumber } from 'libphonenumber-js/min';
 
 import type { Reading } from './errors';
 
 /** Landlines, mobiles and free numbers. The library's small metadata carries no number types. */
 const CALLABLE = /^(2[13-6]|[367]\d|80)\d{7}$/;
 
-/** Reads a Romanian number, however it is spaced or prefixed, into E.164. */
-export function readPhone(typed: string): Reading<string> {
+function parseTyped(typed: string): PhoneNumber | undefined {
   // Contact apps wrap copied numbers in invisible direction marks and no-break spaces.
   const visible = typed
     .normalize('NFKC')
     .replace(/[\s()\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '');
-  const phone = parsePhoneNumberFromString(visible, { defaultCountry: 'RO', extract: false });
-  if (phone && phone.countryCallingCode !== '40') return { problem: 'foreign_phone' };
+  return parsePhoneNumberFromString(visible, { defaultCountry: 'RO', extract: false });
+}
+
+const isForeign = (phone: PhoneNumber): boolean => phone.countryCallingCode !== '40';
+
+/** Reads a Romanian number, however it is spaced or prefixed, into E.164. */
+export function readPhone(typed: string): Reading<string> {
+  const phone = parseTyped(typed);
+  if (phone && isForeign(phone)) return { problem: 'foreign_phone' };
   if (!phone?.isValid() || phone.ext) return { problem: 'invalid_phone' };
   if (phone.nationalNumber.startsWith('90')) return { problem: 'premium_phone' };
   return CALLABLE.test(phone.nationalNumber)
@@ -20,6 +26,15 @@ export function readPhone(typed: string): Reading<string> {
     : { problem: 'invalid_phone' };
 }
 
+/** Also reads another country's number, written with its prefix. */
+export function readAnyPhone(typed: string): Reading<string> {
+  const phone = parseTyped(typed);
+  if (!phone || !isForeign(phone)) return readPhone(typed);
+  return phone.isValid() && !phone.ext ? { value: phone.number } : { problem: 'invalid_phone' };
+}
+
 export function formatPhone(e164: string): string {
-  return parsePhoneNumberFromString(e164)?.formatNational() ?? e164;
+  const phone = parsePhoneNumberFromString(e164);
+  if (!phone) return e164;
+  return isForeign(phone) ? phone.formatInternational() : phone.formatNational();
 }

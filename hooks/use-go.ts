@@ -1,10 +1,10 @@
 import type { InstallerProfile } from '@racord/domain/schemas/installers';
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 
-import { type SessionState, useSession } from '@/lib/auth/session';
 import { resumeDraft } from '@/lib/draft/steps';
 import { beginEdit, setupScreens } from '@/lib/installer-setup';
 import type { Navigation, Routes, SetupStep } from '@/lib/routes';
+import { type SessionState, useSession } from '@/lib/session';
 
 interface Go {
   navigate: <Name extends keyof Routes>(

@@ -1,6 +1,6 @@
-import { useMarkRead } from '@/lib/api/notifications';
-import { useAccount } from '@/lib/auth/session';
+import { useMarkRead } from '@/lib/api/alerts';
 import { destinationOf } from '@/lib/routes';
+import { useAccount } from '@/lib/session';
 
 import { useGo } from './use-go';
 

@@ -3,12 +3,12 @@ import { loadAsync } from 'expo-font';
 
 import { connectApi } from './api/client';
 import { expireSession, restoreSession } from './auth/lifecycle';
-import { useSession } from './auth/session';
 import { watchConnectivity } from './device/connectivity';
 import type { DeviceServices } from './device/types';
 import { recoverPickedPhotos } from './draft/photos';
 import { startTranslations } from './i18n';
 import { loadSavedState } from './saved-state';
+import { useSession } from './session';
 import { fontFaces } from './theme';
 
 /** All that must be ready before the first screen. A part that fails leaves its defaults. */

@@ -19,7 +19,7 @@ import { useNotificationPermission } from '@/hooks/use-notification-permission';
 import { useWords } from '@/hooks/use-words';
 import { useChangeProfile, useProfile } from '@/lib/api/account';
 import { useOwnInstaller } from '@/lib/api/installers';
-import { useAccount } from '@/lib/auth/session';
+import { useAccount } from '@/lib/session';
 
 function GuestCard(): ReactNode {
   const { t } = useWords();

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { AwayNotice } from '@/components/availability/away-notice';
+import { InactiveNotice } from '@/components/availability/inactive-notice';
 import { Awaiting } from '@/components/data/awaiting';
 import { WeeklyHours } from '@/components/installers/weekly-hours';
 import { TabHeader } from '@/components/navigation/tab-header';
@@ -21,23 +21,23 @@ export default function AvailabilityTab(): ReactNode {
   const installer = useOwnInstaller();
   const slots = installer.data?.schedule;
   return (
-    <Screen header={<TabHeader title={t('away.availability')} />}>
+    <Screen header={<TabHeader title={t('inactive.availability')} />}>
       <Scroller>
         {slots ? (
           <>
             <Card>
               <Text role="heading" variant="cardTitle">
-                {t('away.title')}
+                {t('inactive.title')}
               </Text>
               {hasPeriod ? (
-                <AwayNotice withPlanned />
+                <InactiveNotice withPlanned />
               ) : (
-                <Text color="secondary">{t('away.hint')}</Text>
+                <Text color="secondary">{t('inactive.hint')}</Text>
               )}
               <Button
                 compact
                 kind="secondary"
-                label={t(hasPeriod ? 'away.change' : 'away.plan')}
+                label={t(hasPeriod ? 'inactive.change' : 'inactive.plan')}
                 onPress={() => go.navigate('InactivePeriod')}
               />
             </Card>

@@ -9,9 +9,9 @@ import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { useWords } from '@/hooks/use-words';
 import { useFavourites } from '@/lib/api/favourites';
-import { useAccount } from '@/lib/auth/session';
 import type { TabRoutes } from '@/lib/routes';
 import { useOrigin } from '@/lib/search/state';
+import { useAccount } from '@/lib/session';
 
 function SavedInstallers({ onSearch }: { onSearch: () => void }): ReactNode {
   const { t } = useWords();

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { TabBar } from '@/components/navigation/tab-bar';
 import { recheck } from '@/lib/api/cache';
-import { useAccount } from '@/lib/auth/session';
 import type { TabRoutes } from '@/lib/routes';
+import { useAccount } from '@/lib/session';
 
 import AccountTab from './account';
 import ApplicationsTab from './applications';

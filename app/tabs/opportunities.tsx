@@ -4,7 +4,7 @@ import type { InstallerRequest } from '@racord/domain/schemas/requests';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { AlertObstacles } from '@/components/alerts/alert-obstacles';
-import { AwayNotice } from '@/components/availability/away-notice';
+import { InactiveNotice } from '@/components/availability/inactive-notice';
 import { PagedList } from '@/components/data/paged-list';
 import { TabHeader } from '@/components/navigation/tab-header';
 import { ResultsMap, type ResultsView, ViewSwitch } from '@/components/places/results-map';
@@ -77,7 +77,7 @@ export default function OpportunitiesTab(): ReactNode {
           renderItem={(request) => opportunity(request)}
           header={
             <>
-              <AwayNotice />
+              <InactiveNotice />
               {installer && isActive && <Coverage installer={installer} />}
               <AlertObstacles />
               {viewSwitch}

@@ -3,10 +3,10 @@ import { type ReactNode, useState } from 'react';
 
 import { SignInPrompt } from '@/components/account/sign-in-prompt';
 import { PagedList } from '@/components/data/paged-list';
+import { UnsentDrafts } from '@/components/draft/unsent-drafts';
 import { TabHeader } from '@/components/navigation/tab-header';
 import { RequestItem } from '@/components/requests/request-parts';
 import { StatusBadge } from '@/components/requests/status-badge';
-import { UnsentDrafts } from '@/components/requests/unsent-drafts';
 import { Badge } from '@/components/ui/labels';
 import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
@@ -14,8 +14,8 @@ import { EmptyState } from '@/components/ui/states';
 import { useGo } from '@/hooks/use-go';
 import { useWords } from '@/hooks/use-words';
 import { useOwnRequests } from '@/lib/api/requests';
-import { useAccount } from '@/lib/auth/session';
 import { NEW_DRAFT } from '@/lib/draft/state';
+import { useAccount } from '@/lib/session';
 
 const GROUPS = ['open', 'assigned', 'closed'] as const;
 const CLOSED = ['completed', 'cancelled', 'expired'] as const;

@@ -19,7 +19,7 @@ import { useOriginChoice } from '@/hooks/use-origin-choice';
 import { useWords } from '@/hooks/use-words';
 import { useProfile } from '@/lib/api/account';
 import { type Origin, useSearch } from '@/lib/search/state';
-import { colors, space } from '@/lib/theme';
+import { space } from '@/lib/theme';
 
 function OriginButton({
   origin,
@@ -32,11 +32,7 @@ function OriginButton({
   return (
     <Tappable onPress={onPress} style={styles.origin}>
       <Row gap="xs">
-        <Icon
-          name={origin?.fromDevice ? 'crosshairs-gps' : 'map-marker'}
-          size={18}
-          color={colors.brand}
-        />
+        <Icon name={origin?.fromDevice ? 'crosshairs-gps' : 'map-marker'} size={18} color="brand" />
         <Text
           variant="medium"
           color="secondary"

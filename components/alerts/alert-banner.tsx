@@ -1,6 +1,6 @@
-import { alertPath } from '@racord/domain/links';
+import { alertPath } from '@racord/domain/alerts';
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/button';
@@ -8,9 +8,10 @@ import { Row } from '@/components/ui/layout';
 import { Tappable } from '@/components/ui/tappable';
 import { useGo } from '@/hooks/use-go';
 import { useOpenAlert } from '@/hooks/use-open-alert';
+import { makeStyles } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
-import { dismissBanner, useBanner } from '@/lib/alerts/banner';
-import { colors, radii, raised, space } from '@/lib/theme';
+import { dismissBanner, useBanner } from '@/lib/banner';
+import { radii, raised, space } from '@/lib/theme';
 
 import { AlertContent } from './alert-content';
 
@@ -18,6 +19,7 @@ const SHOWN_FOR_MS = 8000;
 
 /** Alerts that come together share one banner, which then opens the list. */
 export function AlertBanner(): ReactNode {
+  const styles = useStyles();
   const { t } = useWords();
   const go = useGo();
   const openAlert = useOpenAlert();
@@ -50,17 +52,12 @@ export function AlertBanner(): ReactNode {
           footnote={count > 0 ? t('alerts.more', { count }) : undefined}
         />
       </Tappable>
-      <IconButton
-        icon="close"
-        color={colors.icon}
-        label={t('common.close')}
-        onPress={dismissBanner}
-      />
+      <IconButton icon="close" color="icon" label={t('common.close')} onPress={dismissBanner} />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   banner: {
     ...raised,
     position: 'absolute',
@@ -71,4 +68,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   body: { flex: 1, flexDirection: 'row', padding: space.md },
-});
+}));

@@ -1,11 +1,12 @@
-import type { Alert, AlertType } from '@racord/domain/schemas/notifications';
+import type { AlertType } from '@racord/domain/alerts';
+import type { Alert } from '@racord/domain/schemas/alerts';
 import type { ReactNode } from 'react';
 
 import { type IconName, IconTile } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useWords } from '@/hooks/use-words';
-import { type Tone, tones } from '@/lib/theme';
+import { type Tone, tones } from '@/lib/theme/colors';
 
 const LOOKS: Record<AlertType, [IconName, Tone]> = {
   new_request_nearby: ['map-marker-radius-outline', 'info'],
@@ -15,6 +16,10 @@ const LOOKS: Record<AlertType, [IconName, Tone]> = {
   request_cancelled: ['cancel', 'danger'],
   request_updated: ['pencil-outline', 'warning'],
   request_expired: ['clock-alert-outline', 'neutral'],
+  application_updated: ['pencil-outline', 'info'],
+  no_offers_yet: ['phone-outline', 'warning'],
+  installer_backed_out: ['account-cancel-outline', 'danger'],
+  window_ended: ['help-circle-outline', 'brand'],
   review_received: ['star-outline', 'warning'],
 };
 

@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { useDevice } from '@/context/DeviceContext';
 import { useOpenAlert } from '@/hooks/use-open-alert';
 import { listenForAlerts } from '@/lib/alerts/listen';
-import { useAccount } from '@/lib/auth/session';
+import { useAccount } from '@/lib/session';
 
 let launchLinkFollowed = false;
 

@@ -11,7 +11,7 @@ import { fullAddress } from '@/lib/places';
 /** Shown only for an accepted job: the server sends these fields to nobody else. */
 export function ClientContact({ request }: { request: InstallerRequest }): ReactNode {
   const { t } = useWords();
-  if (request.clientName === undefined) return null;
+  if (request.view !== 'contact') return null;
   return (
     <Card>
       <Column gap="xs">

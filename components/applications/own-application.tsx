@@ -1,5 +1,5 @@
 import type { Application } from '@racord/domain/schemas/applications';
-import { isAllowed, type RequestStatus } from '@racord/domain/transitions';
+import type { RequestStatus } from '@racord/domain/standing';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
@@ -25,7 +25,7 @@ export function OwnApplication({
       <SectionTitle title={t('application.yours')} />
       <Card>
         <Offer application={application} />
-        {application.status === 'pending' && isAllowed('withdraw', 'installer', requestStatus) && (
+        {application.status === 'pending' && requestStatus === 'open' && (
           <Confirm
             danger
             words={t('application.withdraw', { returnObjects: true })}

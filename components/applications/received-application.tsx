@@ -2,7 +2,6 @@ import type {
   ClientRequest,
   ReceivedApplication as Received,
 } from '@racord/domain/schemas/requests';
-import { isAllowed } from '@racord/domain/transitions';
 import type { ReactNode } from 'react';
 import { Divider } from 'react-native-paper';
 
@@ -47,7 +46,7 @@ export function ReceivedApplication({
           label={t('application.seeProfile')}
           onPress={() => go.navigate('Installer', { id: installer.id })}
         />
-        {status === 'pending' && isAllowed('accept', 'client', request.status) && (
+        {status === 'pending' && request.actions.includes('accept') && (
           <Confirm
             words={t('application.accept', { returnObjects: true, name: installer.displayName })}
             action={accept}

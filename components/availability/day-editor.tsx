@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { TextBox } from '@/components/ui/text-box';
 import { useWords } from '@/hooks/use-words';
-import { colors, space } from '@/lib/theme';
+import { space } from '@/lib/theme';
 import { readDay, type TypedRange } from '@/lib/typed-schedule';
 
 const FIRST_RANGE = { start: '08:00', end: '17:00' };
@@ -31,7 +31,7 @@ export function DayEditor({ weekday, ranges, showProblem, onChange, onCopy }: Pr
   const addButton = ranges.length < LIMITS.rangesPerDay && (
     <IconButton
       icon="plus-circle-outline"
-      color={colors.brand}
+      color="brand"
       label={t('schedule.add', { day })}
       onPress={() => onChange([...ranges, ranges.length > 0 ? SECOND_RANGE : FIRST_RANGE])}
     />
@@ -72,7 +72,7 @@ export function DayEditor({ weekday, ranges, showProblem, onChange, onCopy }: Pr
             ))}
             <IconButton
               icon="close"
-              color={colors.icon}
+              color="icon"
               label={t('schedule.remove', { day, number: index + 1 })}
               onPress={() => onChange(ranges.filter((_, at) => at !== index))}
             />

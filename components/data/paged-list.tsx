@@ -5,9 +5,10 @@ import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
 import { CONTENT_PADDING } from '@/components/ui/scroller';
 import { useOnline } from '@/hooks/use-online';
+import { useTheme } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
 import type { PagedRead } from '@/lib/api/cache';
-import { colors, space } from '@/lib/theme';
+import { space } from '@/lib/theme';
 
 import { Awaiting } from './awaiting';
 
@@ -47,6 +48,7 @@ export function PagedList<Item extends { id: string }>({
   empty,
   flush,
 }: Props<Item>): ReactNode {
+  const { colors } = useTheme();
   const online = useOnline();
   const [pulling, setPulling] = useState(false);
 

@@ -2,7 +2,6 @@ import type { Category } from '@racord/domain/categories';
 import type { ReactNode } from 'react';
 
 import { type IconName, IconTile } from '@/components/ui/icon';
-import { categoryColors, colors } from '@/lib/theme';
 
 const ICONS: Record<Category, IconName> = {
   thermal: 'radiator',
@@ -16,10 +15,6 @@ const ICONS: Record<Category, IconName> = {
 
 export function CategoryTile({ category, size }: { category: Category; size?: number }): ReactNode {
   return (
-    <IconTile
-      name={ICONS[category]}
-      size={size}
-      look={{ text: colors.surface, fill: categoryColors[category] }}
-    />
+    <IconTile name={ICONS[category]} size={size} look={{ text: 'onCategory', fill: category }} />
   );
 }

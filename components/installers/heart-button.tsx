@@ -4,8 +4,7 @@ import { IconButton } from '@/components/ui/button';
 import { useGo } from '@/hooks/use-go';
 import { useWords } from '@/hooks/use-words';
 import { useFavourite, useSetFavourite } from '@/lib/api/favourites';
-import { useAccount } from '@/lib/auth/session';
-import { colors } from '@/lib/theme';
+import { useAccount } from '@/lib/session';
 
 /** `saveOnArrival` finishes the tap of a guest who has just signed in. */
 export function HeartButton({
@@ -31,7 +30,7 @@ export function HeartButton({
     <IconButton
       filled
       icon={saved ? 'heart' : 'heart-outline'}
-      color={saved ? colors.error : colors.ink}
+      color={saved ? 'error' : 'ink'}
       label={t(saved ? 'favourites.remove' : 'favourites.add')}
       onPress={() =>
         role

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { Badge, Fact } from '@/components/ui/labels';
 import { useNow } from '@/hooks/use-now';
 import { useWords } from '@/hooks/use-words';
-import { colors } from '@/lib/theme';
 
 interface Props {
   installer: InstallerCard;
@@ -14,7 +13,7 @@ export function Rating({ installer: { ratingAvg, ratingCount } }: Props): ReactN
   const { t, format } = useWords();
   if (ratingAvg === null) return <Fact icon="star-outline">{t('installer.unrated')}</Fact>;
   return (
-    <Fact icon="star" iconColor={colors.star}>
+    <Fact icon="star" iconColor="star">
       {format.decimal(ratingAvg)} · {t('installer.reviews', { count: ratingCount })}
     </Fact>
   );

@@ -1,16 +1,17 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 import { useGo } from '@/hooks/use-go';
+import { makeStyles } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
-import { useAccount } from '@/lib/auth/session';
 import { NEW_DRAFT } from '@/lib/draft/state';
 import type { TabName } from '@/lib/routes';
-import { colors, radii, raised, space } from '@/lib/theme';
+import { useAccount } from '@/lib/session';
+import { radii, raised, space } from '@/lib/theme';
 
 const POST_SIZE = 64;
 
@@ -38,6 +39,7 @@ function Label({ text, active }: { text: string; active?: boolean }): ReactNode 
 }
 
 function PostButton(): ReactNode {
+  const styles = useStyles();
   const { t } = useWords();
   const go = useGo();
   const account = useAccount();
@@ -47,7 +49,7 @@ function PostButton(): ReactNode {
       onPress={() => (account ? go.openDraft(NEW_DRAFT) : go.signInFirst('posting'))}
     >
       <View style={styles.postCircle}>
-        <Icon name="plus" size={28} color={colors.surface} />
+        <Icon name="plus" size={28} color="onBrand" />
       </View>
       <Label text={t('tabs.post')} />
     </Tappable>
@@ -56,6 +58,7 @@ function PostButton(): ReactNode {
 
 /** A client's and a guest's bar has the raised Post button in its middle. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
   const { t } = useWords();
   const canPost = useAccount()?.role !== 'installer';
   const tabs = state.routes.map((route, index) => {
@@ -69,7 +72,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         style={styles.item}
         onPress={() => navigation.navigate(name)}
       >
-        <Icon name={ICONS[name][active ? 1 : 0]} color={active ? colors.brand : colors.icon} />
+        <Icon name={ICONS[name][active ? 1 : 0]} color={active ? 'brand' : 'icon'} />
         <Label text={t(`tabs.${name}`)} active={active} />
       </Tappable>
     );
@@ -90,7 +93,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'flex-end',
@@ -109,4 +112,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.brand,
   },
-});
+}));

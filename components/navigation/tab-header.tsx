@@ -8,8 +8,8 @@ import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useGo } from '@/hooks/use-go';
 import { useWords } from '@/hooks/use-words';
-import { useUnreadCount } from '@/lib/api/notifications';
-import { useAccount } from '@/lib/auth/session';
+import { useUnreadCount } from '@/lib/api/alerts';
+import { useAccount } from '@/lib/session';
 import { sizes } from '@/lib/theme';
 
 function Bell(): ReactNode {

@@ -5,7 +5,6 @@ import { Button, IconButton } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import type { AvatarUpload } from '@/hooks/use-avatar-upload';
 import { useWords } from '@/hooks/use-words';
-import { colors } from '@/lib/theme';
 
 import { PhotoSourceSheet } from './photo-source-sheet';
 
@@ -32,7 +31,7 @@ export function AvatarField({ person, avatar }: Props): ReactNode {
       {person.photoUrl && (
         <IconButton
           icon="trash-can-outline"
-          color={colors.icon}
+          color="icon"
           label={t('photos.removeAvatar')}
           onPress={avatar.remove}
         />

@@ -1,19 +1,19 @@
 import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { IconButton } from '@/components/ui/button';
 import { Badge } from '@/components/ui/labels';
 import { Row } from '@/components/ui/layout';
 import { useDevice } from '@/context/DeviceContext';
+import { makeStyles } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
 import { describeFailure, isRefusal } from '@/lib/api/failure';
 import { removePhoto } from '@/lib/draft/photos';
 import type { DraftPhoto } from '@/lib/draft/state';
 import { upload, useUploads } from '@/lib/draft/uploads';
-import { colors, radii } from '@/lib/theme';
+import { radii } from '@/lib/theme';
 
 interface Props {
   draftId: string;
@@ -22,6 +22,7 @@ interface Props {
 }
 
 export function DraftPhotoRow({ draftId, photo, number }: Props): ReactNode {
+  const styles = useStyles();
   const { t } = useWords();
   const { photoFiles } = useDevice();
   const { running, error } = useUploads((uploads) => uploads[photo.key]) ?? {};
@@ -61,7 +62,7 @@ export function DraftPhotoRow({ draftId, photo, number }: Props): ReactNode {
       )}
       <IconButton
         icon="trash-can-outline"
-        color={colors.icon}
+        color="icon"
         label={t('photos.remove', { number })}
         onPress={() => void removePhoto(photoFiles, draftId, photo.key)}
       />
@@ -69,6 +70,6 @@ export function DraftPhotoRow({ draftId, photo, number }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   thumbnail: { width: 72, height: 72, borderRadius: radii.sm, backgroundColor: colors.sunken },
-});
+}));

@@ -1,17 +1,18 @@
 import type { Photo } from '@racord/domain/schemas/photos';
 import { Image } from 'expo-image';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { FullOverlay } from '@/components/ui/overlay';
 import { Tappable } from '@/components/ui/tappable';
+import { makeStyles } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
-import { colors, radii } from '@/lib/theme';
+import { radii } from '@/lib/theme';
 
 /** Thumbnails that open full screen. */
 export function Gallery({ photos }: { photos: Photo[] }): ReactNode {
+  const styles = useStyles();
   const { t } = useWords();
   const [openAt, setOpenAt] = useState(-1);
   const opened = photos[openAt];
@@ -53,7 +54,7 @@ export function Gallery({ photos }: { photos: Photo[] }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   thumbnail: { width: 96, height: 96, borderRadius: radii.sm, backgroundColor: colors.sunken },
-  full: { flex: 1, backgroundColor: colors.ink },
-});
+  full: { flex: 1, backgroundColor: colors.photoViewer },
+}));

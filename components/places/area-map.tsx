@@ -4,16 +4,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { useDevice } from '@/context/DeviceContext';
-import type { MapCircle } from '@/lib/device/types';
-import { colors, radii } from '@/lib/theme';
+import { makeStyles, useTheme } from '@/hooks/use-theme';
+import type { MapCircle } from '@/lib/device/map';
+import { radii } from '@/lib/theme';
 
 const PIN_SIZE = 44;
 
 /** A pin whose tip marks the centre of the map under it. */
 export function CentrePin(): ReactNode {
+  const styles = useStyles();
   return (
     <View style={[StyleSheet.absoluteFill, styles.pin]}>
-      <Icon name="map-marker" size={PIN_SIZE} color={colors.brand} />
+      <Icon name="map-marker" size={PIN_SIZE} color="brand" />
     </View>
   );
 }
@@ -28,11 +30,14 @@ interface Props extends Pick<MapCircle, 'centre'> {
 
 /** A small picture of a place. A build without maps shows nothing. */
 export function AreaMap({ label, centre, radiusKm, approximate }: Props): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const { Map } = useDevice();
   if (!Map) return null;
   return (
     <View accessible role="img" aria-label={label} style={styles.frame}>
       <Map
+        colors={colors}
         still
         bounds={boundsAround(centre, Math.max(1.5, (radiusKm ?? 0) * 1.15))}
         circles={radiusKm ? [{ centre, radiusKm }] : []}
@@ -42,7 +47,7 @@ export function AreaMap({ label, centre, radiusKm, approximate }: Props): ReactN
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   frame: {
     height: 168,
     overflow: 'hidden',
@@ -56,4 +61,4 @@ const styles = StyleSheet.create({
     paddingBottom: PIN_SIZE * 0.84,
     pointerEvents: 'none',
   },
-});
+}));

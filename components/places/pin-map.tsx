@@ -7,6 +7,7 @@ import { Column } from '@/components/ui/layout';
 import { FullOverlay } from '@/components/ui/overlay';
 import { Text } from '@/components/ui/text';
 import { useDevice } from '@/context/DeviceContext';
+import { useTheme } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
 import { cityLabel, pinAt, ROMANIA } from '@/lib/places';
 
@@ -20,6 +21,7 @@ interface Props {
 
 /** The map moves under a fixed pin. */
 export function PinMap({ start, onPick, onClose }: Props): ReactNode {
+  const { colors } = useTheme();
   const { t } = useWords();
   const { Map } = useDevice();
   const [bounds] = useState(() =>
@@ -50,7 +52,7 @@ export function PinMap({ start, onPick, onClose }: Props): ReactNode {
         </>
       }
     >
-      {Map && <Map bounds={bounds} onSettled={setCentre} />}
+      {Map && <Map colors={colors} bounds={bounds} onSettled={setCentre} />}
       <CentrePin />
     </FullOverlay>
   );

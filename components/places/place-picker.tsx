@@ -8,7 +8,7 @@ import {
 } from '@racord/domain/places/register';
 import { preparePlaceSearch, searchPlaces } from '@racord/domain/places/search';
 import { type ReactNode, useEffect, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { Chip, Chips } from '@/components/ui/chip';
@@ -18,8 +18,9 @@ import { FullOverlay } from '@/components/ui/overlay';
 import { ActionRow } from '@/components/ui/rows';
 import { EmptyState } from '@/components/ui/states';
 import { TextBox } from '@/components/ui/text-box';
+import { makeStyles } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
-import { colors, space } from '@/lib/theme';
+import { space } from '@/lib/theme';
 
 const ICONS: Record<Place['kind'], IconName> = {
   town: 'city-variant-outline',
@@ -40,6 +41,7 @@ interface Props {
 }
 
 function PlaceList({ countyCode, lead, onPick, onPickCounty, onClose }: Props): ReactNode {
+  const styles = useStyles();
   const { t } = useWords();
   const [typed, setTyped] = useState('');
   const [county, setCounty] = useState(() => findCounty(countyCode ?? ''));
@@ -131,7 +133,7 @@ export function PlacePicker(props: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   search: { paddingHorizontal: space.lg, paddingBottom: space.md, backgroundColor: colors.surface },
   list: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-});
+}));

@@ -7,9 +7,10 @@ import { Column } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/overlay';
 import { Segments } from '@/components/ui/segments';
 import { useDevice } from '@/context/DeviceContext';
+import { useTheme } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
 import type { PagedRead } from '@/lib/api/cache';
-import { boundsOf, groupByPoint } from '@/lib/places';
+import { boundsOf, groupByPoint } from '@/lib/map-points';
 import { space } from '@/lib/theme';
 
 const VIEWS = ['list', 'map'] as const;
@@ -57,6 +58,7 @@ export function ResultsMap<Item>({
   describe,
   renderItem,
 }: Props<Item>): ReactNode {
+  const { colors } = useTheme();
   const { Map } = useDevice();
   const [openId, setOpenId] = useState<string>();
   const groups = groupByPoint(items, pointOf);
@@ -70,6 +72,7 @@ export function ResultsMap<Item>({
       <Column fill>
         {Map && (
           <Map
+            colors={colors}
             bounds={boundsOf([home, ...groups.slice(0, inView).map(({ point }) => point)])}
             circles={
               areaKm

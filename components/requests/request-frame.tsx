@@ -7,8 +7,8 @@ import { BackHeader } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { Scroller } from '@/components/ui/scroller';
 import { useWords } from '@/hooks/use-words';
+import { markRequestRead } from '@/lib/api/alerts';
 import { stillThere } from '@/lib/api/cache';
-import { markRequestRead } from '@/lib/api/notifications';
 import { useRequest } from '@/lib/api/requests';
 
 interface Props<View> {

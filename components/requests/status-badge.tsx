@@ -1,10 +1,10 @@
 import type { Application } from '@racord/domain/schemas/applications';
-import type { RequestStatus } from '@racord/domain/transitions';
+import type { RequestStatus } from '@racord/domain/standing';
 import type { ReactNode } from 'react';
 
 import { Badge } from '@/components/ui/labels';
 import { useWords } from '@/hooks/use-words';
-import type { Tone } from '@/lib/theme';
+import type { Tone } from '@/lib/theme/colors';
 
 const TONES: Record<RequestStatus | Application['status'], Tone> = {
   open: 'good',

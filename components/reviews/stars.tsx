@@ -4,18 +4,11 @@ import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { Tappable } from '@/components/ui/tappable';
 import { useWords } from '@/hooks/use-words';
-import { colors } from '@/lib/theme';
 
 const SCALE = [1, 2, 3, 4, 5];
 
 function Star({ lit, size }: { lit: boolean; size: number }): ReactNode {
-  return (
-    <Icon
-      name={lit ? 'star' : 'star-outline'}
-      size={size}
-      color={lit ? colors.star : colors.icon}
-    />
-  );
+  return <Icon name={lit ? 'star' : 'star-outline'} size={size} color={lit ? 'star' : 'icon'} />;
 }
 
 export function Stars({ value }: { value: number }): ReactNode {

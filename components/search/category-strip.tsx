@@ -1,17 +1,19 @@
 import { CATEGORIES } from '@racord/domain/categories';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import type { CategoryChoice } from '@/components/installers/category-chips';
 import { CategoryTile } from '@/components/installers/category-tile';
 import { Card } from '@/components/ui/card';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
+import { makeStyles } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
-import { colors, radii, space } from '@/lib/theme';
+import { radii, space } from '@/lib/theme';
 
 /** One tap shows one category, and a second tap on it shows them all again. */
 export function CategoryStrip({ chosen, onChange }: CategoryChoice): ReactNode {
+  const styles = useStyles();
   const { t } = useWords();
   return (
     <Card style={styles.card}>
@@ -44,7 +46,7 @@ export function CategoryStrip({ chosen, onChange }: CategoryChoice): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   card: { padding: 0, overflow: 'hidden' },
   row: { padding: space.sm },
   tile: {
@@ -55,4 +57,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   selected: { backgroundColor: colors.brandMuted },
-});
+}));

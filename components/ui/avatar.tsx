@@ -3,7 +3,8 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii } from '@/lib/theme';
+import { makeStyles } from '@/hooks/use-theme';
+import { radii } from '@/lib/theme';
 
 import { Text } from './text';
 
@@ -13,6 +14,7 @@ interface Props {
 }
 
 export function Avatar({ person, size = 52 }: Props): ReactNode {
+  const styles = useStyles();
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size }]}>
       <Text variant="section" color="brandStrong" allowFontScaling={false}>
@@ -25,7 +27,7 @@ export function Avatar({ person, size = 52 }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   avatar: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -33,4 +35,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.sm,
     backgroundColor: colors.brandMuted,
   },
-});
+}));

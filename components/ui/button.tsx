@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { useOnline } from '@/hooks/use-online';
+import { makeStyles, useTheme } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
-import { colors, radii, sizes, space, tones } from '@/lib/theme';
+import { radii, sizes, space } from '@/lib/theme';
+import { type ColorRole, type Look, tones } from '@/lib/theme/colors';
 import { showToast } from '@/lib/toasts';
 
 import { Icon, type IconName } from './icon';
@@ -12,11 +13,11 @@ import { Tappable } from './tappable';
 import { Text } from './text';
 
 const LOOKS = {
-  primary: { text: colors.surface, fill: colors.brand },
-  secondary: { text: colors.brand, fill: colors.sunken },
+  primary: { text: 'onBrand', fill: 'brand' },
+  secondary: { text: 'brand', fill: 'sunken' },
   danger: tones.danger,
-  link: { text: colors.brand, fill: 'transparent' },
-};
+  link: { text: 'brand', fill: 'clear' },
+} satisfies Record<string, Look>;
 
 export interface Action {
   label: string;
@@ -47,6 +48,8 @@ export function Button({
   compact,
   grow,
 }: ButtonProps): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const { t } = useWords();
   const offline = !useOnline() && needsNetwork;
   const look = offline ? tones.neutral : LOOKS[kind];
@@ -59,7 +62,7 @@ export function Button({
       aria-busy={busy}
       style={[
         styles.button,
-        { backgroundColor: look.fill },
+        { backgroundColor: colors[look.fill] },
         compact && styles.compact,
         isLink && styles.link,
         grow && styles.grow,
@@ -67,7 +70,7 @@ export function Button({
       ]}
     >
       {busy ? (
-        <ActivityIndicator aria-hidden size={18} color={look.text} />
+        <ActivityIndicator aria-hidden size={18} color={colors[look.text]} />
       ) : (
         shownIcon && <Icon name={shownIcon} size={20} color={look.text} />
       )}
@@ -75,7 +78,7 @@ export function Button({
         variant={isLink || compact ? 'medium' : 'label'}
         centred
         maxFontSizeMultiplier={1.6}
-        style={{ color: look.text }}
+        color={look.text}
       >
         {label}
       </Text>
@@ -85,7 +88,7 @@ export function Button({
 
 interface IconButtonProps extends Action {
   icon: IconName;
-  color?: string;
+  color?: ColorRole;
   filled?: boolean;
   children?: ReactNode;
 }
@@ -94,10 +97,11 @@ export function IconButton({
   icon,
   label,
   onPress,
-  color = colors.ink,
+  color = 'ink',
   filled,
   children,
 }: IconButtonProps): ReactNode {
+  const styles = useStyles();
   return (
     <Tappable
       aria-label={label}
@@ -110,7 +114,7 @@ export function IconButton({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   button: {
     minHeight: sizes.control,
     maxWidth: '100%',
@@ -127,4 +131,4 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.5 },
   iconButton: { alignItems: 'center', borderRadius: radii.round },
   filled: { backgroundColor: colors.sunken },
-});
+}));

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors, radii, space } from '@/lib/theme';
+import { makeStyles } from '@/hooks/use-theme';
+import { radii, space } from '@/lib/theme';
 
 import { Icon } from './icon';
 import { Column, Row } from './layout';
@@ -9,6 +10,7 @@ import { Tappable, type TappableProps } from './tappable';
 import { Text } from './text';
 
 export function Card({ style, ...rest }: TappableProps): ReactNode {
+  const styles = useStyles();
   return rest.onPress ? (
     <Tappable {...rest} style={[styles.card, style]} />
   ) : (
@@ -32,6 +34,7 @@ export function ChoiceCard({
   selected = false,
   onPress,
 }: ChoiceProps): ReactNode {
+  const styles = useStyles();
   return (
     <Card
       role="radio"
@@ -45,13 +48,13 @@ export function ChoiceCard({
           <Text variant="cardTitle">{title}</Text>
           <Text color="secondary">{detail}</Text>
         </Column>
-        {selected && <Icon name="check-circle" color={colors.brand} />}
+        {selected && <Icon name="check-circle" color="brand" />}
       </Row>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   card: {
     gap: space.md,
     padding: space.lg,
@@ -61,4 +64,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.brand, backgroundColor: colors.brandTint },
-});
+}));

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors, radii, space } from '@/lib/theme';
+import { makeStyles } from '@/hooks/use-theme';
+import { radii, space } from '@/lib/theme';
 
 import type { Action } from './button';
 import { Icon } from './icon';
@@ -23,24 +24,26 @@ export function Chip({
   removeLabel,
   onPress,
 }: Props): ReactNode {
+  const styles = useStyles();
   const meaning = removeLabel ? { 'aria-label': removeLabel } : { role, 'aria-checked': selected };
   return (
     <Tappable {...meaning} onPress={onPress} style={styles.target}>
       <Row gap="xs" style={[styles.chip, selected && styles.selected]}>
-        <Text variant="medium" color={selected ? 'surface' : 'secondary'}>
+        <Text variant="medium" color={selected ? 'onBrand' : 'secondary'}>
           {label}
         </Text>
-        {removeLabel && <Icon name="close" size={16} color={colors.surface} />}
+        {removeLabel && <Icon name="close" size={16} color="onBrand" />}
       </Row>
     </Tappable>
   );
 }
 
 export function Chips({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
   return <View style={styles.group}>{children}</View>;
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   target: { maxWidth: '100%', paddingVertical: space.xs },
   chip: {
@@ -50,4 +53,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.sunken,
   },
   selected: { backgroundColor: colors.brand },
-});
+}));

@@ -8,8 +8,9 @@ import pipes from '@/assets/drawings/pipes.svg';
 import search from '@/assets/drawings/search.svg';
 import welcome from '@/assets/drawings/welcome.svg';
 import mark from '@/assets/mark.svg';
+import { makeStyles } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
-import { colors, radii, space } from '@/lib/theme';
+import { radii, space } from '@/lib/theme';
 
 import { Row } from './layout';
 import { Text } from './text';
@@ -18,6 +19,7 @@ const DRAWINGS = { bell, heart, pipes, search, welcome };
 export type DrawingName = keyof typeof DRAWINGS;
 
 export function Drawing({ name, width = 160 }: { name: DrawingName; width?: number }): ReactNode {
+  const styles = useStyles();
   return (
     <View aria-hidden style={[styles.drawing, { width }]}>
       <Image
@@ -31,6 +33,7 @@ export function Drawing({ name, width = 160 }: { name: DrawingName; width?: numb
 }
 
 export function Wordmark(): ReactNode {
+  const styles = useStyles();
   const { t } = useWords();
   return (
     <Row gap="md">
@@ -42,8 +45,8 @@ export function Wordmark(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   drawing: { alignSelf: 'center', maxWidth: '100%', aspectRatio: 4 / 3 },
   markTile: { padding: space.sm, borderRadius: radii.md, backgroundColor: colors.brand },
   mark: { width: 28, height: 28 },
-});
+}));

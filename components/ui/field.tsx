@@ -1,9 +1,9 @@
 import { asFieldCode } from '@racord/domain/errors';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
+import { makeStyles } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
-import { colors, radii, sizes, space } from '@/lib/theme';
+import { radii, sizes, space } from '@/lib/theme';
 
 import { Icon, type IconName } from './icon';
 import { Column, Row } from './layout';
@@ -67,6 +67,7 @@ export function Select({
   invalid,
   onPress,
 }: SelectProps): ReactNode {
+  const styles = useStyles();
   return (
     <Tappable
       aria-label={`${label}: ${value ?? placeholder}`}
@@ -83,7 +84,7 @@ export function Select({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   select: {
     flexGrow: 1,
     flexShrink: 1,
@@ -96,4 +97,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   invalid: { borderColor: colors.error },
-});
+}));

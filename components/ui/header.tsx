@@ -1,12 +1,13 @@
 import { useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useGo } from '@/hooks/use-go';
+import { makeStyles } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
-import { colors, radii, sizes, space } from '@/lib/theme';
+import { radii, sizes, space } from '@/lib/theme';
 
 import { IconButton } from './button';
 import { Column, Row } from './layout';
@@ -16,6 +17,7 @@ import { Text } from './text';
 export const BAR_TEXT_SCALE = 1.3;
 
 export function HeaderBar({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return <View style={[styles.bar, { paddingTop: top + space.sm }]}>{children}</View>;
 }
@@ -35,6 +37,7 @@ export function TitleBar({
   action,
   onBack,
 }: TitleProps & { onBack: () => void }): ReactNode {
+  const styles = useStyles();
   return (
     <HeaderBar>
       <View style={styles.controls}>
@@ -61,6 +64,7 @@ interface ProgressProps {
 }
 
 export function ProgressHeader({ step, total, action }: ProgressProps): ReactNode {
+  const styles = useStyles();
   const { t } = useWords();
   const go = useGo();
   const { key } = useRoute();
@@ -84,7 +88,7 @@ export function ProgressHeader({ step, total, action }: ProgressProps): ReactNod
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   bar: { paddingHorizontal: space.lg, paddingBottom: space.sm, backgroundColor: colors.surface },
   controls: {
     flexDirection: 'row',
@@ -96,4 +100,4 @@ const styles = StyleSheet.create({
   stepLabel: { paddingLeft: space.sm },
   progressFrame: { height: 8, marginTop: space.xs, marginBottom: space.sm },
   progress: { height: 8, borderRadius: radii.round, backgroundColor: colors.border },
-});
+}));

@@ -2,7 +2,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { radii, space, type Tone, tones } from '@/lib/theme';
+import { useTheme } from '@/hooks/use-theme';
+import { radii, space } from '@/lib/theme';
+import { type ColorRole, type Tone, tones } from '@/lib/theme/colors';
 
 import { type Action, Button } from './button';
 import { Icon, type IconName } from './icon';
@@ -10,8 +12,9 @@ import { Column, Row } from './layout';
 import { Text } from './text';
 
 export function Badge({ tone, label }: { tone: Tone; label: string }): ReactNode {
+  const { colors } = useTheme();
   return (
-    <Row style={[styles.badge, { backgroundColor: tones[tone].fill }]}>
+    <Row style={[styles.badge, { backgroundColor: colors[tones[tone].fill] }]}>
       <Text variant="badge" tone={tone}>
         {label}
       </Text>
@@ -25,7 +28,7 @@ export function Fact({
   children,
 }: {
   icon: IconName;
-  iconColor?: string;
+  iconColor?: ColorRole;
   children: ReactNode;
 }): ReactNode {
   return (

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { radii, space, type Tone, tones } from '@/lib/theme';
+import { useTheme } from '@/hooks/use-theme';
+import { radii, space } from '@/lib/theme';
+import { type Tone, tones } from '@/lib/theme/colors';
 
 import { type Action, Button } from './button';
 import { Icon, type IconName } from './icon';
@@ -18,11 +20,16 @@ interface Props {
 
 /** Something that the person should know, with its remedy if it has one. */
 export function Notice({ tone, icon, title, text, action }: Props): ReactNode {
+  const { colors } = useTheme();
   return (
     <Row
       top
       aria-live="polite"
-      style={[styles.notice, action && styles.withAction, { backgroundColor: tones[tone].fill }]}
+      style={[
+        styles.notice,
+        action && styles.withAction,
+        { backgroundColor: colors[tones[tone].fill] },
+      ]}
     >
       <Icon name={icon} size={20} color={tones[tone].text} />
       <Column fill style={styles.words}>

@@ -15,8 +15,9 @@ import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
+import { makeStyles } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
-import { colors, radii, sizes, space } from '@/lib/theme';
+import { radii, sizes, space } from '@/lib/theme';
 
 import { IconButton } from './button';
 import { BAR_TEXT_SCALE, TitleBar } from './header';
@@ -103,6 +104,7 @@ export function FullOverlay({
 }
 
 export function Sheet({ title, onClose, footer, children }: OverlayProps): ReactNode {
+  const styles = useStyles();
   const { t } = useWords();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -133,7 +135,7 @@ export function Sheet({ title, onClose, footer, children }: OverlayProps): React
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
   sheet: {
     flexShrink: 1,
@@ -148,4 +150,4 @@ const styles = StyleSheet.create({
     paddingRight: space.sm,
   },
   sheetFooter: { paddingHorizontal: space.lg, paddingTop: space.sm },
-});
+}));

@@ -3,7 +3,8 @@ import { Children, Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { colors, space, type Tone, tones } from '@/lib/theme';
+import { space } from '@/lib/theme';
+import { type Tone, tones } from '@/lib/theme/colors';
 
 import { Card } from './card';
 import { Icon, type IconName, IconTile } from './icon';
@@ -77,7 +78,7 @@ export function ActionRow({ icon, tone = 'brand', label, detail, on, onPress }: 
           <Icon
             name={on ? 'toggle-switch' : 'toggle-switch-off-outline'}
             size={48}
-            color={on ? colors.brand : colors.icon}
+            color={on ? 'brand' : 'icon'}
           />
         )}
       </Row>

@@ -1,21 +1,23 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useOnline } from '@/hooks/use-online';
+import { makeStyles } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
-import { colors, space } from '@/lib/theme';
+import { space } from '@/lib/theme';
 
 import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
 
 function OfflineBanner(): ReactNode {
+  const styles = useStyles();
   const { t } = useWords();
   return (
     <Row role="status" aria-live="polite" style={styles.offline}>
-      <Icon name="wifi-off" size={16} color={colors.surface} />
-      <Text variant="meta" color="surface">
+      <Icon name="wifi-off" size={16} color="onInverse" />
+      <Text variant="meta" color="onInverse">
         {t('common.offline')}
       </Text>
     </Row>
@@ -30,6 +32,7 @@ interface Props {
 }
 
 export function Screen({ header, footer, children }: Props): ReactNode {
+  const styles = useStyles();
   const online = useOnline();
   const bottom = useBottomInset();
   return (
@@ -47,13 +50,13 @@ export function Screen({ header, footer, children }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.canvas },
-  offline: { justifyContent: 'center', padding: space.sm, backgroundColor: colors.ink },
+  offline: { justifyContent: 'center', padding: space.sm, backgroundColor: colors.inverse },
   footer: {
     gap: space.sm,
     paddingHorizontal: space.lg,
     paddingTop: space.md,
     backgroundColor: colors.surface,
   },
-});
+}));

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors, radii, space } from '@/lib/theme';
+import { makeStyles } from '@/hooks/use-theme';
+import { radii, space } from '@/lib/theme';
 
 import { Tappable } from './tappable';
 import { Text } from './text';
@@ -19,6 +20,7 @@ export function Segments<Option extends string>({
   labelOf,
   onChange,
 }: Props<Option>): ReactNode {
+  const styles = useStyles();
   return (
     <View role="radiogroup" style={styles.track}>
       {options.map((option) => (
@@ -40,7 +42,7 @@ export function Segments<Option extends string>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -50,4 +52,4 @@ const styles = StyleSheet.create({
   target: { flexGrow: 1, padding: space.xs },
   segment: { padding: space.sm, borderRadius: radii.sm },
   selected: { backgroundColor: colors.surface },
-});
+}));

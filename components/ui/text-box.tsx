@@ -1,9 +1,10 @@
 import { type ComponentProps, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
+import { makeStyles, useTheme } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
-import { colors, radii, sizes, space, typography } from '@/lib/theme';
+import { radii, sizes, space, typography } from '@/lib/theme';
 
 import { IconButton } from './button';
 
@@ -15,6 +16,8 @@ export interface TextBoxProps extends Omit<ComponentProps<typeof TextInput>, 'la
 }
 
 export function TextBox({ label, secret, ...rest }: TextBoxProps): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const { t } = useWords();
   const [revealed, setRevealed] = useState(false);
   return (
@@ -35,7 +38,7 @@ export function TextBox({ label, secret, ...rest }: TextBoxProps): ReactNode {
         <View style={styles.eye}>
           <IconButton
             icon={revealed ? 'eye-off-outline' : 'eye-outline'}
-            color={colors.icon}
+            color="icon"
             label={t(revealed ? 'common.hidePassword' : 'common.showPassword')}
             onPress={() => setRevealed(!revealed)}
           />
@@ -48,7 +51,7 @@ export function TextBox({ label, secret, ...rest }: TextBoxProps): ReactNode {
 // A line height makes iOS draw a one-line input's text too low.
 const { lineHeight, ...inputFace } = typography.label;
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   frame: { justifyContent: 'center' },
   input: { ...inputFace, backgroundColor: colors.surface },
   outline: { borderRadius: radii.sm },
@@ -56,4 +59,4 @@ const styles = StyleSheet.create({
   lines: { minHeight: 125, paddingTop: space.md, paddingBottom: space.md },
   besideEye: { paddingRight: sizes.control },
   eye: { position: 'absolute', right: space.xs },
-});
+}));

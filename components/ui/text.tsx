@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
-import { type ColorName, colors, type Tone, tones, typography } from '@/lib/theme';
+import { useTheme } from '@/hooks/use-theme';
+import { typography } from '@/lib/theme';
+import { type ColorRole, type Tone, tones } from '@/lib/theme/colors';
 
 interface Props extends TextProps {
   variant?: keyof typeof typography;
-  color?: ColorName;
+  color?: ColorRole;
   tone?: Tone;
   centred?: boolean;
 }
@@ -19,8 +21,9 @@ export function Text({
   style,
   ...rest
 }: Props): ReactNode {
+  const { colors } = useTheme();
   const look = {
-    color: tone ? tones[tone].text : colors[color],
+    color: colors[tone ? tones[tone].text : color],
     flexShrink: 1,
     maxWidth: '100%',
   } as const;

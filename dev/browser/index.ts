@@ -1,13 +1,12 @@
 /** The browser entry: the shipped app, with stand-ins for what a browser lacks or shares between tabs. */
 import './phone-frame.css';
 
-import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
-
 import { Root } from '@/app/root';
 import { socketRealtime } from '@/lib/alerts/socket';
 import { socketPushGateway } from '@/lib/alerts/socket-push';
 import type { DeviceServices } from '@/lib/device/types';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
 
 import { browserNotifications } from './notifications';
 import { OutlineMap } from './outline-map';

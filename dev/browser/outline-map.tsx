@@ -16,8 +16,7 @@ import {
 } from 'leaflet';
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 
-import type { MapProps } from '@/lib/device/types';
-import { colors, sizes } from '@/lib/theme';
+import type { MapProps } from '@/lib/device/map';
 
 import outlines from './county-outlines.json';
 
@@ -51,6 +50,7 @@ function namePlaces(map: LeafletMap, names: LayerGroup): void {
 
 export function OutlineMap({
   bounds,
+  colors,
   markers,
   circles,
   still = false,
@@ -127,7 +127,7 @@ export function OutlineMap({
         .addTo(drawn);
     }
     return () => void drawn.remove();
-  }, [markers, circles]);
+  }, [markers, circles, colors]);
 
   return (
     <div

@@ -4,15 +4,15 @@ import { networkInterfaces } from 'node:os';
 import closeWithGrace from 'close-with-grace';
 import getPort from 'get-port';
 
-import { readConfig, SettingsError } from '../../server/src/config';
-import { Database } from '../../server/src/platform/database';
-import { smtpMailer } from '../../server/src/platform/mail';
-import { createServer } from '../../server/src/server';
 import { createDatabaseIfMissing, databaseUrl } from './databases';
 import { runExpo } from './expo';
 import { startMailCatcher } from './mail-catcher';
 import { fillIfEmpty } from './sample-data';
 import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from './sample-people';
+import { readConfig, SettingsError } from '../../server/src/config';
+import { Database } from '../../server/src/platform/database';
+import { smtpMailer } from '../../server/src/platform/mail';
+import { createServer } from '../../server/src/server';
 
 const forPhone = process.argv.includes('--phone');
 
@@ -65,7 +65,7 @@ const app = await createServer({
 
 const db = new Database(databaseUrl, { connections: 1, timeoutMs: 60_000 });
 await fillIfEmpty({ config, db, now: new Date() });
-await db.pool.end();
+await db.end();
 await app.listen({ host, port });
 
 const start = ['start', '--port', String(appPort)];

@@ -2,14 +2,16 @@
 import type { Category } from '@racord/domain/categories';
 import { periodOfDays } from '@racord/domain/inactive-period';
 import type { InstallerInput } from '@racord/domain/schemas/installers';
+import { postInput } from '@racord/domain/schemas/requests';
 import { inBucharest } from '@racord/domain/time';
 import { presetWindow } from '@racord/domain/window';
 import sql from 'sql-template-tag';
 
-import { apply } from '../../server/src/applications/apply';
+import { Population } from './population';
+import { SAMPLE_LOGINS, SAMPLE_TOWN, SamplePeople } from './sample-people';
 import { setInactivePeriod } from '../../server/src/availability/inactive-periods';
 import { addFavourite } from '../../server/src/favourites/queries';
-import { markOpened } from '../../server/src/notifications/queries';
+import { markOpened } from '../../server/src/matching/candidates';
 import { storePhoto } from '../../server/src/photos/store-photo';
 import type { Caller } from '../../server/src/platform/routes';
 import { inTransaction, type Scope } from '../../server/src/platform/services';
@@ -17,12 +19,11 @@ import {
   acceptApplication,
   cancelRequest,
   completeRequest,
-  expireRequests,
-} from '../../server/src/requests/close-request';
+} from '../../server/src/requests/client-actions';
+import { apply } from '../../server/src/requests/installer-actions';
 import { postRequest } from '../../server/src/requests/post-request';
+import { expireRequests } from '../../server/src/requests/timed-actions';
 import { writeReview } from '../../server/src/reviews/write-review';
-import { Population } from './population';
-import { SAMPLE_LOGINS, SAMPLE_TOWN, SamplePeople } from './sample-people';
 
 const JOBS = {
   leak: [
@@ -85,7 +86,7 @@ async function fill(scope: Scope): Promise<void> {
     { kind: 'company', categories: ['thermal', 'sanitary', 'ventilation'] },
     SAMPLE_LOGINS.company,
   );
-  const away = await local({}, SAMPLE_LOGINS.away);
+  const inactive = await local({}, SAMPLE_LOGINS.inactive);
   const neighbour = await local({ categories: ['thermal', 'sanitary', 'renewable'] });
   for (let made = 0; made < 500; made++) await people.installer();
 
@@ -99,25 +100,30 @@ async function fill(scope: Scope): Promise<void> {
   ): Promise<string> {
     const [category, title, description] = JOBS[job];
     const where = { ...population.pin(SAMPLE_TOWN), address: 'Strada Exemplului 12, ap. 4' };
-    const id = await postRequest(at, owner.id, {
-      category,
-      title,
-      description,
-      photoIds,
-      ...where,
-      ...presetWindow('thisWeek', at.now),
-    });
+    const id = await postRequest(
+      at,
+      owner.id,
+      postInput.parse({
+        category,
+        title,
+        description,
+        photoIds,
+        ...where,
+        ...presetWindow('thisWeek', at.now),
+      }),
+    );
     const applications = [];
     for (const applicant of applicants) {
       await markOpened(at, applicant.id, id);
       applications.push(
-        await apply(at, applicant, id, {
+        await apply(at, applicant.id, id, {
           message: helpers.arrayElement(MESSAGES),
           priceEstimateRon: number.int({ min: 3, max: 12 }) * 50,
         }),
       );
     }
-    if (assign && applications[0]) await acceptApplication(at, owner, id, applications[0].id);
+    if (assign && applications[0])
+      await acceptApplication(at, owner.id, id, { applicationId: applications[0].id });
     return id;
   }
 
@@ -128,11 +134,11 @@ async function fill(scope: Scope): Promise<void> {
       at,
       author,
       helpers.objectKey(JOBS),
-      [helpers.arrayElement([installer, company, away, neighbour])],
+      [helpers.arrayElement([installer, company, inactive, neighbour])],
       { assign: true },
     );
-    await completeRequest(at, author, id);
-    await writeReview(at, author, id, {
+    await completeRequest(at, author.id, id);
+    await writeReview(at, author.id, id, {
       stars: helpers.arrayElement([4, 5, 5]),
       comment: helpers.arrayElement(COMMENTS),
     });
@@ -140,21 +146,26 @@ async function fill(scope: Scope): Promise<void> {
 
   await post(daysAgo(25), client, 'tank', []);
   await expireRequests(daysAgo(16));
-  await cancelRequest(daysAgo(12), client, await post(daysAgo(12), client, 'drain', [installer]));
+  await cancelRequest(
+    daysAgo(12),
+    client.id,
+    await post(daysAgo(12), client, 'drain', [installer]),
+    'changed_mind',
+  );
   await completeRequest(
     daysAgo(6),
-    client,
+    client.id,
     await post(daysAgo(7), client, 'radiator', [company, installer], { assign: true }),
   );
   await post(daysAgo(0.2), client, 'boiler', [installer, neighbour], { assign: true });
   const photo = await storePhoto(scope, client.id, new URL('sample-photo.png', import.meta.url));
-  await post(daysAgo(0.1), client, 'leak', [company, away], { photoIds: [photo.id] });
+  await post(daysAgo(0.1), client, 'leak', [company, inactive], { photoIds: [photo.id] });
   await post(daysAgo(0.05), await people.account('client'), 'tap', []);
 
-  for (const { id } of [away, installer]) await addFavourite(scope, client.id, id);
+  for (const { id } of [inactive, installer]) await addFavourite(scope, client.id, id);
   await setInactivePeriod(
     scope,
-    away.id,
+    inactive.id,
     periodOfDays(undefined, inBucharest(scope.now).plus({ days: 14 })),
   );
   await scope.db.run(

@@ -6,12 +6,12 @@ import type { Role } from '@racord/domain/schemas/accounts';
 import type { InstallerInput } from '@racord/domain/schemas/installers';
 import sql from 'sql-template-tag';
 
+import type { Population } from './population';
 import { hashSecret } from '../../server/src/auth/hashing';
 import { saveSchedule } from '../../server/src/availability/save-schedule';
-import { publishProfile } from '../../server/src/installers/publish-profile';
 import type { Caller } from '../../server/src/platform/routes';
 import type { Scope } from '../../server/src/platform/services';
-import type { Population } from './population';
+import { publishProfile } from '../../server/src/publishing/publish-profile';
 
 export const SAMPLE_PASSWORD = 'racord-dev';
 
@@ -19,7 +19,7 @@ export const SAMPLE_LOGINS = {
   client: 'client@example.com',
   installer: 'instalator@example.com',
   company: 'firma@example.com',
-  away: 'concediu@example.com',
+  inactive: 'concediu@example.com',
 };
 
 export const SAMPLE_TOWN = findCity('CJ', 'Cluj-Napoca');

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits';
-import { LANGUAGES } from '../wording/languages';
 import { characterCount, displayName, id, orBlank, phone, requiredText, timestamp } from './fields';
+import { LANGUAGES } from '../wording/languages';
 
 const role = z.enum(['client', 'installer']);
 export type Role = z.output<typeof role>;

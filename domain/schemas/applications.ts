@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { LIMITS } from '../limits';
 import { readPrice } from '../price';
-import { id, orBlank, readWith, requiredText, timestamp } from './fields';
+import { APPLICATION_STATUSES } from '../standing';
+import { id, orBlank, readWith, requiredText, text, timestamp } from './fields';
 
 const price = z.number().max(LIMITS.priceRon, 'price_too_high').int('fractional_price').min(0);
 
@@ -17,7 +18,17 @@ export const typedApplication = applicationInput.extend({
   priceEstimateRon: orBlank(readWith(readPrice).pipe(price)).optional(),
 });
 
-export const acceptInput = z.object({ applicationId: id });
+export const acceptInput = z.object({
+  applicationId: id,
+  /** The revision that the client has seen. */
+  revision: z.int().optional(),
+  /** Fills in a missing address. */
+  address: text(LIMITS.address).optional(),
+});
+export type AcceptInput = z.output<typeof acceptInput>;
+
+export const APPLICATION_GROUPS = ['to_do', 'waiting', 'closed'] as const;
+export type ApplicationGroup = (typeof APPLICATION_GROUPS)[number];
 
 export const application = z.object({
   id: z.string(),
@@ -25,7 +36,9 @@ export const application = z.object({
   installerId: z.string(),
   message: z.string(),
   priceEstimateRon: z.number().nullable(),
-  status: z.enum(['pending', 'accepted', 'rejected', 'withdrawn']),
+  status: z.enum(APPLICATION_STATUSES),
+  /** Rises with each correction. */
+  revision: z.number(),
   createdAt: timestamp,
 });
 export type Application = z.output<typeof application>;

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { CATEGORIES } from '../categories';
 import type { FieldCode, Reading } from '../errors';
 import { LIMITS } from '../limits';
-import { readPhone } from '../phone';
+import { readAnyPhone, readPhone } from '../phone';
 
 z.config({
   customError: ({ code, input }): FieldCode => {
@@ -66,6 +66,7 @@ export const idParams = z.object({ id });
 export const category = z.enum(CATEGORIES);
 export const displayName = requiredText(LIMITS.name);
 export const phone = readWith(readPhone);
+export const anyPhone = readWith(readAnyPhone);
 
 /** An ISO 8601 time with its offset, in this century, normalised to UTC. */
 export const instant = z.iso

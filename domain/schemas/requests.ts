@@ -1,13 +1,24 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits';
-import { REQUEST_STATUSES } from '../transitions';
+import { CANCEL_REASONS, CLIENT_CANCEL_REASONS, REQUEST_STATUSES } from '../standing';
+import { REQUEST_ACTIONS } from '../transitions';
 import { type TimeWindow, windowProblem } from '../window';
-import { application } from './applications';
+import { application, APPLICATION_GROUPS } from './applications';
 import { pageQuery } from './envelopes';
-import { category, flag, id, instant, requiredText, text, timestamp } from './fields';
+import {
+  anyPhone,
+  category,
+  flag,
+  id,
+  instant,
+  orBlank,
+  requiredText,
+  text,
+  timestamp,
+} from './fields';
 import { installerCard } from './installers';
-import { pinFields, point, pointQuery, settlePin } from './location';
+import { type Pin, pinFields, point, pointQuery, settlePin } from './location';
 import { photo } from './photos';
 
 const status = z.enum(REQUEST_STATUSES);
@@ -24,7 +35,11 @@ export const requestFields = z.object({
   description: requiredText(LIMITS.description),
   address: text(LIMITS.address).default(''),
   ...pinFields,
+  locality: orBlank(text(LIMITS.name)).default(null),
   ...windowFields,
+  urgent: z.boolean().default(false),
+  contactName: orBlank(text(LIMITS.name)).default(null),
+  contactPhone: orBlank(anyPhone).default(null),
   photoIds: z
     .array(id)
     .max(LIMITS.photosPerRequest, 'too_many_photos')
@@ -32,14 +47,26 @@ export const requestFields = z.object({
     .default([]),
 });
 
-export const requestInput = requestFields.transform((input, context) =>
-  settlePin(checkWindow(input, context), context),
-);
+const settleRequest = <Input extends Pin & TimeWindow>(
+  input: Input,
+  context: z.RefinementCtx,
+): Input => settlePin(checkWindow(input, context), context);
+
+export const requestInput = requestFields.transform(settleRequest);
 export type RequestInput = z.output<typeof requestInput>;
 
-export const postHeaders = z.looseObject({ 'idempotency-key': requiredText(200).optional() });
+export const postInput = requestFields.extend({ repostOf: id.nullish() }).transform(settleRequest);
+export type PostInput = z.output<typeof postInput>;
 
-export const reachQuery = pointQuery.extend({ category, ...windowFields }).transform(checkWindow);
+const idempotencyKey = requiredText(200).optional();
+export const postHeaders = z.looseObject({ 'idempotency-key': idempotencyKey });
+
+export const cancelInput = z.object({ reason: z.enum(CLIENT_CANCEL_REASONS).nullish() });
+export type CancelInput = z.output<typeof cancelInput>;
+
+export const reachQuery = pointQuery
+  .extend({ category, ...windowFields, repostOf: id.optional() })
+  .transform(checkWindow);
 export type ReachQuery = z.output<typeof reachQuery>;
 
 export const reach = z.object({ count: z.number(), nearestKm: z.number().nullable() });
@@ -47,9 +74,17 @@ export type Reach = z.output<typeof reach>;
 
 export const ownRequestsQuery = pageQuery.extend({
   status: z.union([status, z.array(status)]).default([...REQUEST_STATUSES]),
+  /** Keeps the request that was posted with this `Idempotency-Key`, if one was. */
+  idempotencyKey,
 });
 export type OwnRequestsQuery = z.output<typeof ownRequestsQuery>;
 
+export const sentApplicationsQuery = pageQuery.extend({
+  group: z.enum(APPLICATION_GROUPS).optional(),
+});
+export type SentApplicationsQuery = z.output<typeof sentApplicationsQuery>;
+
+/** What everyone gets who may see a request. An erased one has an empty title. */
 const requestSummary = z.object({
   id: z.string(),
   category,
@@ -57,41 +92,79 @@ const requestSummary = z.object({
   description: z.string(),
   countyCode: z.string(),
   city: z.string(),
+  locality: z.string().nullable(),
   windowStart: timestamp,
   windowEnd: timestamp,
+  urgent: z.boolean(),
   status,
+  cancelReason: z.enum(CANCEL_REASONS).nullable(),
+  backedOut: z.boolean(),
   createdAt: timestamp,
   photos: z.array(photo.extend({ order: z.number() })),
+  /** What this caller may do to it now. */
+  actions: z.array(z.enum(REQUEST_ACTIONS)),
 });
 export type RequestSummary = z.output<typeof requestSummary>;
+
+const contactDetails = z.object({
+  address: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  contactName: z.string().nullable(),
+  contactPhone: z.string().nullable(),
+});
+export type ContactDetails = z.output<typeof contactDetails>;
 
 const receivedApplication = application.extend({ installer: installerCard });
 export type ReceivedApplication = z.output<typeof receivedApplication>;
 
 export const clientRequest = requestSummary.extend({
-  address: z.string(),
-  lat: z.number(),
-  lng: z.number(),
+  view: z.literal('owner'),
+  ...contactDetails.shape,
+  /** Null on a completed request once its installer has deleted their account. */
   assignedInstallerId: z.string().nullable(),
   reviewed: z.boolean(),
   notifiedCount: z.number(),
+  /** These two count among those who were alerted. */
   openedCount: z.number(),
+  declinedCount: z.number(),
+  /** Those who let the client down on the request that this one repeats. */
+  leftOutInstallerIds: z.array(z.string()),
   applications: z.array(receivedApplication),
 });
 export type ClientRequest = z.output<typeof clientRequest>;
 
-/** The optional fields are for the accepted installer. `area` is null once the client is deleted. */
-export const installerRequest = requestSummary.extend({
+/** An installer's view, with no room for contact details. `area` is null once the client is deleted. */
+export const areaRequest = requestSummary.extend({
+  view: z.literal('area'),
   area: point.nullable(),
   distanceKm: z.number().nullable(),
+  /** How many applications are pending. */
+  applicationCount: z.number(),
+  opened: z.boolean(),
+  declined: z.boolean(),
   myApplication: application.nullable(),
-  address: z.string().optional(),
-  lat: z.number().optional(),
-  lng: z.number().optional(),
-  clientName: z.string().optional(),
-  clientPhone: z.string().nullish(),
+  /** What this installer sent to the request that this one repeats. */
+  earlierApplication: application.pick({ message: true, priceEstimateRon: true }).nullable(),
 });
+export type AreaRequest = z.output<typeof areaRequest>;
+
+const contactRequest = areaRequest.extend({
+  view: z.literal('contact'),
+  ...contactDetails.shape,
+  clientName: z.string(),
+  clientPhone: z.string().nullable(),
+});
+export type ContactRequest = z.output<typeof contactRequest>;
+
+export const installerRequest = z.discriminatedUnion('view', [areaRequest, contactRequest]);
 export type InstallerRequest = z.output<typeof installerRequest>;
+
+export const anyRequest = z.discriminatedUnion('view', [
+  clientRequest,
+  areaRequest,
+  contactRequest,
+]);
 
 export const sentApplication = application.extend({ request: installerRequest });
 export type SentApplication = z.output<typeof sentApplication>;

@@ -1,8 +1,8 @@
 /** The frames of `/ws`. */
 import { z } from 'zod';
 
+import type { Alert } from './alerts';
 import type { Application } from './applications';
-import type { Alert } from './notifications';
 
 export const authFrame = z.object({ type: z.literal('auth'), token: z.string() });
 export type AuthFrame = z.output<typeof authFrame>;

@@ -1,6 +1,6 @@
 /** Dates and numbers as each language writes them, with no more of `Intl` than Hermes has. */
 import { formatMinute, type Weekday } from '../schedule';
-import type { Alert } from '../schemas/notifications';
+import type { Alert } from '../schemas/alerts';
 import { inBucharest, wallClock, ZONE } from '../time';
 import type { TimeWindow } from '../window';
 import { type Language, WORDS } from './languages';

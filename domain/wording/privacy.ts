@@ -1,6 +1,6 @@
 /** The privacy notice that the app shows and the server serves. Keep it true to the code. */
-import type { Operator } from '../schemas/accounts';
 import type { Language } from './languages';
+import type { Operator } from '../schemas/accounts';
 
 export interface NoticeSection {
   heading: string;

@@ -1,9 +1,9 @@
+import { presentAlerts } from './present';
 import { refresh } from '../api/cache';
 import { expireSession } from '../auth/lifecycle';
 import { shareLanguage } from '../auth/mail-language';
+import type { RealtimeEvent } from '../device/realtime';
 import type { DeviceServices } from '../device/types';
-import { presentAlerts } from './present';
-import type { RealtimeEvent } from './types';
 
 /** What fails here is tried again at the next `ready`, and e-mail covers the time between. */
 const untilNextReady = (): void => undefined;

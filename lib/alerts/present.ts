@@ -1,14 +1,14 @@
 /** Shows each alert once, and tells the server, which mails the ones that nobody saw. */
-import { alertPath } from '@racord/domain/links';
-import type { Alert } from '@racord/domain/schemas/notifications';
+import { alertPath } from '@racord/domain/alerts';
+import type { Alert } from '@racord/domain/schemas/alerts';
 import { formatsFor } from '@racord/domain/wording/format';
 import { focusManager } from '@tanstack/react-query';
 
-import { reportShown } from '../api/notifications';
+import { reportShown } from '../api/alerts';
+import { addToBanner } from '../banner';
 import type { SystemNotifications } from '../device/types';
 import { currentLanguage, i18n } from '../i18n';
 import { createSavedStore } from '../saved-state';
-import { addToBanner } from './banner';
 
 const REMEMBERED = 300;
 

@@ -1,13 +1,13 @@
 import { reconnectDelayMs } from '@racord/domain/connection';
-import type { Alert } from '@racord/domain/schemas/notifications';
+import type { Alert } from '@racord/domain/schemas/alerts';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 
 import { registerDevice } from '../api/account';
+import { fetchUnseenAlerts } from '../api/alerts';
 import { isWorthRetrying } from '../api/failure';
-import { fetchUnseenAlerts } from '../api/notifications';
+import type { PushGateway, Realtime } from '../device/realtime';
 import { usePreferences } from '../preferences';
-import type { PushGateway, Realtime } from './types';
 
 function receiveAlerts(realtime: Realtime, listener: (alerts: Alert[]) => void): () => void {
   let listening = true;

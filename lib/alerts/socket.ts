@@ -2,7 +2,7 @@ import { CLOSE_NOT_SIGNED_IN, HEARTBEAT_MS, reconnectDelayMs } from '@racord/dom
 import type { AuthFrame, ServerFrame } from '@racord/domain/schemas/socket';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
-import type { Realtime, RealtimeEvent } from './types';
+import type { Realtime, RealtimeEvent } from '../device/realtime';
 
 const CONNECT_DEADLINE_MS = 15_000;
 const SILENCE_DEADLINE_MS = HEARTBEAT_MS + 15_000;

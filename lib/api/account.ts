@@ -1,13 +1,11 @@
-import type { InactivePeriod } from '@racord/domain/inactive-period';
 import type {
   DeviceInput,
   Operator,
   Profile,
   ProfileChanges,
 } from '@racord/domain/schemas/accounts';
-import type { Slot } from '@racord/domain/schemas/availability';
 
-import { useAccount } from '../auth/session';
+import { useAccount } from '../session';
 import { type Change, type Read, remember, useChange, useRead } from './cache';
 import { call } from './client';
 
@@ -21,18 +19,6 @@ export async function changeProfile(body: ProfileChanges): Promise<void> {
 
 export function useChangeProfile({ inForm = false } = {}): Change<ProfileChanges> {
   return useChange(changeProfile, { inForm });
-}
-
-export function useSaveSchedule(): Change<Slot[]> {
-  return useChange((slots) => call('PUT', '/me/schedule', { body: { slots } }), {
-    refreshes: ['installers'],
-  });
-}
-
-export function useSetInactivePeriod(): Change<InactivePeriod> {
-  return useChange((body) => call('PUT', '/me/inactive', { body }), {
-    refreshes: ['account', 'installers'],
-  });
 }
 
 export function deleteAccount(): Promise<void> {

@@ -1,7 +1,7 @@
 import type { Point } from '@racord/domain/geo';
 import type { FavouriteState, InstallerCard } from '@racord/domain/schemas/installers';
 
-import { useAccount } from '../auth/session';
+import { useAccount } from '../session';
 import {
   type Change,
   type PagedRead,

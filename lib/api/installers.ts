@@ -1,25 +1,13 @@
 import type { Point } from '@racord/domain/geo';
 import type { Page } from '@racord/domain/schemas/envelopes';
-import type {
-  InstallerCard,
-  InstallerInput,
-  InstallerProfile,
-} from '@racord/domain/schemas/installers';
+import type { InstallerCard, InstallerProfile } from '@racord/domain/schemas/installers';
 import type { Review } from '@racord/domain/schemas/reviews';
 import { useQueries } from '@tanstack/react-query';
 
-import { useAccount } from '../auth/session';
+import { type PagedRead, type Read, readOptions, usePages, useRead } from './cache';
+import type { Query } from './client';
 import type { Search } from '../search/state';
-import {
-  type Change,
-  type PagedRead,
-  type Read,
-  readOptions,
-  useChange,
-  usePages,
-  useRead,
-} from './cache';
-import { call, type Query } from './client';
+import { useAccount } from '../session';
 
 export const originQuery = (origin: Point | undefined): Query => ({
   lat: origin?.lat,
@@ -76,11 +64,4 @@ export function useOwnInstaller(): Read<InstallerProfile> {
 
 export function useReviews(installerId: string): PagedRead<Review> {
   return usePages('installers', `/installers/${installerId}/reviews`);
-}
-
-export function usePublishProfile(): Change<InstallerInput> {
-  const account = useAccount();
-  return useChange((body) => call('PUT', `/installers/${account?.id ?? ''}`, { body }), {
-    refreshes: ['account', 'installers', 'requests'],
-  });
 }

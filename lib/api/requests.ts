@@ -7,7 +7,7 @@ import type {
   RequestInput,
 } from '@racord/domain/schemas/requests';
 import type { ReviewInput } from '@racord/domain/schemas/reviews';
-import type { RequestStatus } from '@racord/domain/transitions';
+import type { RequestStatus } from '@racord/domain/standing';
 
 import {
   type Change,

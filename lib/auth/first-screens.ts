@@ -3,7 +3,7 @@ import { resumeDraft } from '../draft/steps';
 import { setupScreens, useSetup } from '../installer-setup';
 import { usePreferences } from '../preferences';
 import type { Destination } from '../routes';
-import { useSession } from './session';
+import { useSession } from '../session';
 
 /** The stack with which the app opens, at its start and after each sign-in or sign-out. */
 export function firstScreens(): Destination[] {

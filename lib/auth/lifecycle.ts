@@ -1,15 +1,15 @@
 /** How an account arrives on the phone and leaves it. */
 import type { Session } from '@racord/domain/schemas/accounts';
 
-import { dismissBanner } from '../alerts/banner';
 import { revokeToken } from '../api/auth';
 import { queryClient, remember } from '../api/cache';
+import { dismissBanner } from '../banner';
 import type { DeviceServices } from '../device/types';
 import { beginSetup } from '../installer-setup';
 import { usePreferences } from '../preferences';
 import { createSavedStore, erasePersonalState } from '../saved-state';
+import { type Account, type SessionState, useSession } from '../session';
 import { dismissToast } from '../toasts';
-import { type Account, type SessionState, useSession } from './session';
 
 const ACCOUNT_KEY = 'account';
 

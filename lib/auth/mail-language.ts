@@ -3,7 +3,7 @@ import type { Profile } from '@racord/domain/schemas/accounts';
 import { changeProfile } from '../api/account';
 import { queryClient, readOptions } from '../api/cache';
 import { currentLanguage } from '../i18n';
-import { useSession } from './session';
+import { useSession } from '../session';
 
 /** Has mail follow the language that the app shows. If it fails, the next connection tries again. */
 export async function shareLanguage(): Promise<void> {

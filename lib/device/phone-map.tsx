@@ -3,8 +3,8 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import MapView, { Circle, type LatLng, Marker, type Region } from 'react-native-maps';
 
-import { colors, radii, sizes, typography } from '../theme';
-import type { MapProps } from './types';
+import { radii, sizes, typography } from '../theme';
+import type { MapProps } from './map';
 
 const toLatLng = ({ lat, lng }: Point): LatLng => ({ latitude: lat, longitude: lng });
 
@@ -17,6 +17,7 @@ const toRegion = ({ south, north, west, east }: Bounds): Region => ({
 
 export function PhoneMap({
   bounds,
+  colors,
   markers = [],
   circles = [],
   still = false,
@@ -66,8 +67,13 @@ export function PhoneMap({
             accessibilityLabel={label}
             onPress={onPress}
           >
-            <View style={styles.marker}>
-              <Text allowFontScaling={false} style={styles.markerText}>
+            <View
+              style={[
+                styles.marker,
+                { borderColor: colors.onBrand, backgroundColor: colors.brand },
+              ]}
+            >
+              <Text allowFontScaling={false} style={[typography.meta, { color: colors.onBrand }]}>
                 {text}
               </Text>
             </View>
@@ -87,8 +93,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.round,
     borderWidth: 3,
-    borderColor: colors.surface,
-    backgroundColor: colors.brand,
   },
-  markerText: { ...typography.meta, color: colors.surface },
 });

@@ -1,37 +1,13 @@
 /** What the app needs from the device that it runs on. The entry point hands these in. */
-import type { Bounds, Point } from '@racord/domain/geo';
 import type { ComponentType } from 'react';
 
-import type { PushGateway, Realtime } from '../alerts/types';
+import type { MapProps } from './map';
+import type { PushGateway, Realtime } from './realtime';
 
 export interface KeyValueStorage {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;
   removeItem: (key: string) => Promise<void>;
-}
-
-export interface MapMarker {
-  id: string;
-  point: Point;
-  /** What the marker shows: initials, or a count. */
-  text: string;
-  label: string;
-  onPress: () => void;
-}
-
-export interface MapCircle {
-  centre: Point;
-  radiusKm: number;
-}
-
-export interface MapProps {
-  /** The map moves here whenever these values change. */
-  bounds: Bounds;
-  markers?: MapMarker[];
-  circles?: MapCircle[];
-  /** A picture that takes no gestures. */
-  still?: boolean;
-  onSettled?: (centre: Point) => void;
 }
 
 /** `blocked` can be undone only in the phone's settings. */

@@ -4,15 +4,14 @@ import {
   requestInput,
   type RequestInput,
 } from '@racord/domain/schemas/requests';
-import { isAllowed } from '@racord/domain/transitions';
 import { randomUUID } from 'expo-crypto';
 
-import { CallFailure, codeOf, fieldsOf } from '../api/failure';
-import { editRequest, postRequest } from '../api/requests';
-import type { PhotoFiles } from '../device/types';
 import { useResizing } from './photos';
 import { changeDraft, getDraft } from './state';
 import { uploadMissing, useUploads } from './uploads';
+import { CallFailure, codeOf, fieldsOf } from '../api/failure';
+import { editRequest, postRequest } from '../api/requests';
+import type { PhotoFiles } from '../device/types';
 
 export async function finishUploads(files: PhotoFiles, draftId: string): Promise<void> {
   await useResizing.getState().done;
@@ -46,7 +45,7 @@ async function save(draftId: string, input: RequestInput): Promise<ClientRequest
   const request = await postRequest(input, postKey);
   const isDead = request.status === 'cancelled' || request.status === 'expired';
   if (saysTheSame(request, input) && !isDead) return request;
-  if (isAllowed('edit', 'client', request.status)) return editRequest(request.id, input);
+  if (request.actions.includes('edit')) return editRequest(request.id, input);
   changeDraft(draftId, { postKey: undefined });
   return save(draftId, input);
 }

@@ -1,9 +1,9 @@
 /** Uploads a draft's photos one by one, so that a weak signal finishes some instead of none. */
 import { create } from 'zustand';
 
+import { changeDraft, type DraftPhoto, getDraft } from './state';
 import { uploadPhoto } from '../api/photos';
 import type { PhotoFiles } from '../device/types';
-import { changeDraft, type DraftPhoto, getDraft } from './state';
 
 type Upload = { running: Promise<void>; error?: never } | { running?: never; error: unknown };
 

@@ -7,43 +7,14 @@ import { validatorCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
 import { z } from 'zod';
 
-import { accountRoutes } from './account/routes';
-import { applicationRoutes } from './applications/routes';
 import { guardRoutes } from './auth/guard';
-import { authRoutes } from './auth/routes';
-import { availabilityRoutes } from './availability/routes';
-import { favouriteRoutes } from './favourites/routes';
-import { installerRoutes } from './installers/routes';
-import { notificationRoutes } from './notifications/routes';
-import { pageRoutes } from './pages/routes';
-import { photoRoutes } from './photos/routes';
+import { FEATURES } from './features';
+import { refuseOldApps } from './platform/app-version';
 import { sendError } from './platform/error-replies';
 import { Refusal } from './platform/errors';
 import { logCall, loggerOptions } from './platform/logging';
 import { OPENAPI } from './platform/openapi';
 import type { Services } from './platform/services';
-import { realtimeRoutes } from './realtime/routes';
-import { requestRoutes } from './requests/routes';
-import { reviewRoutes } from './reviews/routes';
-import { searchRoutes } from './search/routes';
-import { statusRoutes } from './status/routes';
-
-const FEATURES = [
-  accountRoutes,
-  applicationRoutes,
-  authRoutes,
-  availabilityRoutes,
-  favouriteRoutes,
-  installerRoutes,
-  notificationRoutes,
-  pageRoutes,
-  photoRoutes,
-  realtimeRoutes,
-  requestRoutes,
-  reviewRoutes,
-  searchRoutes,
-  statusRoutes,
-];
 
 export async function buildApp(services: Services): Promise<FastifyInstance> {
   const { config } = services;
@@ -85,6 +56,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   });
   await app.register(swagger, OPENAPI);
 
+  if (config.MIN_APP_VERSION) app.addHook('onRequest', refuseOldApps(config.MIN_APP_VERSION));
   guardRoutes(app, services);
   for (const feature of FEATURES) await app.register(feature, services);
   return app;

@@ -16,6 +16,11 @@ const list = (item: z.ZodType<string, string>): z.ZodType<string[]> =>
 const senderOf = (from: string): { name: string; address: string } | undefined =>
   addressparser(from, { flatten: true })[0];
 
+const storeUrl = z
+  .url({ protocol: /^https$/ })
+  .optional()
+  .describe('an https:// address');
+
 /** Each description says what a malformed value should have been. */
 const settings = z.object({
   DATABASE_URL: z
@@ -51,12 +56,23 @@ const settings = z.object({
     .enum(['silent', 'fatal', 'error', 'warn', 'info', 'debug', 'trace'])
     .default('info')
     .describe('silent, fatal, error, warn, info, debug or trace'),
+  MIN_APP_VERSION: z
+    .string()
+    .regex(/^\d+\.\d+\.\d+$/)
+    .optional()
+    .describe('a version such as 1.1.0'),
+  APP_STORE_URL: storeUrl,
+  PLAY_STORE_URL: storeUrl,
+  OPERATOR_EMAILS: list(z.email().toLowerCase()).describe('e-mail addresses, separated by commas'),
   OPERATOR_NAME: z.string().optional(),
   OPERATOR_CONTACT: z.string().optional(),
   ALERT_MAIL_DELAY_SECONDS: z.coerce.number().min(0).max(3600).default(15).describe('0 to 3600'),
 });
 
-export type Config = Required<z.output<typeof settings>>;
+export type Config = z.output<typeof settings> & {
+  OPERATOR_NAME: string;
+  OPERATOR_CONTACT: string;
+};
 
 export class SettingsError extends Error {}
 

@@ -30,7 +30,7 @@ export async function createServer(given: Omit<Services, 'db'>): Promise<Fastify
   );
   app.addHook('onClose', async () => {
     await stopJobs();
-    await Promise.all([callsDb.pool.end(), jobsDb.pool.end()]);
+    await Promise.all([callsDb.end(), jobsDb.end()]);
   });
   return app;
 }

@@ -5,6 +5,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { Logger, run, type TaskList } from 'graphile-worker';
 
 import { mailWaitingAlerts, queueAlertMail } from './alert-mail/mail-alerts';
+import { removeOldAlerts } from './alerts/changes';
 import { mailCode, queueUnsentCodes } from './auth/codes';
 import { removeIdleSessions } from './auth/sessions';
 import { welcomeBack } from './availability/inactive-periods';
@@ -13,13 +14,14 @@ import { removeOldUses } from './platform/allowances';
 import type { JobPayloads } from './platform/jobs';
 import type { Bounce } from './platform/mail';
 import { scopeOf, type Services } from './platform/services';
-import { expireRequests } from './requests/close-request';
+import { expireRequests, followUpRequests } from './requests/timed-actions';
 
 /** The priority keeps these ahead of mail, which a hanging mail server can pile up. */
 const CRONTAB = `
   * * * * * queue_alert_mail ?jobKey=queue_alert_mail&priority=-2
   * * * * * queue_unsent_codes ?jobKey=queue_unsent_codes&priority=-2
   * * * * * expire_requests ?jobKey=expire_requests&priority=-2
+  * * * * * follow_up_requests ?jobKey=follow_up_requests&priority=-2
   * * * * * welcome_back ?jobKey=welcome_back&priority=-2
   30 1 * * * tidy_up ?fill=1d
 `;
@@ -37,12 +39,14 @@ export function createTasks(services: Services, log: FastifyBaseLogger): Tasks {
     queue_alert_mail: ({ batch }) => queueAlertMail(scopeOf(services), batch),
     mail_alerts: ({ userId }) => mailWaitingAlerts(scopeOf(services), mailer, userId).then(report),
     expire_requests: () => expireRequests(scopeOf(services)),
+    follow_up_requests: () => followUpRequests(scopeOf(services)),
     welcome_back: () => welcomeBack(scopeOf(services)),
     remove_ownerless_photos: () => sweepPhotos(scopeOf(services), 'ownerless'),
     tidy_up: async () => {
       const scope = scopeOf(services);
       await removeIdleSessions(scope);
       await removeOldUses(scope);
+      await removeOldAlerts(scope);
       await sweepPhotos(scope, 'abandoned');
     },
   };

@@ -20,7 +20,13 @@ test('a deleted client leaves only anonymous reviews and emptied requests', asyn
   const done = await server.completedJob(client, installer, fields);
   await client.post(`/requests/${done.id}/review`, { stars: 4, comment: 'Bine' });
   const assigned = await server.assignedJob(client, installer, fields);
-  const open = await client.postRequest(fields);
+  const unanswered = await client.postRequest(fields);
+  const open = await client.postRequest({
+    ...fields,
+    contactName: 'Bunica',
+    contactPhone: '+39 312 345 6789',
+    locality: 'Mănăștur',
+  });
   await installer.apply(open);
   await client.put(`/favourites/${installer.id}`);
   await client.post('/devices', { token: 'phone-of-the-client', platform: 'ios' });
@@ -32,8 +38,11 @@ test('a deleted client leaves only anonymous reviews and emptied requests', asyn
   for (const trace of [
     client.id,
     client.email,
-    open.id,
+    unanswered.id,
     'Popescu',
+    'Bunica',
+    '3123456789',
+    'Mănăștur',
     '722123456',
     'Ascunsă',
     'Țeavă',
@@ -51,16 +60,18 @@ test('a deleted client leaves only anonymous reviews and emptied requests', asyn
   expect((await server.guest.get(`/installers/${installer.id}/reviews`)).items).toMatchObject([
     { comment: 'Bine', authorName: null },
   ]);
-  expect(await installer.get(`/requests/${assigned.id}`)).toMatchObject({
-    status: 'cancelled',
-    title: '',
-    photos: [],
-    area: null,
-  });
-  expect((await installer.alerts())[0]).toMatchObject({
-    type: 'request_cancelled',
-    targetId: assigned.id,
-  });
+  for (const { id } of [assigned, open]) {
+    expect(await installer.get(`/requests/${id}`)).toMatchObject({
+      status: 'cancelled',
+      cancelReason: 'account_deleted',
+      title: '',
+      photos: [],
+      area: null,
+    });
+    expect(await installer.alerts()).toContainEqual(
+      expect.objectContaining({ type: 'request_cancelled', targetId: id }),
+    );
+  }
   await expect
     .poll(async () => (await server.follow(photo.thumbnailUrl)).status, { timeout: 20_000 })
     .toBe(404);
@@ -82,7 +93,14 @@ test("a deleted installer's job is cancelled, and the client's other requests go
   await installer.delete('/account');
 
   expect(await wholeDatabase()).not.toContain(installer.id);
-  expect((await client.get(`/requests/${assigned.id}`)).status).toBe('cancelled');
+  expect(await client.get(`/requests/${assigned.id}`)).toMatchObject({
+    status: 'cancelled',
+    cancelReason: 'account_deleted',
+  });
+  expect(await client.get(`/requests/${done.id}`)).toMatchObject({
+    assignedInstallerId: null,
+    actions: [],
+  });
   expect((await client.alerts())[0]).toMatchObject({
     type: 'request_cancelled',
     targetId: assigned.id,

@@ -80,21 +80,19 @@ test('installers who share a point take turns', async () => {
   expect(new Set(alerted.flat()).size).toBe(26);
 });
 
-test('every radius test uses the rounded pin', async () => {
+test('an installer who was there before the request is judged by its rounded pin', async () => {
   const pin = { ...CLUJ, lat: CLUJ.lat + 0.0004 };
   const reachesOnlyExact = { ...northOf(CLUJ, 5.02), radiusKm: 5 };
   const reachesOnlyRounded = { ...northOf(CLUJ, -4.98), radiusKm: 5 };
-  const arrive = () =>
-    Promise.all([reachesOnlyExact, reachesOnlyRounded].map((base) => server.installer(base)));
-  const early = await arrive();
+  const [outside, inside] = await Promise.all(
+    [reachesOnlyExact, reachesOnlyRounded].map((base) => server.installer(base)),
+  );
   const request = await (await server.client()).postRequest(pin);
-  for (const [outside, inside] of [early, await arrive()]) {
-    expect(await outside.alerts()).toHaveLength(0);
-    expect((await outside.get('/requests/open')).items).toHaveLength(0);
-    expect((await outside.call('GET', `/requests/${request.id}`)).status).toBe(404);
-    expect(await inside.alerts()).toHaveLength(1);
-    expect((await inside.get('/requests/open')).items).toHaveLength(1);
-  }
+  expect(await outside.alerts()).toHaveLength(0);
+  expect((await outside.get('/requests/open')).items).toHaveLength(0);
+  expect((await outside.call('GET', `/requests/${request.id}`)).status).toBe(404);
+  expect(await inside.alerts()).toHaveLength(1);
+  expect((await inside.get('/requests/open')).items).toHaveLength(1);
 });
 
 test('an installer who comes to match is alerted, once', async () => {

@@ -106,6 +106,14 @@ export const routeTable = ({ application }) => ({
     stranger: 404,
     input: { message: 'Vin', priceEstimateRon: 5 },
   },
+  'PUT /applications/{id}': {
+    access: 'installer',
+    stranger: 404,
+    input: { message: 'Vin', priceEstimateRon: 5 },
+  },
+  'POST /requests/{id}/decline': { access: 'installer', stranger: 404 },
+  'DELETE /requests/{id}/decline': { access: 'installer', stranger: 404 },
+  'POST /requests/{id}/back-out': { access: 'installer', stranger: 404 },
   'POST /applications/{id}/withdraw': { access: 'installer', stranger: 404 },
 });
 

@@ -28,7 +28,7 @@ export async function serverForTests(settings = {}) {
   });
   afterAll(async () => {
     await app.close();
-    await db.pool.end();
+    await db.end();
     await around.stop();
   });
 

@@ -2,11 +2,6 @@ import type { Translated } from '../catalogue';
 import type { accounts as romanian } from '../ro/accounts';
 
 export const accounts: Translated<typeof romanian> = {
-  welcome: {
-    title: 'The right installer,\nclose to you',
-    text: 'Call the nearest one, or post a request and let them apply.',
-    browse: 'Find an installer',
-  },
   auth: {
     email: 'E-mail',
     password: 'Password',
@@ -93,21 +88,5 @@ export const accounts: Translated<typeof romanian> = {
     },
     border: { title: 'Country outline', text: '© country-coder contributors, ISC licence' },
     font: { title: 'Geist typeface', text: 'SIL Open Font License' },
-  },
-  alerts: {
-    title: 'Notifications',
-    unread_one: 'Notifications, 1 unread',
-    unread_other: 'Notifications, {{count}} unread',
-    isUnread: 'Unread',
-    markAll: 'Mark all as read',
-    more_one: 'and 1 more',
-    more_other: 'and {{count}} more',
-    empty: 'No notifications yet',
-    emptyHint: 'Requests, applications and reviews show up here as they happen.',
-    unconfirmed: 'Your e-mail is not confirmed, so you get no alerts while the app is closed.',
-    notPermitted: 'This phone is not allowed to show Racord’s notifications.',
-    permit: 'Allow notifications',
-    mailOff: 'E-mail alerts are off, so you hear of no requests while the app is closed.',
-    turnMailOn: 'Turn e-mail alerts on',
   },
 };

@@ -1,9 +1,22 @@
 import { WORDS } from '@racord/domain/wording/languages';
 
 import { accounts } from './accounts';
+import { alerts } from './alerts';
 import { basics } from './basics';
+import { errors } from './errors';
 import { finding } from './finding';
+import { posting } from './posting';
 import { requests } from './requests';
 import { working } from './working';
 
-export const en = { ...WORDS.en, ...basics, ...accounts, ...finding, ...requests, ...working };
+export const en = {
+  ...WORDS.en,
+  ...accounts,
+  ...alerts,
+  ...basics,
+  ...errors,
+  ...finding,
+  ...posting,
+  ...requests,
+  ...working,
+};

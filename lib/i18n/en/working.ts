@@ -48,7 +48,7 @@ export const working: Translated<typeof romanian> = {
     copy: 'Copy to all weekdays',
     checkHours: 'Check the hours marked in red.',
   },
-  away: {
+  inactive: {
     availability: 'Availability',
     title: 'Inactive period',
     hint: 'While inactive you are hidden from search and get no new requests. Then you return automatically.',

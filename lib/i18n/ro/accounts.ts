@@ -1,9 +1,4 @@
 export const accounts = {
-  welcome: {
-    title: 'Instalatorul potrivit,\naproape de tine',
-    text: 'Sună-l pe cel mai apropiat sau publică o cerere și primești oferte.',
-    browse: 'Caută un instalator',
-  },
   auth: {
     email: 'E-mail',
     password: 'Parolă',
@@ -90,23 +85,5 @@ export const accounts = {
     },
     border: { title: 'Conturul țării', text: '© contribuitorii country-coder, licența ISC' },
     font: { title: 'Fontul Geist', text: 'SIL Open Font License' },
-  },
-  alerts: {
-    title: 'Notificări',
-    unread_one: 'Notificări, una necitită',
-    unread_few: 'Notificări, {{count}} necitite',
-    unread_other: 'Notificări, {{count}} necitite',
-    isUnread: 'Necitită',
-    markAll: 'Marchează-le pe toate ca citite',
-    more_one: 'și încă o notificare',
-    more_few: 'și încă {{count}} notificări',
-    more_other: 'și încă {{count}} de notificări',
-    empty: 'Nu ai încă notificări',
-    emptyHint: 'Aici afli de cereri, oferte și recenzii, de îndată ce apar.',
-    unconfirmed: 'E-mailul nu este confirmat, așa că nu primești alerte cu aplicația închisă.',
-    notPermitted: 'Notificările Racord sunt oprite pe acest telefon.',
-    permit: 'Permite notificările',
-    mailOff: 'Alertele pe e-mail sunt oprite, așa că nu afli de cereri cu aplicația închisă.',
-    turnMailOn: 'Pornește alertele pe e-mail',
   },
 };

@@ -46,7 +46,7 @@ export const working = {
     copy: 'Copiază de luni până vineri',
     checkHours: 'Verifică orele marcate cu roșu.',
   },
-  away: {
+  inactive: {
     availability: 'Disponibilitate',
     title: 'Perioadă inactivă',
     hint: 'Cât ești inactiv nu apari în căutări și nu primești cereri noi. Apoi revii automat.',

@@ -1,8 +1,8 @@
 import { deviceInput, profile, profileChanges } from '@racord/domain/schemas/accounts';
 
-import { NO_CONTENT, type Routes } from '../platform/routes';
 import { deleteAccount } from './delete-account';
-import { changeProfile, readProfile, registerDevice } from './queries';
+import { NO_CONTENT, type Routes } from '../platform/routes';
+import { changeProfile, readProfile, registerDevice } from '../profiles/queries';
 
 export const accountRoutes: Routes = async (app) => {
   app.get('/me', { schema: { response: { 200: profile } } }, ({ scope, caller }) =>

@@ -1,11 +1,13 @@
 /** E-mail for the alerts that no phone has shown. */
+import type { Alert } from '@racord/domain/schemas/alerts';
 import sql from 'sql-template-tag';
 
-import { type AlertRow, alertRows, toAlert } from '../notifications/queries';
+import { alertMail, type Recipient } from './message';
+import { updateAlerts } from '../alerts/changes';
+import { alertRows, toAlert } from '../alerts/queries';
 import { addJob, type AlertBatch } from '../platform/jobs';
 import type { Bounce, Mailer } from '../platform/mail';
 import { inTransaction, type Scope } from '../platform/services';
-import { alertMail, type Recipient } from './message';
 
 /**
  * Queues one job a person for a batch of alerts. Without a batch, for all that are overdue:
@@ -25,11 +27,8 @@ export async function queueAlertMail(scope: Scope, batch: AlertBatch | undefined
 
 const GIVE_UP_MS = 3 * 86_400_000;
 
-/** A new request may since have closed, or been edited out of the installer's area or trade. */
-function isStillNews({ type, isOpportunity, createdAt }: AlertRow, now: Date): boolean {
-  if (now.getTime() - Date.parse(createdAt) > GIVE_UP_MS) return false;
-  return type !== 'new_request_nearby' || isOpportunity;
-}
+const isWorthMailing = ({ isNews, createdAt }: Alert, now: Date): boolean =>
+  isNews && now.getTime() - Date.parse(createdAt) <= GIVE_UP_MS;
 
 /** The alerts count as mailed only once the mail server has taken the message. */
 export function mailWaitingAlerts(
@@ -45,13 +44,15 @@ export function mailWaitingAlerts(
     const recipient = await db.first<Recipient>(sql`
       SELECT email, language, unsubscribe_token AS "unsubscribeToken"
       FROM profiles WHERE id = ${userId} AND email_confirmed AND email_alerts`);
-    const news = waiting.filter((alert) => isStillNews(alert, scope.now));
+    const news = waiting.map(toAlert).filter((alert) => isWorthMailing(alert, scope.now));
     const bounce =
       recipient && news.length > 0
-        ? await mailer.send(alertMail(config, recipient, news.map(toAlert)))
+        ? await mailer.send(alertMail(config, recipient, news))
         : undefined;
-    await db.run(
-      sql`UPDATE notifications SET mail_settled = true WHERE id = ANY (${waiting.map(({ id }) => id)})`,
+    await updateAlerts(
+      scope,
+      sql`n.id = ANY (${waiting.map(({ id }) => id)})`,
+      sql`mail_settled = true`,
     );
     return bounce;
   });

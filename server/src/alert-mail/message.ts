@@ -1,5 +1,5 @@
-import { alertPath } from '@racord/domain/links';
-import type { Alert } from '@racord/domain/schemas/notifications';
+import { alertPath } from '@racord/domain/alerts';
+import type { Alert } from '@racord/domain/schemas/alerts';
 import { formatsFor } from '@racord/domain/wording/format';
 import { type Language, WORDS } from '@racord/domain/wording/languages';
 

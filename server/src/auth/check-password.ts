@@ -2,10 +2,10 @@
 import type { Credentials } from '@racord/domain/schemas/accounts';
 import sql from 'sql-template-tag';
 
+import { digest, secretMatches } from './hashing';
 import { forgetUses, refuseIfUsedUp, spend } from '../platform/allowances';
 import { Refusal } from '../platform/errors';
 import { inTransaction, type Scope } from '../platform/services';
-import { digest, secretMatches } from './hashing';
 
 /** Runs `work` in a transaction during which the password is known to be the account's own. */
 export async function withPassword<Result>(

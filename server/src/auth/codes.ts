@@ -4,14 +4,14 @@ import { randomInt } from 'node:crypto';
 import type { Language } from '@racord/domain/wording/languages';
 import sql from 'sql-template-tag';
 
-import { lockProfile } from '../account/queries';
+import { CODE_MINUTES, codeMail, type CodePurpose } from './code-mail';
+import { hashSecret, secretMatches } from './hashing';
 import { spend } from '../platform/allowances';
 import { Refusal } from '../platform/errors';
 import { addJob } from '../platform/jobs';
 import type { Bounce, Mailer } from '../platform/mail';
 import { inTransaction, type Scope } from '../platform/services';
-import { CODE_MINUTES, codeMail, type CodePurpose } from './code-mail';
-import { hashSecret, secretMatches } from './hashing';
+import { lockProfile } from '../profiles/queries';
 
 const MAX_TRIES = 5;
 

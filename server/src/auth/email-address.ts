@@ -1,10 +1,10 @@
 import type { Credentials } from '@racord/domain/schemas/accounts';
 import sql from 'sql-template-tag';
 
-import { readProfile, refuseTakenEmail } from '../account/queries';
-import type { Scope } from '../platform/services';
 import { withPassword } from './check-password';
 import { redeemCode, requestCode, voidCodes } from './codes';
+import type { Scope } from '../platform/services';
+import { readProfile, refuseTakenEmail } from '../profiles/queries';
 
 export function confirmEmail(outer: Scope, userId: string, code: string): Promise<void> {
   return redeemCode(outer, { userId, purpose: 'confirm', code }, ({ db }) =>

@@ -2,12 +2,12 @@
 import type { ResetPasswordInput } from '@racord/domain/schemas/accounts';
 import sql from 'sql-template-tag';
 
-import { Refusal } from '../platform/errors';
-import type { Scope } from '../platform/services';
 import { forgetWrongPasswords } from './check-password';
 import { redeemCode, requestCode } from './codes';
 import { hashSecret } from './hashing';
 import { endAllSessions } from './sessions';
+import { Refusal } from '../platform/errors';
+import type { Scope } from '../platform/services';
 
 async function ownerOf({ db }: Scope, email: string): Promise<string | undefined> {
   return (await db.first<{ id: string }>(sql`SELECT id FROM profiles WHERE email = ${email}`))?.id;

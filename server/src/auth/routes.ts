@@ -7,13 +7,13 @@ import {
   signUpInput,
 } from '@racord/domain/schemas/accounts';
 
-import { NO_CONTENT, PUBLIC, type Routes } from '../platform/routes';
 import { withPassword } from './check-password';
 import { requestCode } from './codes';
 import { changeEmail, confirmEmail } from './email-address';
 import { requestReset, resetPassword } from './reset-password';
 import { endSession } from './sessions';
 import { signIn, signUp } from './sign-up';
+import { NO_CONTENT, PUBLIC, type Routes } from '../platform/routes';
 
 /** Generous, since a mobile carrier puts thousands of people behind one address. */
 const THROTTLED = { ...PUBLIC, rateLimit: { max: 3000, timeWindow: '1 minute' } };

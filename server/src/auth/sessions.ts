@@ -3,9 +3,9 @@ import { randomBytes } from 'node:crypto';
 
 import sql from 'sql-template-tag';
 
+import { digest } from './hashing';
 import type { Caller } from '../platform/routes';
 import type { Scope } from '../platform/services';
-import { digest } from './hashing';
 
 const IDLE_LIMIT = sql`interval '60 days'`;
 

@@ -1,11 +1,11 @@
 import type { Session, SignUpInput } from '@racord/domain/schemas/accounts';
 import sql from 'sql-template-tag';
 
-import { readProfile, refuseTakenEmail } from '../account/queries';
-import { inTransaction, type Scope } from '../platform/services';
 import { requestCode } from './codes';
 import { hashSecret } from './hashing';
 import { openSession } from './sessions';
+import { inTransaction, type Scope } from '../platform/services';
+import { readProfile, refuseTakenEmail } from '../profiles/queries';
 
 export async function signIn(scope: Scope, userId: string): Promise<Session> {
   return { token: await openSession(scope, userId), profile: await readProfile(scope, userId) };

@@ -1,8 +1,8 @@
 import { inactiveInput, inactivePeriod, schedule } from '@racord/domain/schemas/availability';
 
-import { INSTALLERS, type Routes } from '../platform/routes';
 import { setInactivePeriod } from './inactive-periods';
 import { saveSchedule } from './save-schedule';
+import { INSTALLERS, type Routes } from '../platform/routes';
 
 export const availabilityRoutes: Routes = async (app) => {
   app.put(

@@ -1,8 +1,8 @@
 import type { Slot } from '@racord/domain/schemas/availability';
 import sql from 'sql-template-tag';
 
-import { lockProfile } from '../account/queries';
 import { inTransaction, type Scope } from '../platform/services';
+import { lockProfile } from '../profiles/queries';
 
 export function saveSchedule(outer: Scope, installerId: string, slots: Slot[]): Promise<void> {
   return inTransaction(outer, async (scope) => {

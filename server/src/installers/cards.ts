@@ -5,8 +5,8 @@ import { wallClock } from '@racord/domain/time';
 import sql, { type Sql } from 'sql-template-tag';
 
 import type { Config } from '../config';
-import { avatarUrl } from '../photos/urls';
 import { isActive } from './conditions';
+import { avatarUrl } from '../photos/urls';
 
 export type CardRow = Omit<InstallerCard, 'photoUrl' | 'distanceKm' | 'coversOrigin'> & {
   photoId: string | null;

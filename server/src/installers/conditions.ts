@@ -10,7 +10,7 @@ export const positionOf = ({ lat, lng }: Point): Sql => sql`(SELECT earth_point(
 export const isActive = (now: Date): Sql =>
   sql`is_active(i.inactive_from, i.inactive_until, ${now})`;
 
-/** Active now, and not away for all of a window. A period's last millisecond belongs to it. */
+/** Active now, and not inactive for all of a window. A period's last millisecond belongs to it. */
 export function isFreeFor(now: Date, windowStart: Sql | string, windowEnd: Sql | string): Sql {
   return sql`${isActive(now)} AND (i.inactive_from <= ${windowStart}
     AND i.inactive_until + interval '1 millisecond' >= ${windowEnd}) IS NOT TRUE`;
@@ -40,8 +40,8 @@ export function covers(pin: Point): Sql {
   );
 }
 
-/** `requests r` is open, in one of their categories and inside their radius. */
-export function hasOpportunity(now: Date): Sql {
-  return sql`r.status = 'open' AND r.window_end > ${now} AND r.category = ANY (i.categories)
-    AND ${isWithin(sql`r.position`, sql`i.position`, sql`i.radius_km`)}`;
+/** Neither they nor this person has blocked the other. */
+export function isNotBlocked(userId: Sql | string): Sql {
+  return sql`i.id NOT IN (SELECT blocked_id FROM blocks WHERE blocker_id = ${userId}
+    UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${userId})`;
 }

@@ -2,8 +2,8 @@ import type { Point } from '@racord/domain/geo';
 import type { InstallerCard, InstallerProfile } from '@racord/domain/schemas/installers';
 import sql from 'sql-template-tag';
 
-import type { Scope } from '../platform/services';
 import { cardColumns, type CardRow, toCard } from './cards';
+import type { Scope } from '../platform/services';
 
 type ProfileRow = CardRow & Omit<InstallerProfile, keyof InstallerCard>;
 

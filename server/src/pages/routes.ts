@@ -1,13 +1,13 @@
 /** The few pages that people open in a browser. */
-import { APP_LINK_PREFIX } from '@racord/domain/links';
+import { APP_LINK_PREFIX } from '@racord/domain/alerts';
 import { language } from '@racord/domain/schemas/accounts';
 import { id } from '@racord/domain/schemas/fields';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 
-import { changeProfile, findSubscriber } from '../account/queries';
-import { PUBLIC, type Routes } from '../platform/routes';
 import { deadLinkPage, openAppPage, privacyPage, unsubscribedPage, unsubscribePage } from './views';
+import { PUBLIC, type Routes } from '../platform/routes';
+import { changeProfile, findSubscriber } from '../profiles/queries';
 
 const querystring = z.object({ lang: language.catch('ro') });
 const target = z.object({ kind: z.enum(['requests', 'installers']), id });

@@ -2,8 +2,8 @@
 import { LIMITS } from '@racord/domain/limits';
 import sharp, { type Sharp } from 'sharp';
 
-import { Refusal } from '../platform/errors';
 import type { PhotoSize } from './urls';
+import { Refusal } from '../platform/errors';
 
 const MAX_PIXELS = 50_000_000;
 const THUMBNAIL_PX = 400;

@@ -3,12 +3,12 @@ import { readFile } from 'node:fs/promises';
 import type { Photo } from '@racord/domain/schemas/photos';
 import sql from 'sql-template-tag';
 
-import { Refusal } from '../platform/errors';
-import type { Scope } from '../platform/services';
-import { workQueue } from '../platform/work-queue';
 import { encodePhoto } from './encode';
 import { writePhoto } from './files';
 import { photoUrls } from './urls';
+import { Refusal } from '../platform/errors';
+import type { Scope } from '../platform/services';
+import { workQueue } from '../platform/work-queue';
 
 const inTurn = workQueue({ maxWaiting: 40 });
 

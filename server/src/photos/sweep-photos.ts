@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 
-import { inTransaction, type Scope } from '../platform/services';
 import { removePhoto } from './files';
+import { inTransaction, type Scope } from '../platform/services';
 
 const BATCH = 500;
 

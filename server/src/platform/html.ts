@@ -1,7 +1,6 @@
 /** HTML in which every interpolated string stays text. */
-import escapeHtml from 'escape-html';
-
 import type { Language } from '@racord/domain/wording/languages';
+import escapeHtml from 'escape-html';
 
 export interface Html {
   markup: string;

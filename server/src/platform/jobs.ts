@@ -15,6 +15,7 @@ export interface JobPayloads {
   queue_alert_mail: { batch?: AlertBatch };
   mail_alerts: { userId: string };
   expire_requests: object;
+  follow_up_requests: object;
   welcome_back: object;
   remove_ownerless_photos: object;
   tidy_up: object;

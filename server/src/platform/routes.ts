@@ -14,18 +14,22 @@ export interface Caller {
 declare module 'fastify' {
   interface FastifyContextConfig {
     /** Who may call the route. Left out, it is anyone signed in. */
-    access?: 'public' | Role;
+    access?: 'public' | 'optional' | Role;
   }
   interface FastifyRequest {
     scope: Scope;
-    /** Not set on public routes. */
+    /** Set only on routes that need a sign-in. */
     caller: Caller;
+    /** On a route whose sign-in is optional, the caller if they have one. */
+    viewer: Caller | undefined;
   }
 }
 
 export type Routes = FastifyPluginAsyncZod<Services>;
 
 export const PUBLIC = { access: 'public' } as const;
+/** A public read that may depend on who asks. A stale token is served as a guest. */
+export const OPTIONAL_SIGN_IN = { access: 'optional' } as const;
 export const CLIENTS = { access: 'client' } as const;
 export const INSTALLERS = { access: 'installer' } as const;
 

@@ -1,12 +1,12 @@
+import type { WebSocket } from '@fastify/websocket';
 import { CLOSE_NOT_SIGNED_IN } from '@racord/domain/connection';
 import { authFrame } from '@racord/domain/schemas/socket';
-import type { WebSocket } from '@fastify/websocket';
 
+import { type OpenSockets, sendFrame } from './sockets';
 import { digest } from '../auth/hashing';
 import { findCaller } from '../auth/sessions';
 import { Refusal } from '../platform/errors';
 import type { Scope } from '../platform/services';
-import { type OpenSockets, sendFrame } from './sockets';
 
 const SIGN_IN_DEADLINE_MS = 5000;
 const CLOSE_POLICY_VIOLATION = 1008;

@@ -1,14 +1,14 @@
 import websocket from '@fastify/websocket';
 import { HEARTBEAT_MS } from '@racord/domain/connection';
 
-import { keepRunning } from '../platform/keep-running';
-import { PUBLIC, type Routes } from '../platform/routes';
-import { scopeOf } from '../platform/services';
 import { admit } from './admit';
 import { beat } from './heartbeat';
 import { type Change, listenForChanges } from './listener';
 import { catchUp, relay } from './relay';
 import { SocketIndex } from './sockets';
+import { keepRunning } from '../platform/keep-running';
+import { PUBLIC, type Routes } from '../platform/routes';
+import { scopeOf } from '../platform/services';
 
 const MAX_FRAME_BYTES = 4096;
 

@@ -1,5 +1,5 @@
-import type { ServerFrame } from '@racord/domain/schemas/socket';
 import type { WebSocket } from '@fastify/websocket';
+import type { ServerFrame } from '@racord/domain/schemas/socket';
 
 /** Open sockets under a key. Each leaves by itself when it closes. */
 export class SocketIndex {

@@ -2,15 +2,15 @@ import { pageOf, pageQuery } from '@racord/domain/schemas/envelopes';
 import { idParams } from '@racord/domain/schemas/fields';
 import { review, reviewInput } from '@racord/domain/schemas/reviews';
 
-import { CLIENTS, PUBLIC, type Routes } from '../platform/routes';
 import { listReviews } from './queries';
 import { writeReview } from './write-review';
+import { CLIENTS, OPTIONAL_SIGN_IN, type Routes } from '../platform/routes';
 
 export const reviewRoutes: Routes = async (app) => {
   app.get(
     '/installers/:id/reviews',
     {
-      config: PUBLIC,
+      config: OPTIONAL_SIGN_IN,
       schema: { params: idParams, querystring: pageQuery, response: { 200: pageOf(review) } },
     },
     ({ scope, params, query }) => listReviews(scope, params.id, query),
@@ -20,6 +20,6 @@ export const reviewRoutes: Routes = async (app) => {
     '/requests/:id/review',
     { config: CLIENTS, schema: { params: idParams, body: reviewInput, response: { 201: review } } },
     async ({ scope, caller, params, body }, reply) =>
-      reply.code(201).send(await writeReview(scope, caller, params.id, body)),
+      reply.code(201).send(await writeReview(scope, caller.id, params.id, body)),
   );
 };

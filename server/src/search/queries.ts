@@ -8,11 +8,11 @@ import type { CardsQuery, SearchQuery, Sort } from '@racord/domain/schemas/searc
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 
+import { searchFilters } from './filters';
 import { cardColumns, type CardRow, toCard } from '../installers/cards';
 import { isActive, positionOf } from '../installers/conditions';
 import { readCursor, toPage } from '../platform/paging';
 import type { Scope } from '../platform/services';
-import { searchFilters } from './filters';
 
 const sortKey = z.tuple([z.int(), z.number(), id]);
 
@@ -50,7 +50,7 @@ function rankedRows(
         ) tied ORDER BY rank, chord, id LIMIT ${fetched}
       ) i JOIN profiles p USING (id)
       ORDER BY i.rank, i.chord, i.id`,
-    { replan },
+    { replan, inIndexOrder: true },
   );
 }
 

@@ -7,7 +7,7 @@ import { deleteItemAsync, setItemAsync } from 'expo-secure-store';
 import { createElement } from 'react';
 import { AppRegistry, AppState } from 'react-native';
 
-import { dismissBanner } from '@/lib/alerts/banner';
+import { dismissBanner } from '@/lib/banner';
 import { queryClient } from '@/lib/api/cache';
 import { usePreferences } from '@/lib/preferences';
 import { erasePersonalState } from '@/lib/saved-state';

@@ -1,0 +1,20 @@
+export const alerts = {
+  alerts: {
+    title: 'Notificări',
+    unread_one: 'Notificări, una necitită',
+    unread_few: 'Notificări, {{count}} necitite',
+    unread_other: 'Notificări, {{count}} necitite',
+    isUnread: 'Necitită',
+    markAll: 'Marchează-le pe toate ca citite',
+    more_one: 'și încă o notificare',
+    more_few: 'și încă {{count}} notificări',
+    more_other: 'și încă {{count}} de notificări',
+    empty: 'Nu ai încă notificări',
+    emptyHint: 'Aici afli de cereri, oferte și recenzii, de îndată ce apar.',
+    unconfirmed: 'E-mailul nu este confirmat, așa că nu primești alerte cu aplicația închisă.',
+    notPermitted: 'Notificările Racord sunt oprite pe acest telefon.',
+    permit: 'Permite notificările',
+    mailOff: 'Alertele pe e-mail sunt oprite, așa că nu afli de cereri cu aplicația închisă.',
+    turnMailOn: 'Pornește alertele pe e-mail',
+  },
+};

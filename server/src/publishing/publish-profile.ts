@@ -1,0 +1,27 @@
+import type { InstallerInput } from '@racord/domain/schemas/installers';
+import sql from 'sql-template-tag';
+
+import { alertLateMatch } from '../matching/alert-late-match';
+import { lockMatching } from '../matching/lock';
+import { spend } from '../platform/allowances';
+import { inTransaction, type Scope } from '../platform/services';
+import { changeProfile } from '../profiles/queries';
+
+export function publishProfile(outer: Scope, id: string, input: InstallerInput): Promise<void> {
+  const { displayName, phone, photoId, lat, lng, radiusKm } = input;
+  const columns = sql`kind, company_name, description, categories, lat, lng, county_code, city, radius_km`;
+  const values = sql`${input.kind}, ${input.kind === 'company' ? input.companyName : null},
+    ${input.description}, ${input.categories}, ${lat}, ${lng}, ${input.countyCode}, ${input.city}, ${radiusKm}`;
+
+  return inTransaction(outer, async (scope) => {
+    await lockMatching(scope, 'installers');
+    await changeProfile(scope, id, { displayName, phone, photoId });
+    const moved = await scope.db.first(sql`
+      SELECT FROM installers WHERE id = ${id} AND (lat, lng, radius_km) <> (${lat}, ${lng}, ${radiusKm})`);
+    if (moved) await spend(scope, 'area_change', id);
+    await scope.db.run(sql`
+      INSERT INTO installers (id, ${columns}) VALUES (${id}, ${values})
+      ON CONFLICT (id) DO UPDATE SET (${columns}) = (${values})`);
+    await alertLateMatch(scope, id);
+  });
+}
