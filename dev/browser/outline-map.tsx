@@ -17,6 +17,7 @@ import {
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 
 import type { MapProps } from '@/lib/device/map';
+import { sizes } from '@/lib/theme';
 
 import outlines from './county-outlines.json';
 
