@@ -12,6 +12,8 @@ export interface Place extends Point {
   /** The official name of its town or commune; for those, the same as `name`. */
   city: string;
   countyCode: string;
+  /** The village, sector or neighbourhood within `city`. One that is not bundled is as it was typed. */
+  locality?: string;
   /** Approximate. For a town or commune it includes the villages. */
   population: number;
 }
@@ -44,6 +46,7 @@ function unpack(packed: PackedCounty): County {
       kind,
       city,
       countyCode: packed.code,
+      locality: isCity ? undefined : name,
       lat: Number(packed.lats[row]) / STEPS_PER_DEGREE,
       lng: Number(packed.lngs[row]) / STEPS_PER_DEGREE,
       population: Number(packed.populations[row]),
