@@ -4,7 +4,9 @@ import { z } from 'zod';
 import { CATEGORIES } from '../categories';
 import type { FieldCode, Reading } from '../errors';
 import { LIMITS } from '../limits';
+import { hasOffensiveWord } from '../offensive-words';
 import { readAnyPhone, readPhone } from '../phone';
+import { asSeen } from '../visible-text';
 
 z.config({
   customError: ({ code, input }): FieldCode => {
@@ -53,7 +55,7 @@ export function orBlank<Value>(
 export function text(maxLength: number): z.ZodString {
   return z
     .string()
-    .trim()
+    .overwrite(asSeen)
     .refine((value) => !UNSTORABLE.test(value), 'invalid_characters')
     .refine((value) => characterCount(value) <= maxLength, 'too_long')
     .meta({ maxLength });
@@ -61,10 +63,17 @@ export function text(maxLength: number): z.ZodString {
 
 export const requiredText = (maxLength: number): z.ZodString => text(maxLength).min(1, 'required');
 
+/** Text that other people read. */
+export const publicText = (maxLength: number): z.ZodString =>
+  text(maxLength).refine((value) => !hasOffensiveWord(value), 'offensive');
+
+export const requiredPublicText = (maxLength: number): z.ZodString =>
+  publicText(maxLength).min(1, 'required');
+
 export const id = z.guid().toLowerCase();
 export const idParams = z.object({ id });
 export const category = z.enum(CATEGORIES);
-export const displayName = requiredText(LIMITS.name);
+export const displayName = requiredPublicText(LIMITS.name);
 export const phone = readWith(readPhone);
 export const anyPhone = readWith(readAnyPhone);
 

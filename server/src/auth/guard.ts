@@ -7,6 +7,7 @@ import { scopeOf, type Services } from '../platform/services';
 
 /** Every route needs a sign-in unless it is marked public. This runs before any body is read. */
 export function guardRoutes(app: FastifyInstance, services: Services): void {
+  app.decorate('config', services.config);
   // A getter, so that a handler's `now` is when its body had arrived, however slowly.
   app.decorateRequest('scope', { getter: () => scopeOf(services) });
   app.decorateRequest('caller');

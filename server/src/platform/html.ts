@@ -6,16 +6,17 @@ export interface Html {
   markup: string;
 }
 
-export function html(template: TemplateStringsArray, ...values: (string | Html | Html[])[]): Html {
-  const parts = values.map((value) =>
-    typeof value === 'string'
-      ? escapeHtml(value)
-      : [value]
-          .flat()
-          .map(({ markup }) => markup)
-          .join(''),
-  );
-  return { markup: String.raw({ raw: template }, ...parts) };
+/** As in JSX, `false`, null and undefined draw nothing. */
+export type Content = string | number | Html | false | null | undefined | Content[];
+
+function markupOf(content: Content): string {
+  if (Array.isArray(content)) return content.map(markupOf).join('');
+  if (typeof content === 'string' || typeof content === 'number') return escapeHtml(`${content}`);
+  return content ? content.markup : '';
+}
+
+export function html(template: TemplateStringsArray, ...values: Content[]): Html {
+  return { markup: String.raw({ raw: template }, ...values.map(markupOf)) };
 }
 
 /** Styles are inline because mail programs drop style sheets. */
@@ -30,7 +31,7 @@ export function card(content: Html): Html {
   </div>`;
 }
 
-/** The frame of every page and e-mail. */
+/** The frame of every e-mail. */
 export function htmlDocument(language: Language, title: string, body: Html, head = html``): string {
   return html`<!doctype html>
     <html lang="${language}">

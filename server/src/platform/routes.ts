@@ -12,9 +12,14 @@ export interface Caller {
 }
 
 declare module 'fastify' {
+  interface FastifyInstance {
+    config: Services['config'];
+  }
   interface FastifyContextConfig {
     /** Who may call the route. Left out, it is anyone signed in. */
     access?: 'public' | 'optional' | Role;
+    /** It answers in HTML, also when it fails. */
+    isPage?: boolean;
   }
   interface FastifyRequest {
     scope: Scope;
@@ -28,6 +33,7 @@ declare module 'fastify' {
 export type Routes = FastifyPluginAsyncZod<Services>;
 
 export const PUBLIC = { access: 'public' } as const;
+export const PAGE = { ...PUBLIC, isPage: true } as const;
 /** A public read that may depend on who asks. A stale token is served as a guest. */
 export const OPTIONAL_SIGN_IN = { access: 'optional' } as const;
 export const CLIENTS = { access: 'client' } as const;
