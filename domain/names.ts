@@ -1,24 +1,28 @@
 /** People's names, shortened without breaking letters such as Ș and Ț. */
 
-const isLetter = (character: string): boolean =>
-  character.toLowerCase() !== character.toUpperCase();
+const WORD = /\p{L}[\p{L}\p{M}\d'’-]*/gu;
+const TITLE = /^(arh|av|d-?l|d-?na|d-?ra|doamna|domnul|dr|ec|ing|miss|mr|mrs|ms|pr|prof|sing)$/i;
 
-const wordsOf = (name: string): string[] => name.normalize('NFC').trim().split(/\s+/);
+/** Without emoji, and without the titles that come before the name itself. */
+function wordsOf(name: string): string[] {
+  const words: string[] = name.normalize('NFC').match(WORD) ?? [];
+  const start = words.findIndex((word) => !TITLE.test(word));
+  return words.slice(Math.max(start, 0));
+}
 
-const initialsOfWords = (words: string[]): string[] =>
-  words.flatMap((word) => Array.from(word).find(isLetter)?.toUpperCase() ?? []);
+const initialOf = (word: string): string => (Array.from(word)[0] ?? '').toUpperCase();
 
 export function firstName(name: string): string {
-  return wordsOf(name)[0] ?? '';
+  return wordsOf(name)[0] ?? name;
 }
 
 /** Up to two letters for an avatar. */
 export function monogram(name: string): string {
-  return initialsOfWords(wordsOf(name)).slice(0, 2).join('') || (Array.from(name)[0] ?? '');
+  return wordsOf(name).slice(0, 2).map(initialOf).join('') || initialOf(name);
 }
 
 /** How a review names its author: "Ștefan Ț." */
 export function reviewSignature(name: string): string {
-  const initial = initialsOfWords(wordsOf(name).slice(1)).at(-1);
-  return initial ? `${firstName(name)} ${initial}.` : firstName(name);
+  const surname = wordsOf(name).slice(1).at(-1);
+  return surname ? `${firstName(name)} ${initialOf(surname)}.` : firstName(name);
 }

@@ -1,16 +1,18 @@
 import { parsePhoneNumberFromString, type PhoneNumber } from 'libphonenumber-js/min';
 
 import type { Reading } from './errors';
+import { withoutInvisibles } from './visible-text';
 
 /** Landlines, mobiles and free numbers. The library's small metadata carries no number types. */
 const CALLABLE = /^(2[13-6]|[367]\d|80)\d{7}$/;
 
 function parseTyped(typed: string): PhoneNumber | undefined {
-  // Contact apps wrap copied numbers in invisible direction marks and no-break spaces.
-  const visible = typed
+  const visible = withoutInvisibles(typed)
     .normalize('NFKC')
-    .replace(/[\s()\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '');
-  return parsePhoneNumberFromString(visible, { defaultCountry: 'RO', extract: false });
+    .replace(/[\s()]/g, '');
+  // From the first digit to the last, without a label before it or a name after it.
+  const number = /\+?\d.*\d/.exec(visible)?.[0] ?? '';
+  return parsePhoneNumberFromString(number, { defaultCountry: 'RO', extract: false });
 }
 
 const isForeign = (phone: PhoneNumber): boolean => phone.countryCallingCode !== '40';
