@@ -39,6 +39,7 @@ export const FIELD_CODES = [
   'out_of_range',
   'too_long',
   'invalid_characters',
+  'offensive',
   'invalid_email',
   'email_taken',
   'password_length',

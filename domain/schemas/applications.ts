@@ -3,12 +3,12 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { readPrice } from '../price';
 import { APPLICATION_STATUSES } from '../standing';
-import { id, orBlank, readWith, requiredText, text, timestamp } from './fields';
+import { id, orBlank, publicText, readWith, requiredPublicText, timestamp } from './fields';
 
 const price = z.number().max(LIMITS.priceRon, 'price_too_high').int('fractional_price').min(0);
 
 export const applicationInput = z.object({
-  message: requiredText(LIMITS.applicationMessage),
+  message: requiredPublicText(LIMITS.applicationMessage),
   priceEstimateRon: price.nullish(),
 });
 export type ApplicationInput = z.output<typeof applicationInput>;
@@ -23,7 +23,7 @@ export const acceptInput = z.object({
   /** The revision that the client has seen. */
   revision: z.int().optional(),
   /** Fills in a missing address. */
-  address: text(LIMITS.address).optional(),
+  address: publicText(LIMITS.address).optional(),
 });
 export type AcceptInput = z.output<typeof acceptInput>;
 

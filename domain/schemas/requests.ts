@@ -13,8 +13,9 @@ import {
   id,
   instant,
   orBlank,
+  publicText,
+  requiredPublicText,
   requiredText,
-  text,
   timestamp,
 } from './fields';
 import { installerCard } from './installers';
@@ -31,14 +32,14 @@ function checkWindow<Input extends TimeWindow>(input: Input, context: z.Refineme
 
 export const requestFields = z.object({
   category,
-  title: requiredText(LIMITS.title),
-  description: requiredText(LIMITS.description),
-  address: text(LIMITS.address).default(''),
+  title: requiredPublicText(LIMITS.title),
+  description: requiredPublicText(LIMITS.description),
+  address: publicText(LIMITS.address).default(''),
   ...pinFields,
-  locality: orBlank(text(LIMITS.name)).default(null),
+  locality: orBlank(publicText(LIMITS.name)).default(null),
   ...windowFields,
   urgent: z.boolean().default(false),
-  contactName: orBlank(text(LIMITS.name)).default(null),
+  contactName: orBlank(publicText(LIMITS.name)).default(null),
   contactPhone: orBlank(anyPhone).default(null),
   photoIds: z
     .array(id)

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits';
-import { orBlank, text, timestamp } from './fields';
+import { orBlank, publicText, timestamp } from './fields';
 
 export const reviewInput = z.object({
   stars: z.int('no_stars').min(1).max(5),
-  comment: orBlank(text(LIMITS.reviewComment)).optional(),
+  comment: orBlank(publicText(LIMITS.reviewComment)).optional(),
 });
 export type ReviewInput = z.output<typeof reviewInput>;
 

@@ -40,6 +40,7 @@ export const errors: Translated<typeof romanian> = {
     out_of_range: 'This value is out of range.',
     too_long: 'This text is too long.',
     invalid_characters: 'This text has a character that we cannot save.',
+    offensive: 'This has an obscene or insulting word. Put it another way.',
     invalid_email: 'Enter an address like name@example.com.',
     email_taken: 'An account already has this e-mail.',
     password_length:

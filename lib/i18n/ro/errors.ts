@@ -39,6 +39,7 @@ export const errors = {
     out_of_range: 'Valoarea depășește limitele permise.',
     too_long: 'Textul este prea lung.',
     invalid_characters: 'Textul conține un caracter pe care nu îl putem salva.',
+    offensive: 'Textul conține un cuvânt vulgar sau jignitor. Scrie-l altfel.',
     invalid_email: 'Scrie o adresă de forma nume@exemplu.ro.',
     email_taken: 'Există deja un cont cu acest e-mail.',
     password_length:
