@@ -23,5 +23,11 @@ export const LIMITS = {
   unreadCount: 1000,
   alertDays: 180,
   topRatedReviews: 3,
+  reportDetails: 1000,
+  blocks: 500,
+  /** How long a decision of the operator's is kept, with its reports and notices. */
+  decisionDays: 365,
+  /** How long after its start a suspension is kept when no account is left under it. */
+  suspensionDays: 3 * 365,
   page: { standard: 20, max: 100 },
 } as const;
