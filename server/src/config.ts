@@ -4,14 +4,15 @@ import { resolve } from 'node:path';
 import addressparser from 'nodemailer/lib/addressparser';
 import { z } from 'zod';
 
-const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
+export const isLoopback = (url: string): boolean =>
+  /^(localhost|127(\.\d+){3}|\[::1\])$/i.test(new URL(url).hostname);
 
-const list = (item: z.ZodType<string, string>): z.ZodType<string[]> =>
+const list = (item: z.ZodType<string, string>, fallback: string[] = []): z.ZodType<string[]> =>
   z
     .string()
     .transform((value) => value.split(',').map((part) => part.trim()))
     .pipe(z.array(item))
-    .default([]);
+    .default(fallback);
 
 const senderOf = (from: string): { name: string; address: string } | undefined =>
   addressparser(from, { flatten: true })[0];
@@ -29,12 +30,13 @@ const settings = z.object({
     .describe('a postgres:// address'),
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, abort: true })
-    .refine((url) => url.startsWith('https:') || LOOPBACK_HOSTS.includes(new URL(url).hostname))
+    .refine((url) => url.startsWith('https:') || isLoopback(url))
     .overwrite((url) => url.replace(/\/+$/, ''))
     .describe('the https:// address at which phones reach this server'),
   SMTP_URL: z
     .url({ protocol: /^smtps?$/, hostname: /./ })
     .describe('an smtp:// or smtps:// address'),
+  SMTP_CONNECTIONS: z.coerce.number().int().min(1).max(200).default(10).describe('1 to 200'),
   MAIL_FROM: z
     .string()
     .refine((from) => /.@./.test(senderOf(from)?.address ?? ''))
@@ -48,9 +50,10 @@ const settings = z.object({
     .default('127.0.0.1')
     .describe('a host name or IP address'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000).describe('a port number'),
-  TRUST_PROXY: list(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])).describe(
-    'IP addresses or ranges, separated by commas',
-  ),
+  TRUST_PROXY: list(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]), [
+    '127.0.0.0/8',
+    '::1',
+  ]).describe('IP addresses or ranges, separated by commas'),
   CORS_ORIGIN: list(z.url({ protocol: /^https?$/ })).describe('origins, separated by commas'),
   LOG_LEVEL: z
     .enum(['silent', 'fatal', 'error', 'warn', 'info', 'debug', 'trace'])
@@ -66,7 +69,7 @@ const settings = z.object({
   OPERATOR_EMAILS: list(z.email().toLowerCase()).describe('e-mail addresses, separated by commas'),
   OPERATOR_NAME: z.string().optional(),
   OPERATOR_CONTACT: z.string().optional(),
-  ALERT_MAIL_DELAY_SECONDS: z.coerce.number().min(0).max(3600).default(15).describe('0 to 3600'),
+  ALERT_MAIL_DELAY_SECONDS: z.coerce.number().min(0).max(3600).default(5).describe('0 to 3600'),
 });
 
 export type Config = z.output<typeof settings> & {

@@ -3,8 +3,10 @@ import { mkdir } from 'node:fs/promises';
 
 import type { FastifyInstance } from 'fastify';
 
+import { writeAlertMail } from './alert-mail/write-alert-mail';
 import { buildApp } from './app';
 import { SettingsError } from './config';
+import { MailSender } from './mail/sender';
 import { migrate } from './migrate';
 import { Database } from './platform/database';
 import { keepRunning } from './platform/keep-running';
@@ -20,7 +22,7 @@ export async function createServer(given: Omit<Services, 'db'>): Promise<Fastify
   await mkdir(PHOTO_DIR, { recursive: true }).catch(blame('PHOTO_DIR'));
   await migrate(DATABASE_URL).catch(blame('DATABASE_URL'));
 
-  // Jobs hold a connection while they talk to the mail server, so calls get a pool of their own.
+  // Calls get a pool of their own, so that no backlog of jobs or mail makes them wait.
   const callsDb = new Database(DATABASE_URL, { connections: 10, timeoutMs: 4000 });
   const jobsDb = new Database(DATABASE_URL, { connections: 7, timeoutMs: 60_000 });
   const app = await buildApp({ ...given, db: callsDb });
@@ -28,8 +30,9 @@ export async function createServer(given: Omit<Services, 'db'>): Promise<Fastify
     (stopping) => runJobs({ ...given, db: jobsDb }, app.log, stopping),
     (err) => app.log.warn({ err }, 'jobs lost the database'),
   );
+  const sender = new MailSender({ ...given, db: jobsDb }, writeAlertMail, app.log);
   app.addHook('onClose', async () => {
-    await stopJobs();
+    await Promise.all([stopJobs(), sender.stop()]);
     await Promise.all([callsDb.end(), jobsDb.end()]);
   });
   return app;

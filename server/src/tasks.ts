@@ -4,11 +4,12 @@ import { once } from 'node:events';
 import type { FastifyBaseLogger } from 'fastify';
 import { Logger, run, type TaskList } from 'graphile-worker';
 
-import { mailWaitingAlerts, queueAlertMail } from './alert-mail/mail-alerts';
+import { queueAlertMail } from './alert-mail/queue-alert-mail';
 import { removeOldAlerts } from './alerts/changes';
 import { mailCode, queueUnsentCodes } from './auth/codes';
 import { removeIdleSessions } from './auth/sessions';
 import { welcomeBack } from './availability/inactive-periods';
+import { removeSettledMail } from './mail/outbox';
 import { sweepPhotos } from './photos/sweep-photos';
 import { removeOldUses } from './platform/allowances';
 import type { JobPayloads } from './platform/jobs';
@@ -37,7 +38,6 @@ export function createTasks(services: Services, log: FastifyBaseLogger): Tasks {
     mail_code: ({ codeId }) => mailCode(scopeOf(services), mailer, codeId).then(report),
     queue_unsent_codes: () => queueUnsentCodes(scopeOf(services)),
     queue_alert_mail: ({ batch }) => queueAlertMail(scopeOf(services), batch),
-    mail_alerts: ({ userId }) => mailWaitingAlerts(scopeOf(services), mailer, userId).then(report),
     expire_requests: () => expireRequests(scopeOf(services)),
     follow_up_requests: () => followUpRequests(scopeOf(services)),
     welcome_back: () => welcomeBack(scopeOf(services)),
@@ -47,6 +47,7 @@ export function createTasks(services: Services, log: FastifyBaseLogger): Tasks {
       await removeIdleSessions(scope);
       await removeOldUses(scope);
       await removeOldAlerts(scope);
+      await removeSettledMail(scope);
       await sweepPhotos(scope, 'abandoned');
     },
   };
@@ -63,7 +64,7 @@ export async function runJobs(
     taskList: createTasks(services, log) as TaskList,
     crontab: CRONTAB,
     concurrency: 5,
-    pollInterval: 1000,
+    pollInterval: 500,
     noHandleSignals: true,
     // Unbatched, a failure to record a job's result is an unhandled rejection that ends the process.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },

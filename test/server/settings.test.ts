@@ -11,14 +11,15 @@ const VALID = {
   PHOTO_DIR: '.',
 };
 
-test('defaults listen on loopback, trust no proxy and wait 15 seconds before mailing', () => {
+test('defaults listen on loopback, trust only a proxy there and wait 5 seconds before mailing', () => {
   expect(readConfig({ ...VALID, PORT: '' })).toMatchObject({
     PUBLIC_URL: 'https://racord.example',
     HOST: '127.0.0.1',
     PORT: 3000,
-    TRUST_PROXY: [],
+    TRUST_PROXY: ['127.0.0.0/8', '::1'],
+    SMTP_CONNECTIONS: 10,
     CORS_ORIGIN: [],
-    ALERT_MAIL_DELAY_SECONDS: 15,
+    ALERT_MAIL_DELAY_SECONDS: 5,
     OPERATOR_NAME: 'Racord',
   });
 });

@@ -29,6 +29,11 @@ export async function startSurroundings() {
   const receive = (to, mail) => inbox.push({ ...mail, to });
   let smtp = await startMailCatcher(receive);
   const codeIn = (mail) => /^\d{6}$/m.exec(mail.text)?.[0];
+  const endWaits = () =>
+    query(`
+      UPDATE outbox SET due_at = now() WHERE due_at > now() AND NOT in_flight;
+      SELECT FROM graphile_worker.reschedule_jobs(
+        ARRAY(SELECT id FROM graphile_worker.jobs WHERE run_at > now()), run_at := now())`);
 
   return {
     query,
@@ -50,6 +55,16 @@ export async function startSurroundings() {
       inbox.splice(inbox.indexOf(mail), 1);
       return codeIn(mail);
     },
+    /** Ends every wait and backoff, and settles once no mail is left to send. */
+    letMailGoOut: () =>
+      eventually(async () => {
+        await endWaits();
+        const left = await query(`
+          SELECT FROM notifications WHERE awaits_mail
+          UNION ALL SELECT FROM outbox WHERE due_at IS NOT NULL`);
+        return left.length === 0;
+      }),
+    endWaits,
     /** Retried, since a job that is still running can deadlock with it. */
     empty: () =>
       eventually(() => query('TRUNCATE profiles, allowances CASCADE').catch(() => undefined)),

@@ -9,6 +9,7 @@ import type {
 } from 'fastify';
 
 import { Refusal } from './errors';
+import { sendErrorPage, wantsPage } from './page/error-page';
 
 function invalidInput(issues: FastifySchemaValidationError[]): Refusal {
   const fields: Record<string, FieldCode> = {};
@@ -35,8 +36,7 @@ function asRefusal(error: FastifyError): Refusal {
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { statusCode, code, message, fields, cause } = asRefusal(error);
   if (statusCode >= 500) request.log.error({ err: cause ?? error }, message);
-  void reply
-    .code(statusCode)
-    .header('cache-control', 'no-store')
-    .send({ code, message, fields } satisfies ErrorReply);
+  reply.code(statusCode).header('cache-control', 'no-store');
+  if (wantsPage(request)) sendErrorPage(reply);
+  else reply.send({ code, message, fields } satisfies ErrorReply);
 }

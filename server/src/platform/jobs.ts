@@ -13,7 +13,6 @@ export interface JobPayloads {
   mail_code: { codeId: string };
   queue_unsent_codes: object;
   queue_alert_mail: { batch?: AlertBatch };
-  mail_alerts: { userId: string };
   expire_requests: object;
   follow_up_requests: object;
   welcome_back: object;

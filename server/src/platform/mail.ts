@@ -1,8 +1,12 @@
+/** The connections to the SMTP relay. Mail is sent through the outbox, in `mail/`. */
 import { createTransport } from 'nodemailer';
 
-import type { Config } from '../config';
+import { type Config, isLoopback } from '../config';
+import { readFailure, type SmtpError } from './smtp-failures';
 
 export interface Mail {
+  /** The same on every try, so that a mail program can drop a repeat. */
+  id?: string;
   to: string;
   subject: string;
   text: string;
@@ -11,53 +15,58 @@ export interface Mail {
   unsubscribeUrl?: string;
 }
 
-/** The mail server refused this recipient or this message for good. */
-export interface Bounce {
+export interface Failure {
+  /** The first two are tried again. */
+  kind: 'no_connection' | 'deferred' | 'no_mailbox' | 'undeliverable';
   reason: string;
 }
 
+export type Bounce = Failure;
+
 export interface Mailer {
-  /** Rejects when a later try may succeed. */
-  send: (mail: Mail) => Promise<Bounce | undefined>;
+  /** Gives nothing once the relay has taken the mail. */
+  send: (mail: Mail) => Promise<Failure | undefined>;
+  /** Fails the mails in flight. */
+  close: () => void;
 }
 
-interface SmtpFailure {
-  code?: string;
-  command?: string;
-  response?: string;
-  responseCode?: number;
-}
+const CONNECT_TIMEOUT_MS = 30_000;
+/** RFC 5321, 4.5.3.2.6: giving up sooner on the final reply sends a message twice. */
+const REPLY_TIMEOUT_MS = 600_000;
+/** An idle connection counts against the provider's limit, which other servers share. */
+const IDLE_TIMEOUT_MS = 20_000;
 
-const SMTP_TIMEOUT_MS = 15_000;
-
-/** RFC 3463. Other refusals of a recipient, such as "relay denied", are the operator's to mend. */
-const NO_SUCH_MAILBOX = ['5.1.1', '5.1.2', '5.1.3', '5.1.6', '5.1.10', '5.2.1'];
-
-export function smtpMailer({ SMTP_URL, MAIL_FROM }: Config): Mailer {
+export function smtpMailer({ SMTP_URL, SMTP_CONNECTIONS, MAIL_FROM, PUBLIC_URL }: Config): Mailer {
   const transport = createTransport({
     url: SMTP_URL,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
+    requireTLS: !isLoopback(SMTP_URL),
+    pool: true,
+    maxConnections: SMTP_CONNECTIONS,
+    // Once, for a reused connection that the relay closed before it saw the mail.
+    maxRequeues: 1,
+    connectionTimeout: CONNECT_TIMEOUT_MS,
+    socketTimeout: REPLY_TIMEOUT_MS,
+    idleTimeout: IDLE_TIMEOUT_MS,
   });
   return {
-    async send({ unsubscribeUrl, ...mail }) {
+    async send({ id, to, unsubscribeUrl, ...content }) {
       const unsubscribe = unsubscribeUrl && {
         list: { unsubscribe: unsubscribeUrl },
         headers: { 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' },
       };
       try {
-        await transport.sendMail({ from: MAIL_FROM, ...mail, ...unsubscribe });
+        await transport.sendMail({
+          messageId: id && `<${id}@${new URL(PUBLIC_URL).hostname}>`,
+          from: MAIL_FROM,
+          to: { name: '', address: to },
+          ...content,
+          ...unsubscribe,
+        });
         return undefined;
       } catch (error) {
-        const { code, command, response = '', responseCode = 0 } = error as SmtpFailure;
-        const status = /^\d+[ -](\d\.\d+\.\d+)/.exec(response)?.[1] ?? '';
-        // Codes only: the mail server's own words quote the recipient, and this is logged.
-        const reason = [code, command, responseCode, status].filter(Boolean).join(' ');
-        if (NO_SUCH_MAILBOX.includes(status) && command === 'RCPT TO') return { reason };
-        if (responseCode >= 500 && command === 'DATA') return { reason };
-        throw new Error(`Mail was not sent: ${reason}`);
+        return readFailure(error as SmtpError);
       }
     },
+    close: () => transport.close({ force: true }),
   };
 }
