@@ -1,9 +1,8 @@
 /** Reports, blocks, and what people are told of the operator's decisions. */
 import { z } from 'zod';
 
+import { LIMITS } from '../limits';
 import { id, text, timestamp } from './fields';
-
-export const REPORT_DETAILS_LENGTH = 1000;
 
 export const subject = z.enum(['request', 'application', 'installer', 'review']);
 export type Subject = z.output<typeof subject>;
@@ -18,7 +17,7 @@ export type Target = z.output<typeof target>;
 
 export const reportForm = z.object({
   reason: ground,
-  details: text(REPORT_DETAILS_LENGTH).nullish(),
+  details: text(LIMITS.reportDetails).nullish(),
 });
 export const reportInput = target.extend(reportForm.shape);
 export type ReportInput = z.output<typeof reportInput>;
@@ -49,6 +48,7 @@ export type BlockInput = z.output<typeof blockInput>;
 
 export const decisionAction = z.enum([
   'dismiss',
+  'resolve',
   'remove_request',
   'remove_application',
   'remove_review',
@@ -66,7 +66,7 @@ export const notice = z.object({
   action: decisionAction,
   label: z.string(),
   ground: ground.nullable(),
-  /** Null for a reporter, unless the report was dismissed: it was written for the author. */
+  /** Null for a reporter if it was written for the author. */
   reason: z.string().nullable(),
   read: z.boolean(),
   createdAt: timestamp,

@@ -91,6 +91,8 @@ CREATE TABLE reports (
   author_id uuid REFERENCES profiles ON DELETE SET NULL,
   -- What the subject held when it was reported.
   content jsonb,
+  -- What the reporter knows it by, for the answer.
+  label text NOT NULL,
   reason text NOT NULL,
   details text NOT NULL,
   created_at timestamptz NOT NULL,
@@ -99,7 +101,8 @@ CREATE TABLE reports (
   -- Null while it waits. A report is kept as long as its decision.
   decision_id uuid REFERENCES decisions ON DELETE CASCADE
 );
-CREATE UNIQUE INDEX reports_waiting_once ON reports (subject_id, reporter_id) WHERE decision_id IS NULL;
+CREATE UNIQUE INDEX reports_waiting_once ON reports (subject_id, reporter_id, md5(content::text))
+  WHERE decision_id IS NULL;
 CREATE INDEX reports_waiting ON reports (seq) WHERE decision_id IS NULL;
 CREATE INDEX ON reports (reporter_id);
 CREATE INDEX ON reports (author_id, seq);
@@ -120,6 +123,9 @@ CREATE TABLE notices (
   audience text NOT NULL CHECK (audience IN ('author', 'reporter')),
   -- A few words by which they know the thing.
   label text NOT NULL,
+  -- The decision's own, where they were written for this person.
+  ground text,
+  reason text,
   read boolean NOT NULL DEFAULT false
 );
 CREATE INDEX ON notices (user_id, seq);
