@@ -9,6 +9,11 @@ export const LIMITS = {
   reviewComment: 1000,
   priceRon: 1_000_000,
   password: { min: 8, max: 128 },
+  /** For one purpose, to one address. */
+  codesPerDay: 5,
+  codeMinutes: 15,
+  /** Longer than a day, so that a link is still good while no new one can be mailed. */
+  resetLinkHours: 48,
   radiusKm: { min: 5, max: 100 },
   pinToCityKm: 50,
   windowDays: 30,
