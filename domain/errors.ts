@@ -69,9 +69,12 @@ export const FIELD_CODES = [
   'ends_in_past',
   'window_too_long',
   'period_too_long',
+  'too_many_periods',
   'invalid_time',
   'too_many_ranges',
   'ranges_overlap',
+  'night_adds_range',
+  'night_overlaps',
   'too_many_photos',
   'unknown_photo',
 ] as const;

@@ -18,6 +18,9 @@ export const LIMITS = {
   pinToCityKm: 50,
   windowDays: 30,
   rangesPerDay: 2,
+  inactivePeriods: 10,
+  /** A profile lapses after so many days without use, with so many days' notice. Also in `lapses_at`. */
+  unusedDays: { withMail: 60, withoutMail: 14, notice: 7 },
   photosPerRequest: 6,
   photoEdgePx: 1600,
   photoBytes: 1_000_000,

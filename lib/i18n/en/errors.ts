@@ -71,9 +71,13 @@ export const errors: Translated<typeof romanian> = {
     ends_in_past: 'The end must be in the future.',
     window_too_long: 'The window can be at most {{LIMITS.windowDays}} days long.',
     period_too_long: 'The period can last a year at most.',
+    too_many_periods: 'You can keep {{LIMITS.inactivePeriods}} periods at most. Remove one first.',
     invalid_time: 'Enter a time from 00:00 to 24:00.',
     too_many_ranges: 'A day can have two ranges at most.',
     ranges_overlap: 'The ranges overlap.',
+    night_adds_range:
+      'The hours after midnight count as a range of the next day, which can have only two.',
+    night_overlaps: 'The hours after midnight overlap those of the next day.',
     too_many_photos: 'You can add {{LIMITS.photosPerRequest}} photos at most.',
     unknown_photo: 'The photo is no longer on the server. Add it again.',
   },

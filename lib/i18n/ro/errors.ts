@@ -70,9 +70,14 @@ export const errors = {
     ends_in_past: 'Sfârșitul trebuie să fie în viitor.',
     window_too_long: 'Intervalul poate avea cel mult {{LIMITS.windowDays}} de zile.',
     period_too_long: 'Perioada poate dura cel mult un an.',
+    too_many_periods:
+      'Poți avea cel mult {{LIMITS.inactivePeriods}} perioade. Șterge mai întâi una.',
     invalid_time: 'Scrie o oră între 00:00 și 24:00.',
     too_many_ranges: 'Poți avea cel mult două intervale pe zi.',
     ranges_overlap: 'Intervalele se suprapun.',
+    night_adds_range:
+      'Orele de după miezul nopții sunt un interval al zilei următoare, iar o zi poate avea doar două.',
+    night_overlaps: 'Orele de după miezul nopții se suprapun cu cele din ziua următoare.',
     too_many_photos: 'Poți adăuga cel mult {{LIMITS.photosPerRequest}} fotografii.',
     unknown_photo: 'Fotografia nu mai este pe server. Adaug-o din nou.',
   } satisfies Record<FieldCode, string>,
