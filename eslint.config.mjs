@@ -131,7 +131,7 @@ export default defineConfig(
   }),
   {
     files: PHONE,
-    ignores: ['lib/api/**', 'lib/theme/**'],
+    ignores: ['lib/api/**', 'lib/theme/**', 'lib/clock.ts'],
     rules: {
       'no-restricted-globals': ['error', { name: 'fetch', message: 'Only lib/api fetches.' }],
       'no-restricted-syntax': [
@@ -139,6 +139,17 @@ export default defineConfig(
         {
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i], Property[key.name="fontSize"]',
           message: 'Colours and type sizes live in lib/theme.',
+        },
+        {
+          selector:
+            'MemberExpression[property.name="mutate"], ObjectPattern > Property[key.name="mutate"]',
+          message:
+            'Send a mutation through useSubmit, which shows its failure and retries it safely.',
+        },
+        {
+          selector:
+            'NewExpression[callee.name="Date"][arguments.length=0], MemberExpression[object.name=/^Date(Time)?$/][property.name="now"]',
+          message: "The phone's clock may be wrong. Use serverNow or useNow.",
         },
         {
           selector: 'JSXText[value=/[a-z]{2}/i]',

@@ -9,6 +9,7 @@ import { FormField, FormRefusal } from '@/components/ui/form';
 import { FormScreen } from '@/components/ui/form-screen';
 import { LeaveGuard } from '@/components/ui/leave-guard';
 import { useAvatarUpload } from '@/hooks/use-avatar-upload';
+import { useFormSubmit } from '@/hooks/use-form-submit';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useWords } from '@/hooks/use-words';
 import { useChangeProfile } from '@/lib/api/account';
@@ -17,12 +18,14 @@ import type { ScreenProps } from '@/lib/routes';
 export default function AccountEditScreen({ route }: ScreenProps<'AccountEdit'>): ReactNode {
   const { t } = useWords();
   const { displayName, phone } = route.params;
-  const save = useChangeProfile({ inForm: true });
+  const save = useChangeProfile();
   const [photoUrl, setPhotoUrl] = useState(route.params.photoUrl);
-  const { control, setValue, sendWith } = useSchemaForm(profileChanges, {
+  const form = useSchemaForm(profileChanges, {
     displayName,
     phone: formatPhone(phone ?? ''),
   });
+  const { control, setValue } = form;
+  const submit = useFormSubmit(form, save);
   const { isDirty } = useFormState({ control });
   const avatar = useAvatarUpload((choice) => {
     setPhotoUrl(choice.photoUrl);
@@ -34,7 +37,7 @@ export default function AccountEditScreen({ route }: ScreenProps<'AccountEdit'>)
       submit={{
         label: t('common.save'),
         busy: save.isPending || avatar.busy,
-        onPress: sendWith(save),
+        onPress: submit,
       }}
     >
       <LeaveGuard when={isDirty} done={save.isSuccess} />

@@ -1,4 +1,5 @@
 import { phone } from '@racord/domain/schemas/fields';
+import { skipToken } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
@@ -14,9 +15,11 @@ import { Text } from '@/components/ui/text';
 import { useDevice } from '@/context/DeviceContext';
 import { useDraftStep } from '@/hooks/use-draft-step';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useSubmit } from '@/hooks/use-submit';
 import { useSubmitDraft } from '@/hooks/use-submit-draft';
 import { useWords } from '@/hooks/use-words';
 import { useProfile } from '@/lib/api/account';
+import { serverNow } from '@/lib/clock';
 import { discardDraft, hasWork } from '@/lib/draft/state';
 import { firstOpenStep } from '@/lib/draft/steps';
 import { fullAddress } from '@/lib/places';
@@ -29,20 +32,21 @@ export default function DraftSummaryScreen({ navigation }: ScreenProps<'DraftSum
   const { draftId, draft, change } = useDraftStep();
   const { category, pin, window, photos, editing } = draft;
   const lacksPhone = useProfile().data?.phone === null;
-  const { control, whenValid } = useSchemaForm(phoneField, { phone: draft.phone }, change);
+  const { control, trigger } = useSchemaForm(phoneField, { phone: draft.phone }, change);
   const { post, callOff } = useSubmitDraft(draftId);
   const { photoFiles } = useDevice();
   const sent = photos.filter(({ photoId }) => photoId).length;
   const photosSent = t('draft.summary.photosSent', { sent, total: photos.length });
   const revisit = (step: DraftStep): void => navigation.push(step, { draftId, fromSummary: true });
 
-  function submit(): void {
+  const submit = useSubmit(post, async () => {
     // The window may have ended while this screen was open.
-    const step = firstOpenStep(draft, new Date());
+    const step = firstOpenStep(draft, serverNow());
     if (step !== 'DraftSummary') revisit(step);
-    else if (lacksPhone) whenValid((typed) => post.mutate(typed))();
-    else post.mutate({});
-  }
+    else if (!lacksPhone) return {};
+    else if (await trigger('phone', { shouldFocus: true })) return phoneField.parse(draft);
+    return skipToken;
+  });
 
   return (
     <DraftFrame

@@ -17,6 +17,7 @@ import { Column } from '@/components/ui/layout';
 import { useDraftStep } from '@/hooks/use-draft-step';
 import { useNow } from '@/hooks/use-now';
 import { useWords } from '@/hooks/use-words';
+import { serverNow } from '@/lib/clock';
 import { tones } from '@/lib/theme/colors';
 
 const ICONS: Record<WindowPreset, IconName> = {
@@ -59,7 +60,7 @@ export default function DraftWindowScreen(): ReactNode {
             title={t(`draft.window.preset.${preset}`)}
             detail={format.window(presetWindow(preset, now))}
             selected={preset === draft.preset}
-            onPress={() => choose(presetWindow(preset, new Date()), preset)}
+            onPress={() => choose(presetWindow(preset, serverNow()), preset)}
           />
         ))}
       </Column>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { FormField, FormRefusal } from '@/components/ui/form';
 import { FormScreen } from '@/components/ui/form-screen';
+import { useFormSubmit } from '@/hooks/use-form-submit';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useWords } from '@/hooks/use-words';
 import { useProfile } from '@/lib/api/account';
@@ -12,11 +13,12 @@ import type { ScreenProps } from '@/lib/routes';
 export default function EmailChangeScreen({ navigation }: ScreenProps<'EmailChange'>): ReactNode {
   const { t } = useWords();
   const change = useChangeEmail();
-  const { control, sendWith } = useSchemaForm(credentialsInput, {
+  const form = useSchemaForm(credentialsInput, {
     email: useProfile().data?.email ?? '',
     password: '',
   });
-  const submit = sendWith(change, () => navigation.popTo('EmailConfirm'));
+  const { control } = form;
+  const submit = useFormSubmit(form, change, () => navigation.popTo('EmailConfirm'));
   return (
     <FormScreen
       title={t('email.change')}

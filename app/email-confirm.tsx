@@ -4,7 +4,9 @@ import type { ReactNode } from 'react';
 import { FormField, FormRefusal } from '@/components/ui/form';
 import { FormScreen } from '@/components/ui/form-screen';
 import { ActionRow, RowGroup } from '@/components/ui/rows';
+import { useFormSubmit } from '@/hooks/use-form-submit';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useSubmit } from '@/hooks/use-submit';
 import { useWords } from '@/hooks/use-words';
 import { useProfile } from '@/lib/api/account';
 import { useConfirmEmail, useResendCode } from '@/lib/api/auth';
@@ -15,9 +17,12 @@ export default function EmailConfirmScreen({ navigation }: ScreenProps<'EmailCon
   const { t } = useWords();
   const email = useProfile().data?.email;
   const confirm = useConfirmEmail();
-  const resend = useResendCode();
-  const { control, sendWith } = useSchemaForm(codeInput, { code: '' });
-  const submit = sendWith(confirm, () => {
+  const resend = useSubmit(useResendCode(), () => undefined, {
+    onSuccess: () => showToast(t('email.resent')),
+  });
+  const form = useSchemaForm(codeInput, { code: '' });
+  const { control } = form;
+  const submit = useFormSubmit(form, confirm, () => {
     showToast(t('email.confirmed'));
     navigation.goBack();
   });
@@ -42,9 +47,7 @@ export default function EmailConfirmScreen({ navigation }: ScreenProps<'EmailCon
           icon="email-sync-outline"
           label={t('email.resend')}
           detail={email}
-          onPress={() =>
-            resend.mutate(undefined, { onSuccess: () => showToast(t('email.resent')) })
-          }
+          onPress={resend}
         />
         <ActionRow
           icon="email-edit-outline"

@@ -1,5 +1,6 @@
 import { periodOfDays, periodProblem } from '@racord/domain/inactive-period';
 import { inBucharest, toInstant } from '@racord/domain/time';
+import { skipToken } from '@tanstack/react-query';
 import type { DateTime } from 'luxon';
 import { type ReactNode, useState } from 'react';
 
@@ -10,6 +11,7 @@ import { FormScreen } from '@/components/ui/form-screen';
 import { Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { useNow } from '@/hooks/use-now';
+import { useSubmit } from '@/hooks/use-submit';
 import { useWords } from '@/hooks/use-words';
 import { useProfile } from '@/lib/api/account';
 import { useSetInactivePeriod } from '@/lib/api/availability';
@@ -49,10 +51,14 @@ export default function InactivePeriodScreen({
   const written = (day: DateTime | undefined): string | undefined =>
     day && format.day(toInstant(day), now);
 
-  function submit(): void {
-    setTried(true);
-    if (period && !problem) save.mutate(period, { onSuccess: () => navigation.goBack() });
-  }
+  const submit = useSubmit(
+    save,
+    () => {
+      setTried(true);
+      return period && !problem ? period : skipToken;
+    },
+    { onSuccess: () => navigation.goBack() },
+  );
 
   return (
     <FormScreen

@@ -16,9 +16,9 @@ import { Segments } from '@/components/ui/segments';
 import { EmptyState } from '@/components/ui/states';
 import { useNow } from '@/hooks/use-now';
 import { useWords } from '@/hooks/use-words';
-import { stillThere } from '@/lib/api/cache';
 import { codeOf } from '@/lib/api/failure';
 import { useInstaller, useReviews } from '@/lib/api/installers';
+import { stillThere } from '@/lib/api/queries';
 import type { ScreenProps } from '@/lib/routes';
 import { seenFrom, useLastResults } from '@/lib/search/last-results';
 import { useOrigin } from '@/lib/search/state';
@@ -57,7 +57,7 @@ function ProfileBody({
   }
   return (
     <PagedList
-      read={reviews}
+      query={reviews}
       items={reviews.data}
       header={head}
       renderItem={(review) => <ReviewItem review={review} now={now} />}
@@ -76,11 +76,11 @@ export default function InstallerProfileScreen({ route }: ScreenProps<'Installer
   const { t } = useWords();
   const { id, saveOnArrival, atReviews } = route.params;
   const origin = useOrigin();
-  const read = useInstaller(id, origin);
-  const installer = stillThere(read);
+  const query = useInstaller(id, origin);
+  const installer = stillThere(query);
   // With a voice signal but no data, the card from the last search is enough to call.
   const saved = useLastResults(({ cards }) => cards.find((card) => card.id === id));
-  const card = installer ?? (codeOf(read.error) === 'not_found' ? undefined : saved);
+  const card = installer ?? (codeOf(query.error) === 'not_found' ? undefined : saved);
   const footer = card && (
     <Row gap="md">
       <HeartButton id={id} saveOnArrival={saveOnArrival} />
@@ -94,7 +94,7 @@ export default function InstallerProfileScreen({ route }: ScreenProps<'Installer
       ) : (
         <Scroller>
           {card && <InstallerSummary installer={seenFrom(origin, card)} />}
-          <Awaiting read={read} gone={t('installer.gone', { returnObjects: true })} />
+          <Awaiting query={query} gone={t('installer.gone', { returnObjects: true })} />
         </Scroller>
       )}
     </Screen>

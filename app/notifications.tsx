@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { Tappable } from '@/components/ui/tappable';
 import { useOpenAlert } from '@/hooks/use-open-alert';
+import { useSubmit } from '@/hooks/use-submit';
 import { makeStyles } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
 import { useAlerts, useMarkRead, useUnreadCount } from '@/lib/api/alerts';
@@ -18,23 +19,18 @@ import { radii, space } from '@/lib/theme';
 export default function NotificationsScreen(): ReactNode {
   const styles = useStyles();
   const { t, format } = useWords();
-  const read = useAlerts();
+  const query = useAlerts();
   const openAlert = useOpenAlert();
-  const markRead = useMarkRead();
+  const markAllRead = useSubmit(useMarkRead(), () => ({}));
   const markAll = useUnreadCount() > 0 && (
-    <IconButton
-      icon="check-all"
-      color="brand"
-      label={t('alerts.markAll')}
-      onPress={() => markRead.mutate({})}
-    />
+    <IconButton icon="check-all" color="brand" label={t('alerts.markAll')} onPress={markAllRead} />
   );
   return (
     <Screen header={<BackHeader title={t('alerts.title')} action={markAll} />}>
       <PagedList
         flush
-        read={read}
-        items={read.data}
+        query={query}
+        items={query.data}
         empty={<EmptyState drawing="bell" title={t('alerts.empty')} hint={t('alerts.emptyHint')} />}
         renderItem={(alert) => (
           <Tappable

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { FormField, FormRefusal } from '@/components/ui/form';
 import { FormScreen } from '@/components/ui/form-screen';
+import { useFormSubmit } from '@/hooks/use-form-submit';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useWords } from '@/hooks/use-words';
 import { useRequestReset } from '@/lib/api/auth';
@@ -14,8 +15,9 @@ export default function PasswordForgotScreen({
 }: ScreenProps<'PasswordForgot'>): ReactNode {
   const { t } = useWords();
   const requestReset = useRequestReset();
-  const { control, getValues, sendWith } = useSchemaForm(forgotPasswordInput, route.params);
-  const submit = sendWith(requestReset, () =>
+  const form = useSchemaForm(forgotPasswordInput, route.params);
+  const { control, getValues } = form;
+  const submit = useFormSubmit(form, requestReset, () =>
     navigation.navigate('PasswordReset', { email: getValues('email').trim() }),
   );
   return (

@@ -4,7 +4,9 @@ import type { ReactNode } from 'react';
 import { FormField, FormRefusal } from '@/components/ui/form';
 import { FormScreen } from '@/components/ui/form-screen';
 import { useDevice } from '@/context/DeviceContext';
+import { useFormSubmit } from '@/hooks/use-form-submit';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useSubmit } from '@/hooks/use-submit';
 import { useWords } from '@/hooks/use-words';
 import { useRequestReset, useResetPassword } from '@/lib/api/auth';
 import { beginSession } from '@/lib/auth/lifecycle';
@@ -15,13 +17,17 @@ export default function PasswordResetScreen({ route }: ScreenProps<'PasswordRese
   const { t } = useWords();
   const { email } = route.params;
   const device = useDevice();
-  const reset = useResetPassword();
-  const resend = useRequestReset();
-  const { control, sendWith } = useSchemaForm(resetPasswordInput, {
+  const reset = useResetPassword((session) => beginSession(device, session));
+  const resend = useSubmit(useRequestReset(), () => ({ email }), {
+    onSuccess: () => showToast(t('email.resent')),
+  });
+  const form = useSchemaForm(resetPasswordInput, {
     email,
     code: '',
     password: '',
   });
+  const { control } = form;
+  const submit = useFormSubmit(form, reset);
   return (
     <FormScreen
       title={t('password.title')}
@@ -29,11 +35,11 @@ export default function PasswordResetScreen({ route }: ScreenProps<'PasswordRese
       submit={{
         label: t('password.reset'),
         busy: reset.isPending,
-        onPress: sendWith(reset, (session) => beginSession(device, session)),
+        onPress: submit,
       }}
       alternative={{
         label: t('email.resend'),
-        onPress: () => resend.mutate({ email }, { onSuccess: () => showToast(t('email.resent')) }),
+        onPress: resend,
       }}
     >
       <FormRefusal control={control} />

@@ -28,7 +28,7 @@ export default function PrivacyScreen(): ReactNode {
             </Column>
           ),
         )}
-        {!operator.data && <Awaiting read={operator} />}
+        {!operator.data && <Awaiting query={operator} />}
       </Scroller>
     </Screen>
   );

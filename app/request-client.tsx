@@ -10,7 +10,7 @@ import { RequestFrame } from '@/components/requests/request-frame';
 import { RequestOverview } from '@/components/requests/request-parts';
 import { ReviewForm } from '@/components/reviews/review-form';
 import { Button } from '@/components/ui/button';
-import { Confirm } from '@/components/ui/confirm';
+import { ConfirmMutation } from '@/components/ui/confirm';
 import { SectionTitle } from '@/components/ui/labels';
 import { Notice } from '@/components/ui/notice';
 import { ActionRow, RowGroup } from '@/components/ui/rows';
@@ -54,11 +54,11 @@ export default function RequestClientScreen({ route }: ScreenProps<'Request'>): 
   function mainAction(request: ClientRequest): ReactNode {
     if (may('complete', request)) {
       return (
-        <Confirm words={t('request.complete', { returnObjects: true })} action={complete}>
+        <ConfirmMutation words={t('request.complete', { returnObjects: true })} mutation={complete}>
           {(ask) => (
             <Button needsNetwork icon="check" label={t('request.complete.yes')} onPress={ask} />
           )}
-        </Confirm>
+        </ConfirmMutation>
       );
     }
     if (request.status === 'completed')
@@ -100,7 +100,11 @@ export default function RequestClientScreen({ route }: ScreenProps<'Request'>): 
                   onPress={() => go.openDraft(draftFrom(request, 'edit'))}
                 />
               )}
-              <Confirm danger words={t('request.cancel', { returnObjects: true })} action={cancel}>
+              <ConfirmMutation
+                danger
+                words={t('request.cancel', { returnObjects: true })}
+                mutation={cancel}
+              >
                 {(ask) => (
                   <ActionRow
                     icon="cancel"
@@ -109,7 +113,7 @@ export default function RequestClientScreen({ route }: ScreenProps<'Request'>): 
                     onPress={ask}
                   />
                 )}
-              </Confirm>
+              </ConfirmMutation>
             </RowGroup>
           )}
         </>

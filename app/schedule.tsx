@@ -1,9 +1,11 @@
 import { WEEK } from '@racord/domain/schedule';
+import { skipToken } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 
 import { DayEditor } from '@/components/availability/day-editor';
 import { FormScreen } from '@/components/ui/form-screen';
 import { LeaveGuard } from '@/components/ui/leave-guard';
+import { useSubmit } from '@/hooks/use-submit';
 import { useWords } from '@/hooks/use-words';
 import { useSaveSchedule } from '@/lib/api/availability';
 import type { ScreenProps } from '@/lib/routes';
@@ -18,12 +20,12 @@ export default function ScheduleScreen({ route }: ScreenProps<'Schedule'>): Reac
   const week = edited ?? typedWeek(route.params.slots);
   const firstWorkingDay = WEEK.find((day) => week[day].length > 0);
 
-  function submit(): void {
+  const submit = useSubmit(save, () => {
     setTried(true);
     const slots = readWeek(week);
-    if (slots) save.mutate(slots);
-    else showToast(t('schedule.checkHours'));
-  }
+    if (!slots) showToast(t('schedule.checkHours'));
+    return slots ?? skipToken;
+  });
 
   return (
     <FormScreen

@@ -1,4 +1,5 @@
 import { installerInput } from '@racord/domain/schemas/installers';
+import { skipToken } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 
 import { LocationFields } from '@/components/places/location-fields';
@@ -9,6 +10,7 @@ import { StepScreen } from '@/components/ui/step-screen';
 import { useDevice } from '@/context/DeviceContext';
 import { useLocate } from '@/hooks/use-locate';
 import { useNotificationPermission } from '@/hooks/use-notification-permission';
+import { useSubmit } from '@/hooks/use-submit';
 import { useWords } from '@/hooks/use-words';
 import { useProfile } from '@/lib/api/account';
 import { usePublishProfile } from '@/lib/api/publishing';
@@ -46,11 +48,14 @@ export default function SetupAreaScreen({ navigation }: ScreenProps<'SetupArea'>
     clearSetup();
   }
 
-  function submit(): void {
-    setTried(true);
-    const { data } = installerInput.safeParse({ ...setup, ...setup.pin });
-    if (data) publish.mutate(data, { onSuccess: finish });
-  }
+  const submit = useSubmit(
+    publish,
+    () => {
+      setTried(true);
+      return installerInput.safeParse({ ...setup, ...setup.pin }).data ?? skipToken;
+    },
+    { onSuccess: finish },
+  );
 
   return (
     <StepScreen

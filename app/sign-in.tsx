@@ -7,6 +7,7 @@ import { FormScreen } from '@/components/ui/form-screen';
 import { PageIntro } from '@/components/ui/labels';
 import { Row } from '@/components/ui/layout';
 import { useDevice } from '@/context/DeviceContext';
+import { useFormSubmit } from '@/hooks/use-form-submit';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useWords } from '@/hooks/use-words';
 import { useSignIn } from '@/lib/api/auth';
@@ -18,12 +19,13 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): Rea
   const { t } = useWords();
   const device = useDevice();
   const { expired } = useSession();
-  const signIn = useSignIn();
-  const { control, getValues, sendWith } = useSchemaForm(credentialsInput, {
+  const signIn = useSignIn((session) => beginSession(device, session));
+  const form = useSchemaForm(credentialsInput, {
     email: '',
     password: '',
   });
-  const submit = sendWith(signIn, (session) => beginSession(device, session));
+  const { control, getValues } = form;
+  const submit = useFormSubmit(form, signIn);
   return (
     <FormScreen
       title={t('auth.signInTitle')}

@@ -7,6 +7,7 @@ import { FormField, FormRefusal } from '@/components/ui/form';
 import { FormScreen } from '@/components/ui/form-screen';
 import { PageIntro } from '@/components/ui/labels';
 import { useDevice } from '@/context/DeviceContext';
+import { useFormSubmit } from '@/hooks/use-form-submit';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useWords } from '@/hooks/use-words';
 import { useSignUp } from '@/lib/api/auth';
@@ -20,8 +21,8 @@ export default function SignUpDetailsScreen({
   const { t, language } = useWords();
   const { role } = route.params;
   const device = useDevice();
-  const signUp = useSignUp();
-  const { control, sendWith } = useSchemaForm(signUpInput, {
+  const signUp = useSignUp((session) => beginSession(device, session));
+  const form = useSchemaForm(signUpInput, {
     role,
     language,
     displayName: '',
@@ -29,7 +30,8 @@ export default function SignUpDetailsScreen({
     password: '',
     phone: '',
   });
-  const submit = sendWith(signUp, (session) => beginSession(device, session));
+  const { control } = form;
+  const submit = useFormSubmit(form, signUp);
   return (
     <FormScreen
       title={t('auth.signUpTitle')}

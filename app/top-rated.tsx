@@ -12,12 +12,12 @@ import { useOrigin } from '@/lib/search/state';
 
 export default function TopRatedScreen(): ReactNode {
   const { t } = useWords();
-  const read = useTopRated(useOrigin());
+  const query = useTopRated(useOrigin());
   return (
     <Screen header={<BackHeader title={t('topRated.title')} />}>
       <PagedList
-        read={read}
-        items={read.data}
+        query={query}
+        items={query.data}
         header={<Text color="secondary">{t('topRated.rule')}</Text>}
         renderItem={(installer) => <InstallerItem installer={installer} />}
         empty={

@@ -2,6 +2,9 @@
 
 export const VERSION_HEADER = 'Racord-Version';
 
+/** The server's clock, in milliseconds since 1970. */
+export const TIME_HEADER = 'Racord-Time';
+
 export const HEARTBEAT_MS = 25_000;
 
 /** The WebSocket close code for a token that is unknown or revoked. */

@@ -1,11 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useClock } from '@/lib/clock';
 
-/** The time, to within half a minute, for what a screen shows. */
+/** The server's time, to within half a minute, for what a screen shows. */
 export function useNow(): Date {
-  const [now, setNow] = useState(() => new Date());
-  useEffect(() => {
-    const timer = setInterval(() => setNow(new Date()), 30_000);
-    return () => clearInterval(timer);
-  }, []);
-  return now;
+  return useClock(({ now }) => now);
 }

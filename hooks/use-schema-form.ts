@@ -1,16 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { hashKey } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
   type Path,
+  type PathValue,
   useForm,
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
 
-import type { Change } from '@/lib/api/cache';
-import { describeFailure, fieldsOf, isRefusal } from '@/lib/api/failure';
+/** The type of an error that came from the server, which the schema could not find again. */
+export const SERVER_ERROR = 'server';
 
 export interface SchemaForm<Typed extends FieldValues, Valid> extends UseFormReturn<
   Typed,
@@ -19,11 +21,6 @@ export interface SchemaForm<Typed extends FieldValues, Valid> extends UseFormRet
 > {
   /** A press handler that runs `action` once the fields are valid. */
   whenValid: (action: (values: Valid) => void) => () => void;
-  /** A press handler that sends valid fields, and puts the server's refusals on the form. */
-  sendWith: <Result>(
-    change: Change<Valid, Result>,
-    onSuccess?: (result: Result) => unknown,
-  ) => () => void;
 }
 
 /**
@@ -32,39 +29,45 @@ export interface SchemaForm<Typed extends FieldValues, Valid> extends UseFormRet
  */
 export function useSchemaForm<Typed extends FieldValues, Valid extends FieldValues>(
   schema: z.ZodType<Valid, Typed>,
-  defaultValues: DefaultValues<Typed>,
+  values: DefaultValues<Typed>,
   onEdit?: (values: Typed) => void,
 ): SchemaForm<Typed, Valid> {
   const form = useForm<Typed, unknown, Valid>({
     resolver: zodResolver(schema),
-    defaultValues,
-    values: onEdit && (defaultValues as Typed),
-    resetOptions: { keepErrors: true, keepIsSubmitted: true },
+    defaultValues: values,
   });
-  const reportEdit = useEffectEvent((values: Typed) => onEdit?.(values));
+
+  // The library checks only the edited field again, but one field can put another's error right.
+  const followEdit = useEffectEvent((typed: Typed) => {
+    onEdit?.(typed);
+    const faulty = (Object.keys(typed) as Path<Typed>[]).filter((name) => {
+      const { error } = form.getFieldState(name);
+      return error && error.type !== SERVER_ERROR;
+    });
+    if (faulty.length > 0) void form.trigger(faulty);
+    if (form.getFieldState('root' as Path<Typed>).error) form.clearErrors('root');
+  });
   useEffect(
     () =>
-      form.subscribe({ formState: { values: true }, callback: ({ values }) => reportEdit(values) }),
+      form.subscribe({
+        formState: { values: true },
+        callback: (state) => followEdit(state.values),
+      }),
     [form],
   );
 
-  function showRefusal(error: unknown): void {
-    const onForm = Object.entries(fieldsOf(error)).filter(([name]) => name in form.getValues());
-    for (const [name, message] of onForm)
-      form.setError(name as Path<Typed>, { message }, { shouldFocus: true });
-    if (onForm.length === 0 && isRefusal(error))
-      form.setError('root', { message: describeFailure(error) });
-  }
+  const followStore = useEffectEvent(() => {
+    for (const [name, value] of Object.entries(values) as [
+      Path<Typed>,
+      PathValue<Typed, Path<Typed>>,
+    ][]) {
+      if (hashKey([value]) !== hashKey([form.getValues(name)])) form.setValue(name, value);
+    }
+  });
+  const stored = onEdit && hashKey([values]);
+  useEffect(() => {
+    if (stored) followStore();
+  }, [stored]);
 
-  const whenValid = (action: (values: Valid) => void) => (): void =>
-    void form.handleSubmit(action)();
-
-  return {
-    ...form,
-    whenValid,
-    sendWith: (change, onSuccess) =>
-      whenValid((values) => {
-        if (!change.isPending) change.mutate(values, { onSuccess, onError: showRefusal });
-      }),
-  };
+  return { ...form, whenValid: (action) => () => void form.handleSubmit(action)() };
 }

@@ -1,7 +1,7 @@
 import type { InstallerCard } from '@racord/domain/schemas/installers';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import type { PagedRead } from '@/lib/api/cache';
 import { useInstallerSearch, useVisitingInstallers } from '@/lib/api/installers';
 import { rememberResults, searchAmong, useLastResults } from '@/lib/search/last-results';
 import type { Search } from '@/lib/search/state';
@@ -10,7 +10,7 @@ import { useOnline } from './use-online';
 
 export interface SearchResults {
   /** The list that is being paged: the locals, and after their last page the visitors. */
-  read: PagedRead<InstallerCard>;
+  query: UseInfiniteQueryResult<InstallerCard[]>;
   locals: InstallerCard[] | undefined;
   /** Based elsewhere, with a radius that covers the filter's city. */
   visitors: InstallerCard[];
@@ -21,23 +21,23 @@ export interface SearchResults {
 export function useSearchResults(search: Search): SearchResults {
   const online = useOnline();
   const { cards } = useLastResults();
-  const localRead = useInstallerSearch(search);
-  const visitorRead = useVisitingInstallers(search);
+  const localQuery = useInstallerSearch(search);
+  const visitorQuery = useVisitingInstallers(search);
   const visitorsFollow =
-    search.filters.place !== undefined && localRead.isSuccess && !localRead.hasNextPage;
-  const locals = localRead.data;
-  const visitors = visitorsFollow ? visitorRead.data : undefined;
+    search.filters.place !== undefined && localQuery.isSuccess && !localQuery.hasNextPage;
+  const locals = localQuery.data;
+  const visitors = visitorsFollow ? visitorQuery.data : undefined;
 
   useEffect(() => {
     if (locals) rememberResults([...locals, ...(visitors ?? [])]);
   }, [locals, visitors]);
 
-  const fallback = !locals && (!online || localRead.isError) ? searchAmong(cards, search) : [];
+  const fallback = !locals && (!online || localQuery.isError) ? searchAmong(cards, search) : [];
   const saved = fallback.length > 0;
-  const refetch: PagedRead<InstallerCard>['refetch'] = () =>
-    localRead.refetch().then(() => visitorRead.refetch());
+  const refetch: UseInfiniteQueryResult<InstallerCard[]>['refetch'] = () =>
+    localQuery.refetch().then(() => visitorQuery.refetch());
   return {
-    read: visitorsFollow ? { ...visitorRead, refetch } : localRead,
+    query: visitorsFollow ? { ...visitorQuery, refetch } : localQuery,
     locals: saved ? fallback : locals,
     visitors: visitors ?? [],
     saved,

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useDevice } from '@/context/DeviceContext';
 import { changeProfile } from '@/lib/api/account';
-import { type Change, useChange } from '@/lib/api/cache';
+import { useApiMutation } from '@/lib/api/mutations';
 import { discardDraft } from '@/lib/draft/state';
 import { finishUploads, submitDraft } from '@/lib/draft/submit';
 import type { Navigation } from '@/lib/routes';
@@ -14,7 +15,7 @@ import { useNotificationPermission } from './use-notification-permission';
 const sending = new Set<string>();
 
 interface Submission {
-  post: Change<{ phone?: string }>;
+  post: UseMutationResult<unknown, Error, { phone?: string }>;
   /** Set while the post waits for photos, and can still be called off. */
   callOff: (() => void) | undefined;
 }
@@ -46,13 +47,13 @@ export function useSubmitDraft(draftId: string): Submission {
     permission.offerOnce();
   }
 
-  const post = useChange(
-    async ({ phone }: { phone?: string }) => {
+  const post = useApiMutation({
+    mutationFn: async ({ phone }: { phone?: string }) => {
       if (sending.has(draftId)) return;
       sending.add(draftId);
       await submit(phone).finally(() => sending.delete(draftId));
     },
-    { refreshes: ['requests'] },
-  );
+    invalidates: ['requests'],
+  });
   return { post, callOff };
 }

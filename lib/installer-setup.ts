@@ -1,34 +1,35 @@
 /** An installer's profile while it is being written. Saved, so that setup resumes where it stopped. */
-import type { Category } from '@racord/domain/categories';
 import { formatPhone } from '@racord/domain/phone';
 import type { Profile } from '@racord/domain/schemas/accounts';
+import { category } from '@racord/domain/schemas/fields';
 import { installerFields, type InstallerProfile } from '@racord/domain/schemas/installers';
-import type { Pin } from '@racord/domain/schemas/location';
+import { hashKey } from '@tanstack/react-query';
+import { z } from 'zod';
 
-import { pinOf } from './places';
+import { pinOf, savedPin } from './places';
 import { type Destination, SETUP_STEPS, type SetupStep } from './routes';
 import { createSavedStore } from './saved-state';
 
-export interface AvatarChoice {
-  photoUrl: string | null;
-  /** Left out while the photo is unchanged. */
-  photoId?: string | null;
-}
-
-interface Setup extends AvatarChoice {
+const savedSetup = z.object({
   /** The furthest step reached; unset until the fields have been filled in from the account. */
-  step?: SetupStep;
+  step: z.enum(SETUP_STEPS).optional(),
   /** In an edit, the content that it began with. */
-  unedited?: string;
-  displayName: string;
-  kind: InstallerProfile['kind'];
-  companyName: string | null;
-  phone: string;
-  categories: Category[];
-  description: string;
-  pin?: Pin;
-  radiusKm: number;
-}
+  unedited: z.string().optional(),
+  photoUrl: z.string().nullable(),
+  /** Left out while the photo is unchanged. */
+  photoId: z.string().nullish(),
+  displayName: z.string(),
+  kind: installerFields.shape.kind,
+  companyName: z.string().nullable(),
+  phone: z.string(),
+  categories: z.array(category),
+  description: z.string(),
+  radiusKm: z.number(),
+  pin: savedPin.optional(),
+});
+type Setup = z.output<typeof savedSetup>;
+
+export type AvatarChoice = Pick<Setup, 'photoUrl' | 'photoId'>;
 
 export const identityFields = installerFields.pick({
   displayName: true,
@@ -48,7 +49,10 @@ const BLANK: Setup = {
   radiusKm: 25,
 };
 
-export const useSetup = createSavedStore<Setup>({ name: 'installer-setup', personal: true }, BLANK);
+export const useSetup = createSavedStore(
+  { name: 'installer-setup', personal: true, version: 1, schema: savedSetup },
+  BLANK,
+);
 
 export function changeSetup(changes: Partial<Setup>): void {
   useSetup.setState(changes);
@@ -61,7 +65,8 @@ export function clearSetup(): void {
 const contentOf = ({ step, unedited, ...content }: Setup): string => JSON.stringify(content);
 
 export const hasEdits = (setup: Setup): boolean =>
-  setup.unedited !== undefined && setup.unedited !== contentOf(setup);
+  setup.unedited !== undefined &&
+  hashKey([JSON.parse(setup.unedited)]) !== hashKey([JSON.parse(contentOf(setup))]);
 
 /** Fills the first step in from the account, unless the steps are under way. */
 export function beginSetup({ displayName, photoUrl, phone }: Profile | InstallerProfile): void {

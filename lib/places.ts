@@ -3,8 +3,17 @@ import type { Point } from '@racord/domain/geo';
 import { suggestPlace } from '@racord/domain/places/nearest';
 import { countyName } from '@racord/domain/places/register';
 import type { Pin } from '@racord/domain/schemas/location';
+import { z } from 'zod';
 
 export const ROMANIA = { centre: { lat: 45.9, lng: 25 }, radiusKm: 330 };
+
+/** Unlike `pinInput` it takes a pin that is not valid yet, which the person has still to correct. */
+export const savedPin = z.object({
+  lat: z.number(),
+  lng: z.number(),
+  countyCode: z.string(),
+  city: z.string(),
+});
 
 export const pinOf = ({ lat, lng, countyCode, city }: Pin): Pin => ({ lat, lng, countyCode, city });
 

@@ -1,16 +1,19 @@
-import type { Language } from '@racord/domain/wording/languages';
+import { language } from '@racord/domain/schemas/accounts';
+import { z } from 'zod';
 
 import { createSavedStore } from './saved-state';
 
-interface Preferences {
-  /** Unset until the person picks one; the phone's language decides until then. */
-  language?: Language;
-  browsesAsGuest?: boolean;
-  askedToNotify?: boolean;
-  installationId?: string;
-}
+const preferences = z
+  .object({
+    /** Unset until the person picks one; the phone's language decides until then. */
+    language,
+    browsesAsGuest: z.boolean(),
+    askedToNotify: z.boolean(),
+    installationId: z.string(),
+  })
+  .partial();
 
-export const usePreferences = createSavedStore<Preferences>(
-  { name: 'preferences', personal: false },
+export const usePreferences = createSavedStore(
+  { name: 'preferences', personal: false, version: 1, schema: preferences },
   {},
 );

@@ -1,8 +1,20 @@
-/** State that survives a restart. A change to a store's shape needs a new `version` and a `migrate`. */
+/** State that survives a restart. */
+import type { z } from 'zod';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { KeyValueStorage } from './device/types';
+
+interface SavedStoreOptions<State> {
+  name: string;
+  /** It is emptied when its account leaves the phone. */
+  personal: boolean;
+  /** Guards what is read back. What fails it is left out, and the store starts empty. */
+  schema: z.ZodType<State>;
+  /** Raise it, with a `migrate`, when what a release saved would no longer pass the schema. */
+  version: number;
+  migrate?: (saved: unknown, savedVersion: number) => unknown;
+}
 
 const stores: {
   personal: boolean;
@@ -10,14 +22,20 @@ const stores: {
   reset: () => void;
 }[] = [];
 
-/** A `personal` store is emptied when its account leaves the phone. */
 export function createSavedStore<State extends object>(
-  { name, personal }: { name: string; personal: boolean },
-  initial: State,
+  { name, personal, schema, version, migrate = (saved) => saved }: SavedStoreOptions<State>,
+  initial: NoInfer<State>,
 ): UseBoundStore<StoreApi<State>> {
   const unsaved = { getItem: () => null, setItem: () => undefined, removeItem: () => undefined };
   const store = create<State>()(
-    persist(() => initial, { name, version: 1, storage: unsaved, skipHydration: true }),
+    persist<State, [], [], unknown>(() => initial, {
+      name,
+      version,
+      migrate,
+      merge: (saved, current) => schema.safeParse(saved).data ?? current,
+      storage: unsaved,
+      skipHydration: true,
+    }),
   );
   stores.push({
     personal,

@@ -1,12 +1,14 @@
-import type { Profile } from '@racord/domain/schemas/accounts';
+import { profile } from '@racord/domain/schemas/accounts';
+import { z } from 'zod';
 import { create } from 'zustand';
 
 import type { Destination } from './routes';
 
 /** Enough to open the right screens with no network. */
-export interface Account extends Pick<Profile, 'id' | 'role' | 'isPublished'> {
-  token: string;
-}
+export const savedAccount = profile
+  .pick({ id: true, role: true, isPublished: true })
+  .extend({ token: z.string() });
+export type Account = z.output<typeof savedAccount>;
 
 export interface SessionState {
   account?: Account;

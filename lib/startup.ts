@@ -1,9 +1,12 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { focusManager } from '@tanstack/react-query';
+import Constants from 'expo-constants';
 import { loadAsync } from 'expo-font';
 
 import { connectApi } from './api/client';
 import { expireSession, restoreSession } from './auth/lifecycle';
-import { watchConnectivity } from './device/connectivity';
+import { tick } from './clock';
+import { watchAppState } from './device/connectivity';
 import type { DeviceServices } from './device/types';
 import { recoverPickedPhotos } from './draft/photos';
 import { startTranslations } from './i18n';
@@ -15,15 +18,18 @@ import { fontFaces } from './theme';
 export async function startApp(device: DeviceServices): Promise<void> {
   connectApi({
     url: device.apiUrl,
+    appVersion: Constants.expoConfig?.version,
     token: () => useSession.getState().account?.token,
     onTokenRefused: (token) => void expireSession(device, token),
   });
-  watchConnectivity();
+  watchAppState();
   await Promise.allSettled([
     loadAsync({ ...fontFaces, ...MaterialCommunityIcons.font }),
-    loadSavedState(device.storage),
-    restoreSession(device),
+    loadSavedState(device.storage).then(() => restoreSession(device)),
   ]);
+  tick();
+  // Timers stand still while the app is suspended.
+  focusManager.subscribe(tick);
   await startTranslations();
   void recoverPickedPhotos(device.photoFiles);
 }

@@ -10,8 +10,10 @@ export const useToast = create<{ toast?: Toast }>(() => ({}));
 
 let shownCount = 0;
 
-export function showToast(message: string, retry?: () => void): void {
+/** Gives the toast's id. */
+export function showToast(message: string, retry?: () => void): number {
   useToast.setState({ toast: { id: ++shownCount, message, retry } });
+  return shownCount;
 }
 
 export function dismissToast(id?: number): void {

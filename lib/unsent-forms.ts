@@ -1,12 +1,19 @@
-/** Applications and reviews that are being written. */
+/** What has been typed into forms and not sent yet, by each form's key. */
+import { z } from 'zod';
+
 import { createSavedStore } from './saved-state';
 
-export const useUnsentForms = createSavedStore<Record<string, object | undefined>>(
-  { name: 'unsent-forms', personal: true },
+const fields = z.record(z.string(), z.unknown()).optional();
+type Fields = z.output<typeof fields>;
+
+export const useUnsentForms = createSavedStore(
+  { name: 'unsent-forms', personal: true, version: 1, schema: z.record(z.string(), fields) },
   {},
 );
 
-/** A form with nothing in it is not kept. */
-export function saveUnsent(key: string, typed: object = {}): void {
-  useUnsentForms.setState({ [key]: Object.values(typed).some(Boolean) ? { ...typed } : undefined });
+export const getUnsent = (key: string): Fields => useUnsentForms.getState()[key];
+
+/** Without values, it forgets the form. */
+export function saveUnsent(key: string, typed?: Fields): void {
+  useUnsentForms.setState({ [key]: typed });
 }

@@ -16,6 +16,7 @@ import { Scroller } from '@/components/ui/scroller';
 import { Text } from '@/components/ui/text';
 import { useGo } from '@/hooks/use-go';
 import { useNotificationPermission } from '@/hooks/use-notification-permission';
+import { useSubmit } from '@/hooks/use-submit';
 import { useWords } from '@/hooks/use-words';
 import { useChangeProfile, useProfile } from '@/lib/api/account';
 import { useOwnInstaller } from '@/lib/api/installers';
@@ -36,18 +37,18 @@ function GuestCard(): ReactNode {
 function OwnProfile(): ReactNode {
   const { t } = useWords();
   const go = useGo();
-  const read = useProfile();
+  const query = useProfile();
   const installer = useOwnInstaller().data;
-  const change = useChangeProfile();
+  const setEmailAlerts = useSubmit(useChangeProfile(), (emailAlerts: boolean) => ({ emailAlerts }));
   const permission = useNotificationPermission();
-  if (!read.data) return <Awaiting read={read} />;
+  if (!query.data) return <Awaiting query={query} />;
 
-  const { id, role, displayName, phone, photoUrl, email, emailAlerts } = read.data;
+  const { id, role, displayName, phone, photoUrl, email, emailAlerts } = query.data;
   return (
     <>
       <Card>
         <Row gap="md">
-          <Avatar person={read.data} size={64} />
+          <Avatar person={query.data} size={64} />
           <Column fill>
             <Text variant="cardTitle">{displayName}</Text>
             <Text color="secondary">{email}</Text>
@@ -92,7 +93,7 @@ function OwnProfile(): ReactNode {
           label={t('account.emailAlerts')}
           detail={t('account.emailAlertsHint')}
           on={emailAlerts}
-          onPress={() => change.mutate({ emailAlerts: !emailAlerts })}
+          onPress={() => setEmailAlerts(!emailAlerts)}
         />
         {permission.missing && (
           <ActionRow

@@ -42,12 +42,12 @@ export default function ApplicationsTab({
   navigation,
 }: BottomTabScreenProps<TabRoutes, 'applications'>): ReactNode {
   const { t } = useWords();
-  const read = useSentApplications();
+  const query = useSentApplications();
   return (
     <Screen header={<TabHeader title={t('myApplications.title')} />}>
       <PagedList
-        read={read}
-        items={read.data}
+        query={query}
+        items={query.data}
         renderItem={(application) => <SentItem application={application} />}
         empty={
           <EmptyState

@@ -56,7 +56,7 @@ export default function AvailabilityTab(): ReactNode {
             </Card>
           </>
         ) : (
-          <Awaiting read={installer} />
+          <Awaiting query={installer} />
         )}
       </Scroller>
     </Screen>

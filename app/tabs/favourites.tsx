@@ -15,11 +15,11 @@ import { useAccount } from '@/lib/session';
 
 function SavedInstallers({ onSearch }: { onSearch: () => void }): ReactNode {
   const { t } = useWords();
-  const read = useFavourites(useOrigin());
+  const query = useFavourites(useOrigin());
   return (
     <PagedList
-      read={read}
-      items={read.data}
+      query={query}
+      items={query.data}
       renderItem={(installer) => <InstallerItem installer={installer} />}
       empty={
         <EmptyState

@@ -2,7 +2,6 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
 import { TabBar } from '@/components/navigation/tab-bar';
-import { recheck } from '@/lib/api/cache';
 import type { TabRoutes } from '@/lib/routes';
 import { useAccount } from '@/lib/session';
 
@@ -22,8 +21,6 @@ export function TabNavigator(): ReactNode {
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
-      // Tabs stay mounted, and a request can close or complete with no event for this account.
-      screenListeners={{ focus: () => recheck('requests') }}
     >
       {isInstaller ? (
         <>

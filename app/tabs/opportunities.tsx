@@ -49,9 +49,9 @@ export default function OpportunitiesTab(): ReactNode {
   const go = useGo();
   const installer = useOwnInstaller().data;
   const isActive = useProfile().data?.isActive;
-  const read = useOpportunities();
+  const query = useOpportunities();
   const [view, setView] = useState<ResultsView>('list');
-  const requests = read.data ?? [];
+  const requests = query.data ?? [];
   const viewSwitch = requests.length > 0 && <ViewSwitch value={view} onChange={setView} />;
 
   return (
@@ -59,7 +59,7 @@ export default function OpportunitiesTab(): ReactNode {
       {view === 'map' && installer && viewSwitch ? (
         <ResultsMap
           header={viewSwitch}
-          read={read}
+          query={query}
           items={requests}
           home={installer}
           areaKm={AREA_RADIUS_KM}
@@ -72,8 +72,8 @@ export default function OpportunitiesTab(): ReactNode {
         />
       ) : (
         <PagedList
-          read={read}
-          items={read.data}
+          query={query}
+          items={query.data}
           renderItem={(request) => opportunity(request)}
           header={
             <>

@@ -38,7 +38,7 @@ function OwnRequests(): ReactNode {
   const { t } = useWords();
   const go = useGo();
   const [group, setGroup] = useState<(typeof GROUPS)[number]>('open');
-  const read = useOwnRequests(group === 'closed' ? CLOSED : [group]);
+  const query = useOwnRequests(group === 'closed' ? CLOSED : [group]);
   const write = (): void => go.openDraft(NEW_DRAFT);
   const header = (
     <>
@@ -53,8 +53,8 @@ function OwnRequests(): ReactNode {
   );
   return (
     <PagedList
-      read={read}
-      items={read.data}
+      query={query}
+      items={query.data}
       header={header}
       renderItem={(request) => (
         <RequestItem request={request} badges={<Badges request={request} />} />

@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
 
-import { Confirm } from '@/components/ui/confirm';
+import { Confirm, ConfirmMutation } from '@/components/ui/confirm';
 import { ActionRow, RowGroup } from '@/components/ui/rows';
 import { useDevice } from '@/context/DeviceContext';
 import { useWords } from '@/hooks/use-words';
-import { deleteAccount } from '@/lib/api/account';
-import { useChange } from '@/lib/api/cache';
-import { forgetAccount, signOut } from '@/lib/auth/lifecycle';
+import { useApiMutation } from '@/lib/api/mutations';
+import { deleteAccount, signOut } from '@/lib/auth/lifecycle';
 
 export function LeavingRows(): ReactNode {
   const { t } = useWords();
   const device = useDevice();
-  const deletion = useChange(() => deleteAccount().then(() => forgetAccount(device)));
+  const deletion = useApiMutation({ mutationFn: () => deleteAccount(device) });
   return (
     <RowGroup>
       <Confirm
@@ -23,7 +22,11 @@ export function LeavingRows(): ReactNode {
           <ActionRow icon="logout" tone="danger" label={t('account.signOut.yes')} onPress={ask} />
         )}
       </Confirm>
-      <Confirm danger words={t('account.delete', { returnObjects: true })} action={deletion}>
+      <ConfirmMutation
+        danger
+        words={t('account.delete', { returnObjects: true })}
+        mutation={deletion}
+      >
         {(ask) => (
           <ActionRow
             icon="trash-can-outline"
@@ -32,7 +35,7 @@ export function LeavingRows(): ReactNode {
             onPress={ask}
           />
         )}
-      </Confirm>
+      </ConfirmMutation>
     </RowGroup>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Notice } from '@/components/ui/notice';
 import { useGo } from '@/hooks/use-go';
 import { useNotificationPermission } from '@/hooks/use-notification-permission';
+import { useSubmit } from '@/hooks/use-submit';
 import { useWords } from '@/hooks/use-words';
 import { useChangeProfile, useProfile } from '@/lib/api/account';
 
@@ -25,7 +26,7 @@ export function EmailReminder(): ReactNode {
 export function AlertObstacles(): ReactNode {
   const { t } = useWords();
   const permission = useNotificationPermission();
-  const changeProfile = useChangeProfile();
+  const turnMailOn = useSubmit(useChangeProfile(), () => ({ emailAlerts: true }));
   const mailIsOff = useProfile().data?.emailAlerts === false;
   return (
     <>
@@ -45,7 +46,7 @@ export function AlertObstacles(): ReactNode {
           text={t('alerts.mailOff')}
           action={{
             label: t('alerts.turnMailOn'),
-            onPress: () => changeProfile.mutate({ emailAlerts: true }),
+            onPress: turnMailOn,
           }}
         />
       )}

@@ -17,7 +17,7 @@ export function ApplicationForm({ requestId }: { requestId: string }): ReactNode
   return (
     <FormSheet
       form={form}
-      change={useApply(requestId)}
+      mutation={useApply(requestId)}
       words={t('application.form', { returnObjects: true })}
     >
       <FormField

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Confirm } from '@/components/ui/confirm';
+import { ConfirmMutation } from '@/components/ui/confirm';
 import { SectionTitle } from '@/components/ui/labels';
 import { useWords } from '@/hooks/use-words';
 import { useWithdraw } from '@/lib/api/applications';
@@ -26,10 +26,10 @@ export function OwnApplication({
       <Card>
         <Offer application={application} />
         {application.status === 'pending' && requestStatus === 'open' && (
-          <Confirm
+          <ConfirmMutation
             danger
             words={t('application.withdraw', { returnObjects: true })}
-            action={withdraw}
+            mutation={withdraw}
           >
             {(ask) => (
               <Button
@@ -40,7 +40,7 @@ export function OwnApplication({
                 onPress={ask}
               />
             )}
-          </Confirm>
+          </ConfirmMutation>
         )}
       </Card>
     </>

@@ -9,7 +9,7 @@ import { CallButton } from '@/components/installers/call-button';
 import { InstallerSummary } from '@/components/installers/installer-item';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Confirm } from '@/components/ui/confirm';
+import { ConfirmMutation } from '@/components/ui/confirm';
 import { Row } from '@/components/ui/layout';
 import { useGo } from '@/hooks/use-go';
 import { useWords } from '@/hooks/use-words';
@@ -47,14 +47,14 @@ export function ReceivedApplication({
           onPress={() => go.navigate('Installer', { id: installer.id })}
         />
         {status === 'pending' && request.actions.includes('accept') && (
-          <Confirm
+          <ConfirmMutation
             words={t('application.accept', { returnObjects: true, name: installer.displayName })}
-            action={accept}
+            mutation={accept}
           >
             {(ask) => (
               <Button grow compact needsNetwork label={t('application.accept.yes')} onPress={ask} />
             )}
-          </Confirm>
+          </ConfirmMutation>
         )}
       </Row>
       {status === 'accepted' && request.status === 'assigned' && (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/ui/notice';
 import { useNow } from '@/hooks/use-now';
+import { useSubmit } from '@/hooks/use-submit';
 import { useWords } from '@/hooks/use-words';
 import { useProfile } from '@/lib/api/account';
 import { useSetInactivePeriod } from '@/lib/api/availability';
@@ -10,7 +11,10 @@ import { useSetInactivePeriod } from '@/lib/api/availability';
 export function InactiveNotice({ withPlanned }: { withPlanned?: boolean }): ReactNode {
   const { t, format } = useWords();
   const now = useNow();
-  const setPeriod = useSetInactivePeriod();
+  const endPeriod = useSubmit(useSetInactivePeriod(), () => ({
+    inactiveFrom: null,
+    inactiveUntil: null,
+  }));
   const { isActive, inactiveFrom, inactiveUntil } = useProfile().data ?? {};
   if (!inactiveUntil || (isActive && !withPlanned)) return null;
 
@@ -27,7 +31,7 @@ export function InactiveNotice({ withPlanned }: { withPlanned?: boolean }): Reac
       text={t(`inactive.${state}.text`)}
       action={{
         label: t(`inactive.${state}.end`),
-        onPress: () => setPeriod.mutate({ inactiveFrom: null, inactiveUntil: null }),
+        onPress: endPeriod,
       }}
     />
   );

@@ -1,3 +1,4 @@
+import type { UseMutationResult } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
@@ -5,13 +6,13 @@ import { Button } from '@/components/ui/button';
 import { FormRefusal } from '@/components/ui/form';
 import { LeaveGuard } from '@/components/ui/leave-guard';
 import { Sheet } from '@/components/ui/overlay';
+import { useFormSubmit } from '@/hooks/use-form-submit';
 import type { SavedForm } from '@/hooks/use-saved-form';
-import type { Change } from '@/lib/api/cache';
 import { showToast } from '@/lib/toasts';
 
 interface Props<Typed extends FieldValues, Valid> {
   form: SavedForm<Typed, Valid>;
-  change: Change<Valid>;
+  mutation: UseMutationResult<unknown, Error, Valid>;
   words: { open: string; send: string; sent: string };
   children: ReactNode;
 }
@@ -19,14 +20,13 @@ interface Props<Typed extends FieldValues, Valid> {
 /** A button that opens a short form. The form lives outside the sheet, so closing it loses no text. */
 export function FormSheet<Typed extends FieldValues, Valid>({
   form,
-  change,
+  mutation,
   words,
   children,
 }: Props<Typed, Valid>): ReactNode {
   const [open, setOpen] = useState(false);
-  const send = form.sendWith(change, () => {
+  const send = useFormSubmit(form, mutation, () => {
     setOpen(false);
-    form.forget();
     showToast(words.sent);
   });
   return (
@@ -34,7 +34,7 @@ export function FormSheet<Typed extends FieldValues, Valid>({
       <Button
         label={words.open}
         needsNetwork
-        busy={change.isSuccess}
+        busy={mutation.isSuccess}
         onPress={() => setOpen(true)}
       />
       <LeaveGuard when={form.hasInput} onLeave={form.forget} />
@@ -43,7 +43,7 @@ export function FormSheet<Typed extends FieldValues, Valid>({
           title={words.open}
           onClose={() => setOpen(false)}
           footer={
-            <Button grow needsNetwork label={words.send} busy={change.isPending} onPress={send} />
+            <Button grow needsNetwork label={words.send} busy={mutation.isPending} onPress={send} />
           }
         >
           {children}

@@ -1,3 +1,4 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 
@@ -7,30 +8,29 @@ import { CONTENT_PADDING } from '@/components/ui/scroller';
 import { useOnline } from '@/hooks/use-online';
 import { useTheme } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
-import type { PagedRead } from '@/lib/api/cache';
 import { space } from '@/lib/theme';
 
 import { Awaiting } from './awaiting';
 
 /** Scrolling loads the next page by itself. This is for a map, and for after a failure. */
-export function MoreButton({ read }: { read: PagedRead<unknown> }): ReactNode {
+export function MoreButton({ query }: { query: UseInfiniteQueryResult<unknown[]> }): ReactNode {
   const { t } = useWords();
   return (
-    read.hasNextPage && (
+    query.hasNextPage && (
       <Button
         kind="secondary"
         compact
         needsNetwork
         label={t('common.more')}
-        busy={read.isFetchingNextPage}
-        onPress={() => void read.fetchNextPage()}
+        busy={query.isFetchingNextPage}
+        onPress={() => void query.fetchNextPage()}
       />
     )
   );
 }
 
 interface Props<Item> {
-  read: PagedRead<unknown>;
+  query: UseInfiniteQueryResult<unknown[]>;
   /** Undefined until the first page has come. */
   items: Item[] | undefined;
   renderItem: (item: Item, index: number) => ReactElement;
@@ -41,7 +41,7 @@ interface Props<Item> {
 }
 
 export function PagedList<Item extends { id: string }>({
-  read,
+  query,
   items,
   renderItem,
   header,
@@ -54,7 +54,7 @@ export function PagedList<Item extends { id: string }>({
 
   function pull(): void {
     setPulling(true);
-    void read.refetch().finally(() => setPulling(false));
+    void query.refetch().finally(() => setPulling(false));
   }
 
   return (
@@ -63,8 +63,8 @@ export function PagedList<Item extends { id: string }>({
       tabIndex={0}
       renderItem={({ item, index }) => renderItem(item, index)}
       ListHeaderComponent={header ? <Column gap="md">{header}</Column> : null}
-      ListEmptyComponent={<Column>{items ? empty : <Awaiting read={read} />}</Column>}
-      ListFooterComponent={<MoreButton read={read} />}
+      ListEmptyComponent={<Column>{items ? empty : <Awaiting query={query} />}</Column>}
+      ListFooterComponent={<MoreButton query={query} />}
       contentContainerStyle={!flush && styles.cards}
       refreshControl={
         <RefreshControl
@@ -75,7 +75,7 @@ export function PagedList<Item extends { id: string }>({
         />
       }
       onEndReached={() => {
-        if (read.hasNextPage && !read.isFetching && !read.isError) void read.fetchNextPage();
+        if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
       }}
     />
   );

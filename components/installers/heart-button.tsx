@@ -1,7 +1,8 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 
 import { IconButton } from '@/components/ui/button';
 import { useGo } from '@/hooks/use-go';
+import { useSubmit } from '@/hooks/use-submit';
 import { useWords } from '@/hooks/use-words';
 import { useFavourite, useSetFavourite } from '@/lib/api/favourites';
 import { useAccount } from '@/lib/session';
@@ -18,12 +19,14 @@ export function HeartButton({
   const go = useGo();
   const role = useAccount()?.role;
   const stored = useFavourite(id).data?.saved;
-  const { mutate: save, isPending, variables: wanted } = useSetFavourite(id);
-  const saved = isPending ? wanted : stored;
+  const mutation = useSetFavourite(id);
+  const save = useSubmit(mutation, (wanted: boolean) => wanted);
+  const saved = mutation.isPending ? mutation.variables : stored;
 
+  const finishTap = useEffectEvent(() => save(true));
   useEffect(() => {
-    if (saveOnArrival && role === 'client') save(true);
-  }, [saveOnArrival, role, save]);
+    if (saveOnArrival && role === 'client') finishTap();
+  }, [saveOnArrival, role]);
 
   if (role === 'installer') return null;
   return (

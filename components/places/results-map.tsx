@@ -1,4 +1,5 @@
 import type { Point } from '@racord/domain/geo';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +10,6 @@ import { Segments } from '@/components/ui/segments';
 import { useDevice } from '@/context/DeviceContext';
 import { useTheme } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
-import type { PagedRead } from '@/lib/api/cache';
 import { boundsOf, groupByPoint } from '@/lib/map-points';
 import { space } from '@/lib/theme';
 
@@ -32,7 +32,7 @@ export function ViewSwitch(props: {
 
 interface Props<Item> {
   header: ReactNode;
-  read: PagedRead<Item>;
+  query: UseInfiniteQueryResult<Item[]>;
   items: Item[];
   /** Where distances are measured from. It is always in view. */
   home: Point;
@@ -49,7 +49,7 @@ interface Props<Item> {
 /** Results that share a point share a marker, which opens them all. */
 export function ResultsMap<Item>({
   header,
-  read,
+  query,
   items,
   home,
   pointOf,
@@ -88,7 +88,7 @@ export function ResultsMap<Item>({
           />
         )}
         <View style={styles.more}>
-          <MoreButton read={read} />
+          <MoreButton query={query} />
         </View>
       </Column>
       {opened && (

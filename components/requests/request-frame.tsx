@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/screen';
 import { Scroller } from '@/components/ui/scroller';
 import { useWords } from '@/hooks/use-words';
 import { markRequestRead } from '@/lib/api/alerts';
-import { stillThere } from '@/lib/api/cache';
+import { stillThere } from '@/lib/api/queries';
 import { useRequest } from '@/lib/api/requests';
 
 interface Props<View> {
@@ -24,18 +24,18 @@ export function RequestFrame<View extends ClientRequest | InstallerRequest>({
   children,
 }: Props<View>): ReactNode {
   const { t } = useWords();
-  const read = useRequest<View>(id, useIsFocused());
-  const request = stillThere(read);
+  const query = useRequest<View>(id, useIsFocused());
+  const request = stillThere(query);
   useEffect(() => {
-    if (read.isSuccess) markRequestRead(id);
-  }, [read.isSuccess, id]);
+    if (query.isSuccess) markRequestRead(id);
+  }, [query.isSuccess, id]);
   return (
     <Screen header={<BackHeader title={t('request.title')} />} footer={request && footer(request)}>
       <Scroller>
         {request ? (
           children(request)
         ) : (
-          <Awaiting read={read} gone={t('request.gone', { returnObjects: true })} />
+          <Awaiting query={query} gone={t('request.gone', { returnObjects: true })} />
         )}
       </Scroller>
     </Screen>

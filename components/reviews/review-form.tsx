@@ -18,7 +18,7 @@ export function ReviewForm({ requestId }: { requestId: string }): ReactNode {
   return (
     <FormSheet
       form={form}
-      change={useWriteReview(requestId)}
+      mutation={useWriteReview(requestId)}
       words={t('review.form', { returnObjects: true })}
     >
       <Controller

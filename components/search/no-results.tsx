@@ -17,7 +17,7 @@ export function NoResults({ search }: { search: Search }): ReactNode {
   const ways = waysOut(search);
   const probes = useNearestOfEach(ways);
   const unanswered = probes.find(({ data }) => !data);
-  if (unanswered) return <Awaiting read={unanswered} />;
+  if (unanswered) return <Awaiting query={unanswered} />;
 
   const offers = worthOffering(
     ways,

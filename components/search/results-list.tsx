@@ -36,7 +36,7 @@ interface Props {
 
 export function ResultsList({
   search,
-  results: { read, locals, visitors, saved },
+  results: { query, locals, visitors, saved },
   header,
 }: Props): ReactNode {
   const { t } = useWords();
@@ -58,7 +58,7 @@ export function ResultsList({
 
   return (
     <PagedList
-      read={read}
+      query={query}
       items={locals && arrange(locals.map(cardRow))}
       renderItem={({ element }) => element}
       header={header}

@@ -48,7 +48,7 @@ export function SearchBody({ search }: { search: Search }): ReactNode {
       {view === 'map' && found.length > 0 ? (
         <ResultsMap
           header={controls}
-          read={results.read}
+          query={results.query}
           items={found}
           home={search.origin}
           inView={found.length > LIMITS.page.standard ? undefined : FIRST_IN_VIEW}

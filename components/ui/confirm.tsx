@@ -1,38 +1,29 @@
+/** Asking before what cannot be undone. */
 import type { UseMutationResult } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 
+import { useSubmit } from '@/hooks/use-submit';
 import { useWords } from '@/hooks/use-words';
 
 import { Button } from './button';
 import { Sheet } from './overlay';
 import { Text } from './text';
 
-interface Props {
+interface Wording {
   /** The question, its consequences and the word for "yes". */
   words: { title: string; text: string; yes: string };
-  /** A call to the server, or something done on the phone. */
-  action: Pick<UseMutationResult<unknown, Error, void>, 'mutate' | 'isPending'> | (() => unknown);
   danger?: boolean;
 }
 
-export function Question({
-  words,
-  action,
-  danger,
-  onClose,
-}: Props & { onClose: () => void }): ReactNode {
+interface QuestionProps extends Wording {
+  /** Set, to true or false, when the answer goes to the server. */
+  busy?: boolean;
+  onYes: () => void;
+  onClose: () => void;
+}
+
+export function Question({ words, danger, busy, onYes, onClose }: QuestionProps): ReactNode {
   const { t } = useWords();
-  const isLocal = typeof action === 'function';
-
-  function proceed(): void {
-    if (isLocal) {
-      onClose();
-      action();
-    } else {
-      action.mutate(undefined, { onSettled: onClose });
-    }
-  }
-
   return (
     <Sheet
       title={words.title}
@@ -44,9 +35,9 @@ export function Question({
             grow
             kind={danger ? 'danger' : 'primary'}
             label={words.yes}
-            busy={!isLocal && action.isPending}
-            needsNetwork={!isLocal}
-            onPress={proceed}
+            busy={busy}
+            needsNetwork={busy !== undefined}
+            onPress={onYes}
           />
         </>
       }
@@ -56,16 +47,43 @@ export function Question({
   );
 }
 
-/** Wraps the control of an action that cannot be undone, so that it asks first. */
+interface ConfirmProps extends Wording {
+  /** Draws the control that asks. */
+  children: (ask: () => void) => ReactNode;
+}
+
+/** For something that is done on the phone. */
 export function Confirm({
   children,
-  ...question
-}: Props & { children: (ask: () => void) => ReactNode }): ReactNode {
+  action,
+  ...wording
+}: ConfirmProps & { action: () => unknown }): ReactNode {
   const [asking, setAsking] = useState(false);
+  const close = (): void => setAsking(false);
+  function proceed(): void {
+    close();
+    action();
+  }
   return (
     <>
       {children(() => setAsking(true))}
-      {asking && <Question {...question} onClose={() => setAsking(false)} />}
+      {asking && <Question {...wording} onYes={proceed} onClose={close} />}
+    </>
+  );
+}
+
+export function ConfirmMutation({
+  children,
+  mutation,
+  ...wording
+}: ConfirmProps & { mutation: UseMutationResult<unknown, Error, void> }): ReactNode {
+  const [asking, setAsking] = useState(false);
+  const close = (): void => setAsking(false);
+  const submit = useSubmit(mutation, () => undefined, { onSettled: close });
+  return (
+    <>
+      {children(() => setAsking(true))}
+      {asking && <Question {...wording} busy={mutation.isPending} onYes={submit} onClose={close} />}
     </>
   );
 }

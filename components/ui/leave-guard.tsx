@@ -30,7 +30,8 @@ export function LeaveGuard({ when, done, onLeave }: Props): ReactNode {
       <Question
         danger
         words={t('common.leave', { returnObjects: true })}
-        action={() => {
+        onYes={() => {
+          setLeaving(undefined);
           navigation.dispatch(leaving);
           onLeave?.();
         }}

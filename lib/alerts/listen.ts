@@ -1,9 +1,9 @@
-import { presentAlerts } from './present';
-import { refresh } from '../api/cache';
+import { invalidateQueries } from '../api/cache';
 import { expireSession } from '../auth/lifecycle';
 import { shareLanguage } from '../auth/mail-language';
 import type { RealtimeEvent } from '../device/realtime';
 import type { DeviceServices } from '../device/types';
+import { presentAlerts } from './present';
 
 /** What fails here is tried again at the next `ready`, and e-mail covers the time between. */
 const untilNextReady = (): void => undefined;
@@ -15,12 +15,12 @@ export function listenForAlerts(device: DeviceServices, token: string): () => vo
       case 'ready':
         device.push.register().catch(untilNextReady);
         void shareLanguage();
-        return void refresh('notifications', 'requests');
+        return void invalidateQueries('alerts', 'requests');
       case 'notification.created':
-        if (event.notification.type === 'review_received') void refresh('installers');
-        return void refresh('notifications', 'requests');
+        if (event.notification.type === 'review_received') void invalidateQueries('installers');
+        return void invalidateQueries('alerts', 'requests');
       case 'application.updated':
-        return void refresh('requests');
+        return void invalidateQueries('requests');
       case 'revoked':
         return void expireSession(device, token);
     }

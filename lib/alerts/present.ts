@@ -3,6 +3,7 @@ import { alertPath } from '@racord/domain/alerts';
 import type { Alert } from '@racord/domain/schemas/alerts';
 import { formatsFor } from '@racord/domain/wording/format';
 import { focusManager } from '@tanstack/react-query';
+import { z } from 'zod';
 
 import { reportShown } from '../api/alerts';
 import { addToBanner } from '../banner';
@@ -13,8 +14,13 @@ import { createSavedStore } from '../saved-state';
 const REMEMBERED = 300;
 
 /** Saved, because an alert whose report was lost comes again after a restart. */
-const useShown = createSavedStore<{ ids: string[] }>(
-  { name: 'shown-alerts', personal: true },
+const useShown = createSavedStore(
+  {
+    name: 'shown-alerts',
+    personal: true,
+    version: 1,
+    schema: z.object({ ids: z.array(z.string()) }),
+  },
   { ids: [] },
 );
 

@@ -4,31 +4,30 @@ import type {
   Profile,
   ProfileChanges,
 } from '@racord/domain/schemas/accounts';
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
 import { useAccount } from '../session';
-import { type Change, type Read, remember, useChange, useRead } from './cache';
+import { setQueryData } from './cache';
 import { call } from './client';
+import { useApiMutation } from './mutations';
+import { useApiQuery } from './queries';
 
-export function useProfile(): Read<Profile> {
-  return useRead('account', '/me', { enabled: useAccount() !== undefined });
+export function useProfile(): UseQueryResult<Profile> {
+  return useApiQuery('account', '/me', { enabled: useAccount() !== undefined });
 }
 
 export async function changeProfile(body: ProfileChanges): Promise<void> {
-  remember('account', '/me', await call<Profile>('PATCH', '/me', { body }));
+  setQueryData('account', '/me', await call<Profile>('PATCH', '/me', { body }));
 }
 
-export function useChangeProfile({ inForm = false } = {}): Change<ProfileChanges> {
-  return useChange(changeProfile, { inForm });
-}
-
-export function deleteAccount(): Promise<void> {
-  return call('DELETE', '/account');
+export function useChangeProfile(): UseMutationResult<unknown, Error, ProfileChanges> {
+  return useApiMutation({ mutationFn: changeProfile });
 }
 
 export function registerDevice(body: DeviceInput): Promise<void> {
   return call('POST', '/devices', { body });
 }
 
-export function useOperator(): Read<Operator> {
-  return useRead('account', '/operator');
+export function useOperator(): UseQueryResult<Operator> {
+  return useApiQuery('account', '/operator');
 }

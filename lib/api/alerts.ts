@@ -1,30 +1,34 @@
 import { LIMITS } from '@racord/domain/limits';
 import type { Alert, AlertPage, ReadInput } from '@racord/domain/schemas/alerts';
+import type { UseInfiniteQueryResult, UseMutationResult } from '@tanstack/react-query';
 
-import { type Change, type PagedRead, refresh, useChange, usePages, useRead } from './cache';
+import { invalidateQueries } from './cache';
 import { call } from './client';
+import { useApiMutation } from './mutations';
+import { useApiInfiniteQuery, useApiQuery } from './queries';
 
-export function useAlerts(): PagedRead<Alert> {
-  return usePages('notifications', '/notifications');
+export function useAlerts(): UseInfiniteQueryResult<Alert[]> {
+  return useApiInfiniteQuery('alerts', '/notifications');
 }
 
 export function useUnreadCount(): number {
   return (
-    useRead<AlertPage>('notifications', '/notifications', { query: { limit: 1 } }).data
-      ?.unreadCount ?? 0
+    useApiQuery<AlertPage>('alerts', '/notifications', { query: { limit: 1 } }).data?.unreadCount ??
+    0
   );
 }
 
-export function useMarkRead(): Change<ReadInput> {
-  return useChange((body) => call('POST', '/notifications/read', { body }), {
-    refreshes: ['notifications'],
+export function useMarkRead(): UseMutationResult<unknown, Error, ReadInput> {
+  return useApiMutation({
+    mutationFn: (body) => call('POST', '/notifications/read', { body }),
+    invalidates: ['alerts'],
   });
 }
 
 /** Nobody asked for this, so a failure shows no toast: the alerts just stay unread. */
 export function markRequestRead(requestId: string): void {
   call('POST', '/notifications/read', { body: { requestId } }).then(
-    () => refresh('notifications'),
+    () => invalidateQueries('alerts'),
     () => undefined,
   );
 }

@@ -3,8 +3,11 @@ import type { ErrorCode, FieldCode } from '@racord/domain/errors';
 import { i18n } from '../i18n';
 import { showToast } from '../toasts';
 
-/** The server's codes, and two for calls that got no answer. */
-type FailureCode = ErrorCode | 'offline' | 'no_answer';
+/**
+ * The server's codes, and three of the app's own: a call that was never sent, one whose outcome is
+ * unknown, and one that was called off or whose account has left the phone.
+ */
+type FailureCode = ErrorCode | 'offline' | 'no_answer' | 'cancelled';
 
 export class CallFailure extends Error {
   constructor(
@@ -26,7 +29,7 @@ export const isWorthRetrying = (error: unknown): boolean =>
 
 /** The server understood the call and said no. */
 export const isRefusal = (error: unknown): boolean =>
-  !isWorthRetrying(error) && codeOf(error) !== 'offline';
+  !isWorthRetrying(error) && !['offline', 'cancelled'].includes(codeOf(error));
 
 export function describeFailure(error: unknown): string {
   const [problem] = Object.values(fieldsOf(error));
@@ -36,6 +39,7 @@ export function describeFailure(error: unknown): string {
     : i18n.t([`failure.${codeOf(error)}`, 'failure.internal']);
 }
 
-export function toastFailure(error: unknown, retry?: () => void): void {
-  showToast(describeFailure(error), isWorthRetrying(error) ? retry : undefined);
+/** Gives the toast's id. */
+export function toastFailure(error: unknown, retry?: () => void): number {
+  return showToast(describeFailure(error), isWorthRetrying(error) ? retry : undefined);
 }

@@ -2,12 +2,13 @@ import type { Point } from '@racord/domain/geo';
 import type { Page } from '@racord/domain/schemas/envelopes';
 import type { InstallerCard, InstallerProfile } from '@racord/domain/schemas/installers';
 import type { Review } from '@racord/domain/schemas/reviews';
+import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import { useQueries } from '@tanstack/react-query';
 
-import { type PagedRead, type Read, readOptions, usePages, useRead } from './cache';
-import type { Query } from './client';
 import type { Search } from '../search/state';
 import { useAccount } from '../session';
+import type { Query } from './client';
+import { apiQueryOptions, useApiInfiniteQuery, useApiQuery } from './queries';
 
 export const originQuery = (origin: Point | undefined): Query => ({
   lat: origin?.lat,
@@ -26,42 +27,47 @@ function searchQuery({ origin, filters }: Search): Query {
   };
 }
 
-export function useInstallerSearch(search: Search): PagedRead<InstallerCard> {
-  return usePages('installers', '/installers', searchQuery(search));
+export function useInstallerSearch(search: Search): UseInfiniteQueryResult<InstallerCard[]> {
+  return useApiInfiniteQuery('installers', '/installers', searchQuery(search));
 }
 
 /** Those based elsewhere whose radius covers the filter's city. */
-export function useVisitingInstallers(search: Search): PagedRead<InstallerCard> {
+export function useVisitingInstallers(search: Search): UseInfiniteQueryResult<InstallerCard[]> {
   const query = { ...searchQuery(search), based: 'elsewhere' };
-  return usePages('installers', '/installers', query, search.filters.place !== undefined);
+  return useApiInfiniteQuery(
+    'installers',
+    '/installers',
+    query,
+    search.filters.place !== undefined,
+  );
 }
 
 /** The nearest result of each search, to learn which have any. */
-export function useNearestOfEach(searches: Search[]): Read<Page<InstallerCard>>[] {
+export function useNearestOfEach(searches: Search[]): UseQueryResult<Page<InstallerCard>>[] {
   return useQueries({
     queries: searches.map((search) =>
-      readOptions<Page<InstallerCard>>('installers', '/installers', {
+      apiQueryOptions<Page<InstallerCard>>('installers', '/installers', {
         query: { ...searchQuery(search), sort: 'distance', limit: 1 },
       }),
     ),
   });
 }
 
-export function useTopRated(origin: Point | undefined): PagedRead<InstallerCard> {
-  return usePages('installers', '/installers/top', originQuery(origin));
+export function useTopRated(origin: Point | undefined): UseInfiniteQueryResult<InstallerCard[]> {
+  return useApiInfiniteQuery('installers', '/installers/top', originQuery(origin));
 }
 
-export function useInstaller(id: string, origin?: Point): Read<InstallerProfile> {
-  return useRead('installers', `/installers/${id}`, { query: originQuery(origin) });
+export function useInstaller(id: string, origin?: Point): UseQueryResult<InstallerProfile> {
+  return useApiQuery('installers', `/installers/${id}`, { query: originQuery(origin) });
 }
 
-export function useOwnInstaller(): Read<InstallerProfile> {
+export function useOwnInstaller(): UseQueryResult<InstallerProfile> {
   const account = useAccount();
-  return useRead('installers', `/installers/${account?.id ?? ''}`, {
+  return useApiQuery('installers', `/installers/${account?.id ?? ''}`, {
     enabled: account?.isPublished === true,
   });
 }
 
-export function useReviews(installerId: string): PagedRead<Review> {
-  return usePages('installers', `/installers/${installerId}/reviews`);
+export function useReviews(installerId: string): UseInfiniteQueryResult<Review[]> {
+  return useApiInfiniteQuery('installers', `/installers/${installerId}/reviews`);
 }

@@ -1,12 +1,14 @@
 import type { InstallerInput } from '@racord/domain/schemas/installers';
+import type { UseMutationResult } from '@tanstack/react-query';
 
 import { useAccount } from '../session';
-import { type Change, useChange } from './cache';
 import { call } from './client';
+import { useApiMutation } from './mutations';
 
-export function usePublishProfile(): Change<InstallerInput> {
+export function usePublishProfile(): UseMutationResult<unknown, Error, InstallerInput> {
   const account = useAccount();
-  return useChange((body) => call('PUT', `/installers/${account?.id ?? ''}`, { body }), {
-    refreshes: ['account', 'installers', 'requests'],
+  return useApiMutation({
+    mutationFn: (body) => call('PUT', `/installers/${account?.id ?? ''}`, { body }),
+    invalidates: ['account', 'installers', 'requests'],
   });
 }

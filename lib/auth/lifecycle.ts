@@ -1,20 +1,31 @@
 /** How an account arrives on the phone and leaves it. */
 import type { Session } from '@racord/domain/schemas/accounts';
+import { z } from 'zod';
 
 import { revokeToken } from '../api/auth';
-import { queryClient, remember } from '../api/cache';
+import { queryClient, setQueryData } from '../api/cache';
+import { abortCalls, call } from '../api/client';
+import { codeOf } from '../api/failure';
 import { dismissBanner } from '../banner';
 import type { DeviceServices } from '../device/types';
 import { beginSetup } from '../installer-setup';
 import { usePreferences } from '../preferences';
 import { createSavedStore, erasePersonalState } from '../saved-state';
-import { type Account, type SessionState, useSession } from '../session';
+import { type Account, savedAccount, type SessionState, useSession } from '../session';
 import { dismissToast } from '../toasts';
 
 const ACCOUNT_KEY = 'account';
 
 /** Whose drafts are on the phone. It outlives an expired sign-in, as they do. */
-const useOwner = createSavedStore<{ id?: string }>({ name: 'owner', personal: true }, {});
+const useOwner = createSavedStore(
+  {
+    name: 'owner',
+    personal: true,
+    version: 1,
+    schema: z.object({ id: z.string(), askedToDelete: z.boolean() }).partial(),
+  },
+  {},
+);
 
 async function saveAccount({ secrets }: DeviceServices, account: Account): Promise<void> {
   useSession.setState({ account, expired: false });
@@ -26,6 +37,7 @@ async function dropAccount(
   next: SessionState,
 ): Promise<void> {
   useSession.setState(next, true);
+  abortCalls();
   queryClient.clear();
   dismissBanner();
   dismissToast();
@@ -37,9 +49,13 @@ function eraseBelongings({ photoFiles }: DeviceServices): Promise<void> {
   return photoFiles.removeAll();
 }
 
+/** iOS keeps the Keychain when an app is removed, so a token with no owner is an earlier install's. */
 export async function restoreSession({ secrets }: DeviceServices): Promise<void> {
   const saved = await secrets.getItem(ACCOUNT_KEY);
-  useSession.setState({ account: saved ? (JSON.parse(saved) as Account) : undefined });
+  const { data } = savedAccount.safeParse(JSON.parse(saved ?? 'null'));
+  const account = data?.id === useOwner.getState().id ? data : undefined;
+  useSession.setState({ account });
+  if (saved && !account) await secrets.removeItem(ACCOUNT_KEY);
 }
 
 export async function beginSession(
@@ -48,10 +64,12 @@ export async function beginSession(
 ): Promise<void> {
   const { id, role, isPublished } = profile;
   if ((useOwner.getState().id ?? id) !== id) await eraseBelongings(device);
-  useOwner.setState({ id });
+  useOwner.setState({ id }, true);
   if (isPublished === false) beginSetup(profile);
   dismissToast();
-  remember('account', '/me', profile);
+  // What a guest saw may hold people whom this account has blocked.
+  queryClient.clear();
+  setQueryData('account', '/me', profile);
   await saveAccount(device, { token, id, role, isPublished });
 }
 
@@ -62,11 +80,29 @@ export async function markPublished(device: DeviceServices): Promise<void> {
 
 /** Keeps drafts for the same account's return. A late answer about an older token changes nothing. */
 export async function expireSession(device: DeviceServices, token: string): Promise<void> {
-  if (useSession.getState().account?.token === token) await dropAccount(device, { expired: true });
+  if (useSession.getState().account?.token !== token) return;
+  if (useOwner.getState().askedToDelete) await forgetAccount(device);
+  else await dropAccount(device, { expired: true });
+}
+
+/**
+ * The wish is saved first. If the reply is lost, the next call is refused, now or after a restart,
+ * and that then means "deleted" instead of "sign in again".
+ */
+export async function deleteAccount(device: DeviceServices): Promise<void> {
+  useOwner.setState({ askedToDelete: true });
+  try {
+    await call('DELETE', '/account');
+  } catch (failure) {
+    if (codeOf(failure) === 'no_answer') await call('GET', '/me');
+    else if (codeOf(failure) !== 'cancelled') useOwner.setState({ askedToDelete: undefined });
+    throw failure;
+  }
+  await forgetAccount(device);
 }
 
 /** Leaves nothing of the account on the phone. */
-export async function forgetAccount(device: DeviceServices): Promise<void> {
+async function forgetAccount(device: DeviceServices): Promise<void> {
   usePreferences.setState({ browsesAsGuest: false });
   await Promise.all([dropAccount(device, {}), eraseBelongings(device)]);
 }

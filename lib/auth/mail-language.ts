@@ -1,7 +1,8 @@
 import type { Profile } from '@racord/domain/schemas/accounts';
 
 import { changeProfile } from '../api/account';
-import { queryClient, readOptions } from '../api/cache';
+import { queryClient } from '../api/cache';
+import { apiQueryOptions } from '../api/queries';
 import { currentLanguage } from '../i18n';
 import { useSession } from '../session';
 
@@ -10,7 +11,7 @@ export async function shareLanguage(): Promise<void> {
   if (!useSession.getState().account) return;
   const language = currentLanguage();
   await queryClient
-    .query(readOptions<Profile>('account', '/me'))
+    .query(apiQueryOptions<Profile>('account', '/me'))
     .then((profile) => (profile.language === language ? undefined : changeProfile({ language })))
     .catch(() => undefined);
 }

@@ -1,51 +1,58 @@
 /** Requests being written. Each keystroke is saved, so nothing typed is ever lost. */
 import type { Category } from '@racord/domain/categories';
-import type { Pin } from '@racord/domain/schemas/location';
+import { category } from '@racord/domain/schemas/fields';
 import type { ClientRequest } from '@racord/domain/schemas/requests';
-import type { TimeWindow, WindowPreset } from '@racord/domain/window';
+import { WINDOW_PRESETS } from '@racord/domain/window';
+import { hashKey } from '@tanstack/react-query';
+import { z } from 'zod';
 
 import type { PhotoFiles } from '../device/types';
-import { pinOf } from '../places';
+import { pinOf, savedPin } from '../places';
 import { createSavedStore } from '../saved-state';
 
-export interface DraftPhoto {
+const draftPhoto = z.object({
   /** The name of its file on the phone, unless it has a `remoteUrl`. */
-  key: string;
-  remoteUrl?: string;
+  key: z.string(),
   /** Set once it is uploaded. */
-  photoId?: string;
-}
+  photoId: z.string().optional(),
+  remoteUrl: z.string().optional(),
+});
+export type DraftPhoto = z.output<typeof draftPhoto>;
 
-export interface Draft {
+const draft = z.object({
   /** The request that this draft changes, if it is an edit. */
-  editing?: string;
+  editing: z.string().optional(),
   /** The `Idempotency-Key`, drawn at the first try. */
-  postKey?: string;
+  postKey: z.string().optional(),
   /** In an edit or a repost, the content that it began with. */
-  unedited?: string;
-  category?: Category;
-  title: string;
-  description: string;
-  photos: DraftPhoto[];
-  pin?: Pin;
-  address: string;
-  preset?: WindowPreset;
-  window?: TimeWindow;
-  phone: string;
-}
+  unedited: z.string().optional(),
+  category: category.optional(),
+  title: z.string(),
+  description: z.string(),
+  photos: z.array(draftPhoto),
+  pin: savedPin.optional(),
+  address: z.string(),
+  preset: z.enum(WINDOW_PRESETS).optional(),
+  window: z.object({ windowStart: z.string(), windowEnd: z.string() }).optional(),
+  phone: z.string(),
+});
+export type Draft = z.output<typeof draft>;
 
-interface Drafts {
+const drafts = z.object({
   /** An edit or a repost has an id of its own, so that it never overwrites a new request. */
-  byId: Record<string, Draft | undefined>;
+  byId: z.record(z.string(), draft.optional().catch(undefined)),
   /** The draft for which the camera or library is open. */
-  pickingFor?: string;
-}
+  pickingFor: z.string().optional(),
+});
 
 export const NEW_DRAFT = 'new';
 
 const EMPTY: Draft = { title: '', description: '', photos: [], address: '', phone: '' };
 
-export const useDrafts = createSavedStore<Drafts>({ name: 'drafts', personal: true }, { byId: {} });
+export const useDrafts = createSavedStore(
+  { name: 'drafts', personal: true, version: 1, schema: drafts },
+  { byId: {} },
+);
 
 export const getDraft = (id: string): Draft => useDrafts.getState().byId[id] ?? EMPTY;
 
@@ -65,7 +72,8 @@ const contentOf = ({ unedited, ...content }: Draft): string => JSON.stringify(co
 
 /** It holds something that the person chose or typed. */
 export const hasWork = (draft: Draft | undefined): draft is Draft & { category: Category } =>
-  draft?.category !== undefined && draft.unedited !== contentOf(draft);
+  draft?.category !== undefined &&
+  hashKey([JSON.parse(draft.unedited ?? '{}')]) !== hashKey([{ ...draft, unedited: undefined }]);
 
 /** Fills a draft in from a request, unless one is already under way, and gives its id. */
 export function draftFrom(request: ClientRequest, purpose: 'edit' | 'repost'): string {

@@ -2,6 +2,7 @@ import { pinInput } from '@racord/domain/schemas/location';
 import { requestFields } from '@racord/domain/schemas/requests';
 import { presetWindow, windowProblem } from '@racord/domain/window';
 
+import { serverNow } from '../clock';
 import { type Destination, DRAFT_STEPS, type DraftStep } from '../routes';
 import { changeDraft, type Draft, getDraft } from './state';
 
@@ -20,7 +21,7 @@ export function firstOpenStep(draft: Draft, now: Date): DraftStep {
 
 /** The screens up to where a draft was left. Its one-tap window is counted afresh from now. */
 export function resumeDraft(draftId: string): Destination[] {
-  const now = new Date();
+  const now = serverNow();
   const { preset, editing } = getDraft(draftId);
   if (preset) changeDraft(draftId, { window: presetWindow(preset, now) });
   if (editing) return [{ name: 'DraftSummary', params: { draftId } }];

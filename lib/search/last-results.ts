@@ -1,13 +1,19 @@
 /** The last search's cards, which are public: the only server data that goes to disk. */
 import { haversineKm, measureFrom, type Point } from '@racord/domain/geo';
 import { LIMITS } from '@racord/domain/limits';
-import type { InstallerCard } from '@racord/domain/schemas/installers';
+import { installerCard, type InstallerCard } from '@racord/domain/schemas/installers';
+import { z } from 'zod';
 
 import { createSavedStore } from '../saved-state';
 import type { Search } from './state';
 
-export const useLastResults = createSavedStore<{ cards: InstallerCard[] }>(
-  { name: 'last-results', personal: true },
+export const useLastResults = createSavedStore(
+  {
+    name: 'last-results',
+    personal: true,
+    version: 1,
+    schema: z.object({ cards: z.array(installerCard) }),
+  },
   { cards: [] },
 );
 

@@ -1,25 +1,30 @@
 /** Where distances are measured from, and the filters. Both are remembered. */
-import type { Category } from '@racord/domain/categories';
 import { type Point, roundPin } from '@racord/domain/geo';
 import { suggestPlace } from '@racord/domain/places/nearest';
+import { PLACE_KINDS } from '@racord/domain/places/packed';
 import type { Place } from '@racord/domain/places/register';
-import type { Sort } from '@racord/domain/schemas/search';
+import { category } from '@racord/domain/schemas/fields';
+import { point } from '@racord/domain/schemas/location';
+import { type Sort, SORTS } from '@racord/domain/schemas/search';
+import { z } from 'zod';
 
+import { savedPin } from '../places';
 import { createSavedStore } from '../saved-state';
 
-export interface Origin extends Point {
-  name: string;
-  fromDevice: boolean;
-}
+const savedOrigin = point.extend({ name: z.string(), fromDevice: z.boolean() });
+export type Origin = z.output<typeof savedOrigin>;
 
-export interface Filters {
-  radiusKm?: number;
-  categories: Category[];
-  countyCode?: string;
+const savedFilters = z.object({
+  radiusKm: z.number().optional(),
+  categories: z.array(category),
+  countyCode: z.string().optional(),
   /** A town, commune or village of that county. */
-  place?: Place;
-  sort: Sort;
-}
+  place: savedPin
+    .extend({ name: z.string(), kind: z.enum(PLACE_KINDS), population: z.number() })
+    .optional(),
+  sort: z.enum(SORTS),
+});
+export type Filters = z.output<typeof savedFilters>;
 
 export interface Search {
   origin: Origin;
@@ -30,8 +35,13 @@ export const DISTANCE_CAPS_KM = [5, 10, 25, 50, 100];
 
 export const NO_FILTERS: Filters = { categories: [], sort: 'distance' };
 
-export const useSearch = createSavedStore<{ origin?: Origin; filters: Filters }>(
-  { name: 'search', personal: true },
+export const useSearch = createSavedStore(
+  {
+    name: 'search',
+    personal: true,
+    version: 1,
+    schema: z.object({ origin: savedOrigin.optional(), filters: savedFilters }),
+  },
   { filters: NO_FILTERS },
 );
 

@@ -16,6 +16,7 @@ const isAppFile = ({ pathname }) => /^\/($|_expo\/|assets\/|favicon)/.test(pathn
 function preparePage(account) {
   if (account && !sessionStorage.getItem('preferences')) {
     sessionStorage.setItem('account', JSON.stringify(account));
+    sessionStorage.setItem('owner', JSON.stringify({ state: { id: account.id }, version: 1 }));
     sessionStorage.setItem('preferences', '{"state":{},"version":1}');
   }
   window.dialled = [];

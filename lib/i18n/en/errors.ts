@@ -4,6 +4,7 @@ import type { errors as romanian } from '../ro/errors';
 export const errors: Translated<typeof romanian> = {
   failure: {
     offline: 'No internet connection. Try again when it is back.',
+    cancelled: 'That was called off.',
     no_answer: 'The server did not answer. Check your signal and retry.',
     unavailable: 'The service is unavailable. Retry in a moment.',
     internal: 'Something went wrong. Please retry.',

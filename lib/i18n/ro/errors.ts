@@ -3,6 +3,7 @@ import type { FieldCode } from '@racord/domain/errors';
 export const errors = {
   failure: {
     offline: 'Nu ai conexiune la internet. Încearcă din nou când revine.',
+    cancelled: 'Trimiterea a fost oprită.',
     no_answer: 'Serverul nu a răspuns. Verifică semnalul și reîncearcă.',
     unavailable: 'Serviciul nu este disponibil acum. Reîncearcă în câteva clipe.',
     internal: 'Ceva nu a mers. Te rugăm să reîncerci.',

@@ -10,7 +10,7 @@ export function serve(replies) {
     const route = `${request.method} ${url.replace(API_URL, '').split('?')[0]}`;
     calls.push({ route, url, ...request });
     const reply = JSON.stringify(replies[route] ?? EMPTY_PAGE);
-    return { ok: true, status: 200, text: async () => reply };
+    return { status: 200, headers: new Map(), text: async () => reply };
   };
   return (route) => calls.filter((call) => call.route === route);
 }

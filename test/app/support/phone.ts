@@ -7,8 +7,8 @@ import { deleteItemAsync, setItemAsync } from 'expo-secure-store';
 import { createElement } from 'react';
 import { AppRegistry, AppState } from 'react-native';
 
-import { dismissBanner } from '@/lib/banner';
 import { queryClient } from '@/lib/api/cache';
+import { dismissBanner } from '@/lib/banner';
 import { usePreferences } from '@/lib/preferences';
 import { erasePersonalState } from '@/lib/saved-state';
 
@@ -55,7 +55,10 @@ export async function quit() {
 }
 
 export const keepSignedIn = ({ token, profile: { id, role, isPublished } }) =>
-  setItemAsync('account', JSON.stringify({ token, id, role, isPublished }));
+  Promise.all([
+    setItemAsync('account', JSON.stringify({ token, id, role, isPublished })),
+    keepSaved('owner', { id }),
+  ]);
 
 export const keepSaved = (name, state) =>
   AsyncStorage.setItem(name, JSON.stringify({ state, version: 1 }));

@@ -63,7 +63,17 @@ export const newRequest = () =>
     status: 'open',
     createdAt: inHours(0),
     photos: [],
+    view: 'area',
+    locality: null,
+    urgent: false,
+    cancelReason: null,
+    backedOut: false,
+    actions: ['apply', 'decline'],
+    applicationCount: 0,
+    opened: false,
+    declined: false,
     myApplication: null,
+    earlierApplication: null,
   });
 
 export const alertAbout = (request) => ({
@@ -72,4 +82,6 @@ export const alertAbout = (request) => ({
   type: 'new_request_nearby',
   targetId: request.id,
   read: false,
+  isNews: true,
+  requestStatus: request.status,
 });
