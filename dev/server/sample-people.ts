@@ -6,12 +6,12 @@ import type { Role } from '@racord/domain/schemas/accounts';
 import type { InstallerInput } from '@racord/domain/schemas/installers';
 import sql from 'sql-template-tag';
 
-import type { Population } from './population';
 import { hashSecret } from '../../server/src/auth/hashing';
 import { saveSchedule } from '../../server/src/availability/save-schedule';
 import type { Caller } from '../../server/src/platform/routes';
 import type { Scope } from '../../server/src/platform/services';
 import { publishProfile } from '../../server/src/publishing/publish-profile';
+import type { Population } from './population';
 
 export const SAMPLE_PASSWORD = 'racord-dev';
 
@@ -29,6 +29,14 @@ const DESCRIPTIONS = [
   'Intervenții rapide, montaj și revizii. Spun prețul înainte să încep și ofer garanție.',
   'Instalații noi și reparații, de la o garnitură până la o casă întreagă.',
 ];
+
+/** Nobody uses the sample installers' accounts, so their last use is put at the end of time. */
+export function keepSamplesPublished({ db }: Scope): Promise<void> {
+  return db.run(sql`
+    UPDATE installers i SET last_used_at = 'infinity' FROM profiles p
+    WHERE p.id = i.id AND isfinite(last_used_at)
+      AND (p.email LIKE 'exemplu-%@example.com' OR p.email = ANY (${Object.values(SAMPLE_LOGINS)}))`);
+}
 
 export class SamplePeople {
   private readonly knownHash = hashSecret(SAMPLE_PASSWORD);

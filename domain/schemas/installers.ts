@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { CATEGORIES } from '../categories';
 import { LIMITS } from '../limits';
 import { slot } from './availability';
-import { category, displayName, id, orBlank, phone, text, timestamp } from './fields';
+import { category, displayName, id, orBlank, phone, publicText, timestamp } from './fields';
 import { pinFields, settlePin } from './location';
 
 export const INSTALLER_KINDS = ['person', 'company'] as const;
@@ -12,9 +12,9 @@ export const installerFields = z.object({
   displayName,
   phone,
   kind: z.enum(INSTALLER_KINDS),
-  companyName: orBlank(text(LIMITS.name)).optional(),
+  companyName: orBlank(publicText(LIMITS.name)).optional(),
   photoId: id.nullish(),
-  description: text(LIMITS.description),
+  description: publicText(LIMITS.description),
   categories: z
     .array(category)
     .min(1, 'no_category')
@@ -41,7 +41,11 @@ export const installerCard = z.object({
   radiusKm: z.number(),
   distanceKm: z.number().nullable(),
   coversOrigin: z.boolean().nullable(),
+  /** False once its owner has long not used the app. Only favourites and the profile show such a card. */
+  isPublished: z.boolean(),
   availableNow: z.boolean(),
+  /** `availableNow` holds at least until then. */
+  availableUntil: timestamp.nullable(),
   inactiveUntil: timestamp.nullable(),
 });
 export type InstallerCard = z.output<typeof installerCard>;

@@ -18,6 +18,13 @@ export const cardsQuery = pageQuery
   .transform((query, context) => ({ ...query, origin: givenPoint(query, context) }));
 export type CardsQuery = z.output<typeof cardsQuery>;
 
+export const topRatedQuery = pageQuery
+  .extend({ ...optionalPoint.shape, countyCode: pinFields.countyCode.optional() })
+  .transform((query, context) => ({ ...query, origin: givenPoint(query, context) }));
+export type TopRatedQuery = z.output<typeof topRatedQuery>;
+
+const queryFlag = z.stringbool().default(false);
+
 export const searchQuery = pageQuery
   .extend({
     ...optionalPoint.shape,
@@ -26,16 +33,30 @@ export const searchQuery = pageQuery
     countyCode: pinFields.countyCode.optional(),
     city: pinFields.city.optional(),
     based: z.enum(['there', 'elsewhere']).default('there'),
+    availableNow: queryFlag,
+    coversOrigin: queryFlag,
     sort: z.enum(SORTS).default('distance'),
   })
   .transform((query, context) => {
-    const { cursor, limit, radiusKm, countyCode, based, sort } = query;
+    const { cursor, limit, radiusKm, countyCode, based, availableNow, coversOrigin, sort } = query;
     if (query.city && !countyCode) flag(context, 'countyCode', 'required');
     if (based === 'elsewhere' && !query.city) flag(context, 'city', 'required');
     if (query.lat === undefined && !query.city) flag(context, 'lat', 'required');
     const city = countyCode && query.city ? knownCity(countyCode, query.city, context) : undefined;
     const origin = givenPoint(query, context) ?? city;
     const categories = [...new Set([query.category ?? []].flat())];
-    return { cursor, limit, origin, radiusKm, categories, countyCode, city, based, sort };
+    return {
+      cursor,
+      limit,
+      origin,
+      radiusKm,
+      categories,
+      countyCode,
+      city,
+      based,
+      availableNow,
+      coversOrigin,
+      sort,
+    };
   });
 export type SearchQuery = z.output<typeof searchQuery>;

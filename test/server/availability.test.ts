@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { requestBody, times } from '../support/api';
+import { installerBody, requestBody, times } from '../support/api';
 import { CLUJ, hoursFromNow, northOf } from '../support/places';
 import { serverForTests } from '../support/server';
 
@@ -24,13 +24,43 @@ test.each([
   ['07:59 after the clocks went back', '2027-10-31T05:59:00Z', false],
   ['11:59 after the clocks went back', '2027-10-31T09:59:00Z', true],
 ])('"available now" on %s', async (_, time, availableNow) => {
+  server.setTime(time);
   const installer = await server.installer();
   await installer.put('/me/schedule', { slots: [slot(0, 20, 24), slot(0, 8, 12)] });
-  server.setTime(time);
   expect(await profileOf(installer)).toMatchObject({
     availableNow,
     schedule: [slot(0, 8, 12), slot(0, 20, 24)],
   });
+});
+
+const SATURDAY_NIGHT = [slot(6, 22, 24), slot(0, 0, 6)];
+const ALWAYS = [0, 1, 2, 3, 4, 5, 6].map((weekday) => slot(weekday, 0, 24));
+const holiday = (from) => [{ from, until: '2027-11-20T21:59:59.999Z' }];
+
+test.each([
+  ['the end of the range', [slot(6, 8, 23.5)], [], '2027-10-30T20:30:00.000Z'],
+  ['the morning, over a change of the clocks', SATURDAY_NIGHT, [], '2027-10-31T04:00:00.000Z'],
+  ['the next period', SATURDAY_NIGHT, holiday('2027-10-30T21:00:00Z'), '2027-10-30T21:00:00.000Z'],
+  [
+    'the end of tomorrow at most',
+    ALWAYS,
+    holiday('2027-11-03T22:00:00Z'),
+    '2027-10-31T22:00:00.000Z',
+  ],
+])('on a Saturday at 23:00, "available now" holds until %s', async (_, slots, periods, until) => {
+  server.setTime('2027-10-30T20:00:00Z');
+  const installer = await server.installer();
+  await installer.put('/me/schedule', { slots });
+  await installer.put('/me/inactive-periods', { periods });
+  expect((await profileOf(installer)).availableUntil).toBe(until);
+});
+
+test('hours that were saved before the profile count once it is published', async () => {
+  const newcomer = await server.signUp('installer');
+  await newcomer.put('/me/schedule', { slots: ALWAYS });
+  expect((await newcomer.put(`/installers/${newcomer.id}`, installerBody())).availableNow).toBe(
+    true,
+  );
 });
 
 test.each([
@@ -93,17 +123,17 @@ test.each([
   },
 );
 
-test('someone away for a whole window gives their place to the next nearest', async () => {
-  const away = await server.installer();
+test('someone inactive for a whole window gives their place to the next nearest', async () => {
+  const nearest = await server.installer();
   await times(20, () => server.installer(northOf(CLUJ, 5)));
   const window = { windowStart: hoursFromNow(24), windowEnd: hoursFromNow(48) };
   const lastMillisecond = new Date(Date.parse(window.windowEnd) - 1).toISOString();
-  await away.put('/me/inactive', {
+  await nearest.put('/me/inactive', {
     inactiveFrom: window.windowStart,
     inactiveUntil: lastMillisecond,
   });
   expect((await (await server.client()).postRequest(window)).notifiedCount).toBe(20);
-  expect(await away.alerts()).toHaveLength(0);
+  expect(await nearest.alerts()).toHaveLength(0);
 });
 
 test('on return, early or by date, they hear of the requests that still have room', async () => {

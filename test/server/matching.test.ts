@@ -17,8 +17,8 @@ const alertedTo = async ({ id }) =>
     )
   ).map((row) => row.user_id);
 
-test('matching and reach equal a brute-force haversine ranking', async () => {
-  const crowd = await storeCrowd(server, 500);
+test('matching and reach equal a brute-force ranking of the listed installers', async () => {
+  const crowd = await storeCrowd(server, 900, 1);
   const counts = new Set();
   await fc.assert(
     fc.asyncProperty(
@@ -36,8 +36,7 @@ test('matching and reach equal a brute-force haversine ranking', async () => {
         const eligible = new Map(
           crowd
             .filter(
-              ({ period }) =>
-                period !== 'current' && !(duringPlannedPeriods && period === 'planned'),
+              ({ isListed, period }) => isListed && !(duringPlannedPeriods && period === 'planned'),
             )
             .filter(
               (installer) =>

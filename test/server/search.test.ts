@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 
 import { idsOf, times, withQuery } from '../support/api';
 import { anyPin, storeCrowd, TOWNS } from '../support/crowd';
-import { BRASOV, CLUJ, greatCircleKm, northOf } from '../support/places';
+import { BRASOV, CLUJ, greatCircleKm, hoursFromNow, northOf } from '../support/places';
 import { serverForTests } from '../support/server';
 
 const server = await serverForTests();
@@ -16,12 +16,20 @@ const rounded = ({ lat, lng }) => ({
   lng: Math.round(lng * 1000) / 1000,
 });
 
-async function everyPage(path, query) {
-  const { items, nextCursor } = await guest.get(path, query);
+async function everyPage(path, query, viewer = guest) {
+  const { items, nextCursor } = await viewer.get(path, query);
   if (nextCursor) expect(items).toHaveLength(query.limit);
   return nextCursor
-    ? [...items, ...(await everyPage(path, { ...query, cursor: nextCursor }))]
+    ? [...items, ...(await everyPage(path, { ...query, cursor: nextCursor }, viewer))]
     : items;
+}
+
+function isOnDuty({ slots }, time) {
+  const local = new Date(new Date(time).toLocaleString('en-US', { timeZone: 'Europe/Bucharest' }));
+  const minute = local.getHours() * 60 + local.getMinutes();
+  return slots.some(
+    (slot) => slot.weekday === local.getDay() && slot.startMin <= minute && minute < slot.endMin,
+  );
 }
 
 function ranked(installers, sort, origin) {
@@ -29,12 +37,12 @@ function ranked(installers, sort, origin) {
     sort === 'rating' ? b.ratingAvg - a.ratingAvg || b.ratingCount - a.ratingCount : 0;
   const nearer = (a, b) => (origin ? greatCircleKm(origin, a) - greatCircleKm(origin, b) : 0);
   return installers
-    .filter(({ period }) => period !== 'current')
+    .filter(({ isListed }) => isListed)
     .sort((a, b) => better(a, b) || nearer(a, b) || (a.id < b.id ? -1 : 1));
 }
 
 test('every mix of filters, sort and paging equals a brute-force answer', async () => {
-  const crowd = await storeCrowd(server, 250);
+  const crowd = await storeCrowd(server, 400);
   const anySearch = fc.record({
     pin: anyPin,
     radiusKm: maybe(fc.constantFrom(5, 10, 25, 50, 100)),
@@ -42,11 +50,15 @@ test('every mix of filters, sort and paging equals a brute-force answer', async 
     town: fc.constantFrom(...TOWNS),
     place: fc.constantFrom('anywhere', 'county', 'there', 'elsewhere'),
     fromCentre: fc.boolean(),
+    availableNow: maybe(fc.boolean()),
+    coversOrigin: maybe(fc.boolean()),
+    time: fc.integer({ min: 0, max: 23 }).map(hoursFromNow),
     sort: fc.constantFrom('distance', 'rating'),
     limit: fc.constantFrom(3, 7, 20, 21, 100),
   });
   await fc.assert(
-    fc.asyncProperty(anySearch, async ({ pin, town, place, fromCentre, ...query }) => {
+    fc.asyncProperty(anySearch, async ({ pin, town, place, fromCentre, time, ...query }) => {
+      server.setTime(time);
       const byCity = place === 'there' || place === 'elsewhere';
       const centre = findCity(town.countyCode, town.city);
       const origin = byCity && fromCentre ? centre : pin;
@@ -70,7 +82,10 @@ test('every mix of filters, sort and paging equals a brute-force answer', async 
           id: installer.id,
           distanceKm: Math.round(greatCircleKm(origin, installer) * 10) / 10,
           coversOrigin: greatCircleKm(rounded(origin), installer) <= installer.radiusKm,
-        }));
+          availableNow: isOnDuty(installer, time),
+        }))
+        .filter((card) => card.availableNow || !query.availableNow)
+        .filter((card) => card.coversOrigin || !query.coversOrigin);
 
       const found = await everyPage('/installers', {
         ...query,
@@ -82,6 +97,45 @@ test('every mix of filters, sort and paging equals a brute-force answer', async 
     }),
     { numRuns: 200 },
   );
+});
+
+test('paging through crowds who share a pin and a rating skips and repeats nobody', async () => {
+  const crowd = await storeCrowd(server, 1500, 20);
+  const origins = [CLUJ, northOf(CLUJ, 15)].map(({ lat, lng }) => ({ lat, lng }));
+  for (const [index, origin] of origins.entries()) {
+    for (const sort of ['distance', 'rating']) {
+      const found = await everyPage('/installers', { ...origin, sort, limit: [20, 13][index] });
+      expect(idsOf(found)).toEqual(idsOf(ranked(crowd, sort, origin)));
+    }
+  }
+  for (const origin of [undefined, origins[1]]) {
+    for (const countyCode of [undefined, 'CJ', 'BV']) {
+      const expected = ranked(crowd, 'rating', origin).filter(
+        (one) => one.ratingCount >= 3 && one.countyCode === (countyCode ?? one.countyCode),
+      );
+      const found = await everyPage('/installers/top', { ...origin, countyCode, limit: 20 });
+      expect(idsOf(found)).toEqual(idsOf(expected));
+    }
+  }
+});
+
+test('a block hides the installer from search and Top Rated, whoever of the two made it', async () => {
+  const crowd = await storeCrowd(server, 60);
+  const client = await server.client();
+  const [blocked, blocker] = ranked(crowd, 'rating').filter(({ ratingCount }) => ratingCount >= 3);
+  await server.query(
+    `INSERT INTO blocks (blocker_id, blocked_id, subject, subject_id, label, created_at)
+     VALUES ($1, $2, 'installer', $2, '', now()), ($3, $1, 'request', $1, '', now())`,
+    [client.id, blocked.id, blocker.id],
+  );
+  const query = { lat: CLUJ.lat, lng: CLUJ.lng, limit: 4 };
+  for (const path of ['/installers', '/installers/top']) {
+    const everyone = idsOf(await everyPage(path, query));
+    expect(everyone).toEqual(expect.arrayContaining([blocked.id, blocker.id]));
+    expect(idsOf(await everyPage(path, query, client))).toEqual(
+      everyone.filter((id) => id !== blocked.id && id !== blocker.id),
+    );
+  }
 });
 
 test('Top Rated needs three reviews, and sorts by average and then by count', async () => {
@@ -108,7 +162,9 @@ test('a card holds the public fields and no others', async () => {
       radiusKm: 25,
       distanceKm: 3,
       coversOrigin: true,
+      isPublished: true,
       availableNow: false,
+      availableUntil: null,
       inactiveUntil: null,
     },
   ]);

@@ -1,8 +1,14 @@
-import { inactiveInput, inactivePeriod, schedule } from '@racord/domain/schemas/availability';
+import {
+  nextPeriod,
+  nextPeriodInput,
+  periodList,
+  periodListInput,
+  schedule,
+} from '@racord/domain/schemas/availability';
 
-import { setInactivePeriod } from './inactive-periods';
-import { saveSchedule } from './save-schedule';
 import { INSTALLERS, type Routes } from '../platform/routes';
+import { setInactivePeriods, setNextPeriod } from './inactive-periods';
+import { saveSchedule } from './save-schedule';
 
 export const availabilityRoutes: Routes = async (app) => {
   app.put(
@@ -16,7 +22,15 @@ export const availabilityRoutes: Routes = async (app) => {
 
   app.put(
     '/me/inactive',
-    { config: INSTALLERS, schema: { body: inactiveInput, response: { 200: inactivePeriod } } },
-    ({ scope, caller, body }) => setInactivePeriod(scope, caller.id, body),
+    { config: INSTALLERS, schema: { body: nextPeriodInput, response: { 200: nextPeriod } } },
+    ({ scope, caller, body }) => setNextPeriod(scope, caller.id, body),
+  );
+
+  app.put(
+    '/me/inactive-periods',
+    { config: INSTALLERS, schema: { body: periodListInput, response: { 200: periodList } } },
+    async ({ scope, caller, body }) => ({
+      periods: await setInactivePeriods(scope, caller.id, body.periods),
+    }),
   );
 };

@@ -12,5 +12,8 @@ export function saveSchedule(outer: Scope, installerId: string, slots: Slot[]): 
       INSERT INTO schedule_slots (installer_id, weekday, start_min, end_min)
       SELECT ${installerId}, slot.*
       FROM json_to_recordset(${JSON.stringify(slots)}) AS slot (weekday int, "startMin" int, "endMin" int)`);
+    await scope.db.run(
+      sql`UPDATE installers SET hours = weekly_hours(id) WHERE id = ${installerId}`,
+    );
   });
 }

@@ -4,6 +4,7 @@ import type { CardsQuery } from '@racord/domain/schemas/search';
 import sql from 'sql-template-tag';
 
 import { cardColumns, type CardRow, toCard } from '../installers/cards';
+import { IS_VISIBLE } from '../installers/conditions';
 import { requireInstaller } from '../installers/queries';
 import { bySequence, newestFirst, type Sequenced, toPage } from '../platform/paging';
 import type { Scope } from '../platform/services';
@@ -16,7 +17,7 @@ export async function listFavourites(
   const rows = await db.rows<CardRow & Sequenced>(sql`
     SELECT ${cardColumns(now)}, f.seq
     FROM favourites f JOIN installers i ON i.id = f.installer_id JOIN profiles p USING (id)
-    WHERE f.client_id = ${clientId} ${newestFirst('f', query)}`);
+    WHERE f.client_id = ${clientId} AND ${IS_VISIBLE} ${newestFirst('f', query)}`);
   return toPage(rows, query.limit, bySequence, (row) => toCard(config, row, query.origin));
 }
 

@@ -1,29 +1,34 @@
 /** An installer's card, as every list shows it. */
 import { measureFrom, type Point } from '@racord/domain/geo';
 import type { InstallerCard } from '@racord/domain/schemas/installers';
-import { wallClock } from '@racord/domain/time';
 import sql, { type Sql } from 'sql-template-tag';
 
 import type { Config } from '../config';
-import { isActive } from './conditions';
 import { avatarUrl } from '../photos/urls';
+import { isActive, isPublished, lastMomentOf } from './conditions';
+import { availableUntil } from './hours';
 
-export type CardRow = Omit<InstallerCard, 'photoUrl' | 'distanceKm' | 'coversOrigin'> & {
+export type CardRow = Omit<
+  InstallerCard,
+  'photoUrl' | 'distanceKm' | 'coversOrigin' | 'availableNow'
+> & {
   photoId: string | null;
 };
 
+/** The columns of `installers i` that a card is made from. */
+export const CARD_SOURCE = sql`i.id, i.categories, i.rating_avg, i.rating_count, i.lat, i.lng,
+  i.county_code, i.city, i.radius_km, i.lapses_at, i.inactive, i.hours, i.suspended, i.deleted`;
+
 /** Selects a `CardRow` from `installers i` joined to `profiles p`. */
 export function cardColumns(now: Date): Sql {
-  const { weekday, minute } = wallClock(now);
   return sql`
     i.id, p.display_name AS "displayName", p.phone, p.photo_id AS "photoId", i.categories,
     i.rating_avg AS "ratingAvg", i.rating_count AS "ratingCount", i.lat, i.lng,
     i.county_code AS "countyCode", i.city, i.radius_km AS "radiusKm",
-    ${isActive(now)} AND EXISTS (
-      SELECT FROM schedule_slots
-      WHERE installer_id = i.id AND weekday = ${weekday} AND start_min <= ${minute} AND ${minute} < end_min
-    ) AS "availableNow",
-    CASE WHEN NOT ${isActive(now)} THEN i.inactive_until END AS "inactiveUntil"`;
+    ${isPublished(now)} AS "isPublished", ${availableUntil(now)} AS "availableUntil",
+    CASE WHEN NOT (${isActive(now)}) THEN (
+      SELECT ${lastMomentOf(sql`period`)} FROM unnest(i.inactive) AS period WHERE period @> ${now}::timestamptz
+    ) END AS "inactiveUntil"`;
 }
 
 /** Field by field: spreading pg's rows made V8 spend a fifth of a search on their shapes. */
@@ -44,7 +49,9 @@ export function toCard(config: Config, row: CardRow, origin: Point | undefined):
     radiusKm: row.radiusKm,
     distanceKm,
     coversOrigin,
-    availableNow: row.availableNow,
+    isPublished: row.isPublished,
+    availableNow: row.availableUntil !== null,
+    availableUntil: row.availableUntil,
     inactiveUntil: row.inactiveUntil,
   };
 }

@@ -7,14 +7,24 @@ import sql, { raw, type Sql } from 'sql-template-tag';
 /** A subquery, so that a prepared plan works the point out once and not for each row. */
 export const positionOf = ({ lat, lng }: Point): Sql => sql`(SELECT earth_point(${lat}, ${lng}))`;
 
-export const isActive = (now: Date): Sql =>
-  sql`is_active(i.inactive_from, i.inactive_until, ${now})`;
+/** Their profile can be opened: they are neither suspended nor being deleted. */
+export const IS_VISIBLE = sql`NOT i.suspended AND NOT i.deleted`;
 
-/** Active now, and not inactive for all of a window. A period's last millisecond belongs to it. */
+export const isPublished = (now: Date): Sql => sql`i.lapses_at > ${now}`;
+
+export const isActive = (now: Date): Sql => sql`NOT i.inactive @> ${now}::timestamptz`;
+
+/** They are in search and Top Rated, and may be alerted and apply. */
+export const isListed = (now: Date): Sql =>
+  sql`(${isPublished(now)} AND ${isActive(now)} AND ${IS_VISIBLE})`;
+
+/** Listed now, and not inactive for all of a window. */
 export function isFreeFor(now: Date, windowStart: Sql | string, windowEnd: Sql | string): Sql {
-  return sql`${isActive(now)} AND (i.inactive_from <= ${windowStart}
-    AND i.inactive_until + interval '1 millisecond' >= ${windowEnd}) IS NOT TRUE`;
+  return sql`${isListed(now)} AND NOT i.inactive @> tstzrange(${windowStart}, ${windowEnd})`;
 }
+
+/** A stored period ends one millisecond after the `until` that people give and read. */
+export const lastMomentOf = (period: Sql): Sql => sql`upper(${period}) - interval '1 millisecond'`;
 
 export function hasAnyOf(categories: Category[]): Sql {
   const [only, another] = categories;

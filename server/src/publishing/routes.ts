@@ -1,12 +1,15 @@
 import { idParams } from '@racord/domain/schemas/fields';
 import { installerInput, installerProfile } from '@racord/domain/schemas/installers';
 
-import { publishProfile } from './publish-profile';
 import { readInstaller } from '../installers/queries';
 import { Refusal } from '../platform/errors';
 import { INSTALLERS, type Routes } from '../platform/routes';
+import { keepPage } from './keep-page';
+import { publishProfile } from './publish-profile';
 
-export const publishingRoutes: Routes = async (app) => {
+export const publishingRoutes: Routes = async (app, services) => {
+  await app.register(keepPage, services);
+
   app.put(
     '/installers/:id',
     {

@@ -1,11 +1,16 @@
 import { boundsAround } from '@racord/domain/geo';
-import type { SearchQuery } from '@racord/domain/schemas/search';
-import sql, { type Sql } from 'sql-template-tag';
+import { LIMITS } from '@racord/domain/limits';
+import type { SearchQuery, TopRatedQuery } from '@racord/domain/schemas/search';
+import sql, { raw, type Sql } from 'sql-template-tag';
 
 import { covers, hasAnyOf, isNoFurther, isWithin, positionOf } from '../installers/conditions';
+import { isOnDuty } from '../installers/hours';
+
+const countyFilters = (countyCode: string | undefined): Sql[] =>
+  countyCode ? [sql`i.county_code = ${countyCode}`] : [];
 
 function placeFilters({ countyCode, city, based }: SearchQuery): Sql[] {
-  if (!city) return countyCode ? [sql`i.county_code = ${countyCode}`] : [];
+  if (!city) return countyFilters(countyCode);
   return based === 'there'
     ? [sql`i.city = ${city.name} AND i.county_code = ${city.countyCode}`]
     : [sql`i.county_code || i.city <> ${city.countyCode + city.name}`, covers(city)];
@@ -30,6 +35,16 @@ function categoryFilters({ categories, based }: SearchQuery): Sql[] {
   return [based === 'elsewhere' ? sql`(${offered}) IS TRUE` : offered];
 }
 
-export function searchFilters(query: SearchQuery): Sql[] {
-  return [...categoryFilters(query), ...placeFilters(query), ...distanceFilters(query)];
+export function searchFilters(now: Date, query: SearchQuery): Sql[] {
+  return [
+    ...categoryFilters(query),
+    ...placeFilters(query),
+    ...distanceFilters(query),
+    ...(query.availableNow ? [isOnDuty(now)] : []),
+    ...(query.coversOrigin && query.origin ? [covers(query.origin)] : []),
+  ];
+}
+
+export function topRatedFilters({ countyCode }: TopRatedQuery): Sql[] {
+  return [raw(`i.rating_count >= ${LIMITS.topRatedReviews}`), ...countyFilters(countyCode)];
 }

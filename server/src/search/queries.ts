@@ -1,89 +1,131 @@
-/** Search and Top Rated: active installers in order of rank, then distance, then id. */
-import type { Point } from '@racord/domain/geo';
+/** Search and Top Rated: the listed installers, a page at a time. */
+import { isDeepStrictEqual } from 'node:util';
+
 import { LIMITS } from '@racord/domain/limits';
 import type { Page } from '@racord/domain/schemas/envelopes';
-import { id } from '@racord/domain/schemas/fields';
 import type { InstallerCard } from '@racord/domain/schemas/installers';
-import type { CardsQuery, SearchQuery, Sort } from '@racord/domain/schemas/search';
+import type { CardsQuery, SearchQuery, Sort, TopRatedQuery } from '@racord/domain/schemas/search';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
-import { z } from 'zod';
 
-import { searchFilters } from './filters';
-import { cardColumns, type CardRow, toCard } from '../installers/cards';
-import { isActive, positionOf } from '../installers/conditions';
+import { CARD_SOURCE, cardColumns, type CardRow, toCard } from '../installers/cards';
+import { isListed, isNotBlocked } from '../installers/conditions';
 import { readCursor, toPage } from '../platform/paging';
 import type { Scope } from '../platform/services';
+import { searchFilters, topRatedFilters } from './filters';
+import {
+  chordTo,
+  comesAfter,
+  cursorSchema,
+  ID,
+  type Key,
+  keysOf,
+  type Place,
+  toCursor,
+} from './order';
 
-const sortKey = z.tuple([z.int(), z.number(), id]);
+/** Ties with a page's last row are fetched whole and sorted, unless there are this many more. */
+const CROWD = 40;
 
-const chordTo = (origin: Point | undefined): Sql =>
-  origin ? sql`i.position <-> ${positionOf(origin)}` : sql`0::float8`;
+interface Search extends CardsQuery {
+  scope: Scope;
+  sort: Sort;
+  filter: Sql;
+  /** The best index depends on the values, so a prepared plan will not do. */
+  replan: boolean;
+}
 
-type RankedRow = CardRow & { rank: number; chord: number };
+type Found = CardRow & Place;
 
-function rankedRows(
-  { db, now }: Scope,
-  { origin, cursor, limit }: CardsQuery,
-  sort: Sort,
-  filters: Sql[],
-  replan: boolean,
-): Promise<RankedRow[]> {
-  const byRating = sort === 'rating';
-  const rank = byRating ? sql`i.rating_rank` : sql`0::bigint`;
-  const after = readCursor(cursor, sortKey);
-  const conditions = [isActive(now), ...filters];
-  if (after) conditions.push(sql`(${rank}, ${chordTo(origin)}, i.id) > (${join(after)})`);
-  // A literal, so that a prepared plan knows how few rows it needs; of two sizes, so plans stay few.
-  const fetched = raw(
-    String((limit > LIMITS.page.standard ? LIMITS.page.max : LIMITS.page.standard) + 1),
-  );
-
-  // An index gives the order of the first key only, so ties are fetched whole and broken outside.
-  return db.rows(
+/** One page's worth in the order of `key`. `isCut` says that its last rows are a few of a crowd. */
+function fetchBy(
+  { scope, origin, limit, sort, filter, replan }: Search,
+  key: Key,
+  ties: Sql[],
+  start: Sql[],
+): Promise<(Found & { isCut: boolean })[]> {
+  // Literals, so that a prepared plan knows how few rows it needs; of two sizes, so plans stay few.
+  const rows = (limit > LIMITS.page.standard ? LIMITS.page.max : LIMITS.page.standard) + 1;
+  const [page, most] = [raw(String(rows)), raw(String(rows + CROWD))];
+  // On one pin, IS TRUE hides the filters' own indexes, which would read the whole crowd.
+  const conditions = [key === ID && origin ? sql`(${filter}) IS TRUE` : filter, ...ties, ...start];
+  const order = origin ? sql`rank, chord, lat, lng, id` : sql`rank, id`;
+  return scope.db.rows(
     sql`
-      SELECT ${cardColumns(now)}, i.rank, i.chord
+      SELECT ${cardColumns(scope.now)}, i.rank, i.chord, i."isCut", ${raw(String(ties.length))} AS crowds
       FROM (
-        SELECT * FROM (
-          SELECT i.*, ${rank} AS rank, ${chordTo(origin)} AS chord
-          FROM installers i WHERE ${join(conditions, ' AND ')}
-          ORDER BY ${byRating ? sql`rank` : sql`chord`} FETCH FIRST ${fetched} ROWS WITH TIES
-        ) tied ORDER BY rank, chord, id LIMIT ${fetched}
+        SELECT *, count(*) OVER () = ${most} AS "isCut" FROM (
+          SELECT * FROM (
+            SELECT ${CARD_SOURCE}, ${chordTo(origin)} AS chord,
+              ${sort === 'rating' ? sql`i.rating_rank` : sql`0`} AS rank
+            FROM installers i WHERE ${join(conditions, ' AND ')}
+            ORDER BY ${key.columns[0]} FETCH FIRST ${page} ROWS WITH TIES
+          ) tied LIMIT ${most}
+        ) bounded ORDER BY ${order} LIMIT ${page}
       ) i JOIN profiles p USING (id)
-      ORDER BY i.rank, i.chord, i.id`,
-    { replan, inIndexOrder: true },
+      ORDER BY ${order}`,
+    { replan: replan || (sort === 'rating' && ties.length > 0), inIndexOrder: true },
   );
 }
 
-function toCards(
-  { config }: Scope,
-  { origin, limit }: CardsQuery,
-  rows: RankedRow[],
-): Page<InstallerCard> {
-  return toPage(
-    rows,
-    limit,
-    (row) => [row.rank, row.chord, row.id],
-    (row) => toCard(config, row, origin),
-  );
+/**
+ * An index gives the order of one key only, and thousands can tie on it: they share a rating, or
+ * all gave a town's centre as their base. Such a crowd is never read whole. It is searched by the
+ * next key instead, both when a page ends in it and when the next page starts in it.
+ */
+async function findInOrder(
+  search: Search,
+  [key = ID, ...finer]: Key[],
+  ties: Sql[],
+  after?: Place,
+): Promise<Found[]> {
+  const inCrowdOf = (place: Place, start?: Place): Promise<Found[]> =>
+    findInOrder(search, finer, [...ties, key.isTiedWith(place)], start);
+
+  const startsInCrowd = after && finer.length > 0 && after.crowds > ties.length;
+  const restOfCrowd = startsInCrowd ? await inCrowdOf(after, after) : [];
+  if (restOfCrowd.length > search.limit) return restOfCrowd;
+
+  const start = after ? [comesAfter(after, startsInCrowd ? [key] : [key, ...finer])] : [];
+  const rows = await fetchBy(search, key, ties, start);
+  const last = rows.at(-1);
+  if (!last?.isCut) return [...restOfCrowd, ...rows];
+  const whole = rows.filter((row) => !isDeepStrictEqual(key.valuesAt(row), key.valuesAt(last)));
+  return [...restOfCrowd, ...whole, ...(await inCrowdOf(last))];
 }
 
-/** For ratings and for visitors the best index depends on how crowded the place is, hence `replan`. */
-export async function searchInstallers(
+async function findPage(search: Search): Promise<Page<InstallerCard>> {
+  const { scope, sort, origin, cursor, limit } = search;
+  const rows = await findInOrder(
+    search,
+    keysOf(sort, origin),
+    [],
+    readCursor(cursor, cursorSchema),
+  );
+  return toPage(rows, limit, toCursor, (row) => toCard(scope.config, row, origin));
+}
+
+function shownTo(viewerId: string | undefined, now: Date, filters: Sql[]): Sql {
+  return join([isListed(now), ...filters, ...(viewerId ? [isNotBlocked(viewerId)] : [])], ' AND ');
+}
+
+export function searchInstallers(
   scope: Scope,
   query: SearchQuery,
+  viewerId?: string,
 ): Promise<Page<InstallerCard>> {
-  const find = (sort: Sort, ...more: Sql[]): Promise<RankedRow[]> => {
-    const replan = sort === 'rating' || query.based === 'elsewhere';
-    return rankedRows(scope, query, sort, [...searchFilters(query), ...more], replan);
-  };
-  if (query.sort === 'distance') return toCards(scope, query, await find('distance'));
-  // The unrated all tie for last, so they are found by distance instead of being fetched whole.
-  const rated = await find('rating', sql`i.rating_rank < 0`);
-  const unrated = rated.length > query.limit ? [] : await find('distance', sql`i.rating_count = 0`);
-  return toCards(scope, query, [...rated, ...unrated]);
+  return findPage({
+    ...query,
+    scope,
+    filter: shownTo(viewerId, scope.now, searchFilters(scope.now, query)),
+    replan: query.sort === 'rating' || query.based === 'elsewhere' || query.availableNow,
+  });
 }
 
-export async function topRated(scope: Scope, query: CardsQuery): Promise<Page<InstallerCard>> {
-  const reviewed = raw(`i.rating_count >= ${LIMITS.topRatedReviews}`);
-  return toCards(scope, query, await rankedRows(scope, query, 'rating', [reviewed], false));
+export function topRated(
+  scope: Scope,
+  query: TopRatedQuery,
+  viewerId?: string,
+): Promise<Page<InstallerCard>> {
+  const filter = shownTo(viewerId, scope.now, topRatedFilters(query));
+  return findPage({ ...query, scope, sort: 'rating', filter, replan: false });
 }

@@ -1,9 +1,9 @@
 import { pageOf } from '@racord/domain/schemas/envelopes';
 import { installerCard } from '@racord/domain/schemas/installers';
-import { cardsQuery, searchQuery } from '@racord/domain/schemas/search';
+import { searchQuery, topRatedQuery } from '@racord/domain/schemas/search';
 
-import { searchInstallers, topRated } from './queries';
 import { OPTIONAL_SIGN_IN, type Routes } from '../platform/routes';
+import { searchInstallers, topRated } from './queries';
 
 export const searchRoutes: Routes = async (app) => {
   const response = { 200: pageOf(installerCard) };
@@ -11,12 +11,12 @@ export const searchRoutes: Routes = async (app) => {
   app.get(
     '/installers',
     { config: OPTIONAL_SIGN_IN, schema: { querystring: searchQuery, response } },
-    ({ scope, query }) => searchInstallers(scope, query),
+    ({ scope, query, viewer }) => searchInstallers(scope, query, viewer?.id),
   );
 
   app.get(
     '/installers/top',
-    { config: OPTIONAL_SIGN_IN, schema: { querystring: cardsQuery, response } },
-    ({ scope, query }) => topRated(scope, query),
+    { config: OPTIONAL_SIGN_IN, schema: { querystring: topRatedQuery, response } },
+    ({ scope, query, viewer }) => topRated(scope, query, viewer?.id),
   );
 };

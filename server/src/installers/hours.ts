@@ -1,0 +1,31 @@
+/** The weekly hours of `installers i`, against the clock in Bucharest. */
+import { MINUTES_PER_DAY } from '@racord/domain/schedule';
+import { wallClock, ZONE } from '@racord/domain/time';
+import sql, { raw, type Sql } from 'sql-template-tag';
+
+import { isListed } from './conditions';
+
+const IN_BUCHAREST = raw(`AT TIME ZONE '${ZONE}'`);
+
+/** The day's span is what an index can test; the hours decide. */
+export function isOnDuty(now: Date): Sql {
+  const { weekday, minute } = wallClock(now);
+  const span = raw({ 0: 'i.sunday_span', 6: 'i.saturday_span' }[weekday] ?? 'i.weekday_span');
+  return sql`${span} @> ${minute}::int AND i.hours @> ${weekday * MINUTES_PER_DAY + minute}::int`;
+}
+
+/**
+ * When "Available now" stops being true, or null if it is not true now. It looks no further than
+ * the end of tomorrow, so that a public card never announces a holiday weeks ahead.
+ */
+export function availableUntil(now: Date): Sql {
+  const { weekday, minute } = wallClock(now);
+  const midnight = weekday * MINUTES_PER_DAY;
+  const nextFreeMinute = sql`lower(${`{[${midnight + minute},)}`}::int4multirange - i.hours)`;
+  const hoursEnd = sql`((SELECT date_trunc('day', ${now}::timestamptz ${IN_BUCHAREST}))
+    + least(${nextFreeMinute} - ${midnight}, ${2 * MINUTES_PER_DAY}) * interval '1 minute') ${IN_BUCHAREST}`;
+  const nextPeriodStart = sql`lower(i.inactive * (SELECT tstzmultirange(tstzrange(${now}, NULL))))`;
+  return sql`
+    CASE WHEN i.hours @> ${midnight + minute}::int AND ${isListed(now)}
+    THEN least(${hoursEnd}, ${nextPeriodStart}, i.lapses_at) END`;
+}

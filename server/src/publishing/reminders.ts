@@ -1,0 +1,60 @@
+/** One mail, a week before an unused profile lapses. */
+import { LIMITS } from '@racord/domain/limits';
+import { formatsFor } from '@racord/domain/wording/format';
+import type { Language } from '@racord/domain/wording/languages';
+import sql from 'sql-template-tag';
+
+import { IS_VISIBLE, isPublished } from '../installers/conditions';
+import { queueMail } from '../mail/outbox';
+import { pageUrl } from '../platform/page/frame';
+import { inTransaction, type Scope } from '../platform/services';
+import { LAPSE_WORDING } from './wording';
+
+const BATCH = 100;
+
+const REMINDER_DUE = sql`after_active_days(i.last_used_at, ${LIMITS.unusedDays.withMail}, i.inactive)
+  - make_interval(hours => ${LIMITS.unusedDays.notice * 24})`;
+
+interface Reminded {
+  id: string;
+  /** Null when they need no mail. */
+  lapsesAt: string | null;
+  email: string;
+  language: Language;
+  token: string;
+}
+
+/** Most have used the app since their `remind_at` was set, and it only moves to the true time. */
+function takeBatch({ db, now }: Scope): Promise<Reminded[]> {
+  return db.rows(sql`
+    UPDATE installers i SET remind_at = CASE WHEN ${REMINDER_DUE} > ${now} THEN ${REMINDER_DUE} END
+    FROM profiles p
+    WHERE p.id = i.id AND i.id = ANY (ARRAY(
+      SELECT id FROM installers WHERE remind_at <= ${now}
+      ORDER BY remind_at LIMIT ${BATCH} FOR NO KEY UPDATE SKIP LOCKED))
+    RETURNING i.id, p.email, p.language, p.unsubscribe_token AS token,
+      CASE WHEN i.remind_at IS NULL AND ${isPublished(now)} AND ${IS_VISIBLE} THEN i.lapses_at END AS "lapsesAt"`);
+}
+
+async function remind(
+  scope: Scope,
+  { id, email, language, token, lapsesAt }: Reminded,
+): Promise<void> {
+  if (!lapsesAt) return;
+  const words = LAPSE_WORDING[language];
+  const body = [
+    words.warning(formatsFor(language).day(lapsesAt, scope.now)),
+    { button: words.keep, url: pageUrl(scope.config, `/keep/${token}`, language) },
+    { note: words.nothingLost },
+  ];
+  await queueMail(scope, { to: email, language, subject: words.question, body }, { userId: id });
+}
+
+export async function remindBeforeLapse(outer: Scope): Promise<void> {
+  const taken = await inTransaction(outer, async (scope) => {
+    const batch = await takeBatch(scope);
+    for (const installer of batch) await remind(scope, installer);
+    return batch.length;
+  });
+  if (taken === BATCH) await remindBeforeLapse(outer);
+}
