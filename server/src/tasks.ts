@@ -10,6 +10,8 @@ import { mailCode, queueUnsentCodes } from './auth/codes';
 import { removeIdleSessions } from './auth/sessions';
 import { welcomeBack } from './availability/inactive-periods';
 import { removeSettledMail } from './mail/outbox';
+import { announceQueue } from './moderation/announce-queue';
+import { removeOldDecisions } from './moderation/reports';
 import { sweepPhotos } from './photos/sweep-photos';
 import { removeOldUses } from './platform/allowances';
 import type { JobPayloads } from './platform/jobs';
@@ -24,6 +26,7 @@ const CRONTAB = `
   * * * * * expire_requests ?jobKey=expire_requests&priority=-2
   * * * * * follow_up_requests ?jobKey=follow_up_requests&priority=-2
   * * * * * welcome_back ?jobKey=welcome_back&priority=-2
+  * * * * * announce_queue ?jobKey=announce_queue&priority=-2
   30 1 * * * tidy_up ?fill=1d
 `;
 
@@ -42,12 +45,14 @@ export function createTasks(services: Services, log: FastifyBaseLogger): Tasks {
     follow_up_requests: () => followUpRequests(scopeOf(services)),
     welcome_back: () => welcomeBack(scopeOf(services)),
     remove_ownerless_photos: () => sweepPhotos(scopeOf(services), 'ownerless'),
+    announce_queue: () => announceQueue(scopeOf(services)),
     tidy_up: async () => {
       const scope = scopeOf(services);
       await removeIdleSessions(scope);
       await removeOldUses(scope);
       await removeOldAlerts(scope);
       await removeSettledMail(scope);
+      await removeOldDecisions(scope);
       await sweepPhotos(scope, 'abandoned');
     },
   };

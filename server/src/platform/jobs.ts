@@ -17,6 +17,7 @@ export interface JobPayloads {
   follow_up_requests: object;
   welcome_back: object;
   remove_ownerless_photos: object;
+  announce_queue: object;
   tidy_up: object;
 }
 
