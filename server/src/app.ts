@@ -2,6 +2,7 @@
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
+import { TIME_HEADER } from '@racord/domain/connection';
 import { fastify, type FastifyInstance, LogController } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
@@ -36,6 +37,10 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   app.setNotFoundHandler(() => {
     throw new Refusal('not_found');
   });
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header(TIME_HEADER, services.clock().getTime());
+    done();
+  });
   app.addHook('onResponse', logCall);
   // A call that was in flight at shutdown would otherwise keep its connection, and the process, alive.
   app.addHook('onResponse', (_request, _reply, done) => {
@@ -48,6 +53,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
   await app.register(cors, {
     origin: config.CORS_ORIGIN,
+    exposedHeaders: TIME_HEADER,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
   });
   await app.register(rateLimit, {
