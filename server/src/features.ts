@@ -2,12 +2,14 @@ import { accountRoutes } from './account/routes';
 import { alertRoutes } from './alerts/routes';
 import { authRoutes } from './auth/routes';
 import { availabilityRoutes } from './availability/routes';
+import { blockRoutes } from './blocks/routes';
 import { favouriteRoutes } from './favourites/routes';
 import { installerRoutes } from './installers/routes';
 import { pageRoutes } from './pages/routes';
 import { photoRoutes } from './photos/routes';
 import { publishingRoutes } from './publishing/routes';
 import { realtimeRoutes } from './realtime/routes';
+import { reportRoutes } from './reports/routes';
 import { requestRoutes } from './requests/routes';
 import { reviewRoutes } from './reviews/routes';
 import { searchRoutes } from './search/routes';
@@ -18,12 +20,14 @@ export const FEATURES = [
   alertRoutes,
   authRoutes,
   availabilityRoutes,
+  blockRoutes,
   favouriteRoutes,
   installerRoutes,
   pageRoutes,
   photoRoutes,
   publishingRoutes,
   realtimeRoutes,
+  reportRoutes,
   requestRoutes,
   reviewRoutes,
   searchRoutes,

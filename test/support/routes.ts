@@ -65,6 +65,25 @@ export const routeTable = ({ application }) => ({
   'GET /notifications': { access: 'anyone', input: { ...page, unseen: true } },
   'POST /notifications/read': { access: 'anyone', input: { ids: [] } },
   'POST /notifications/delivered': { access: 'anyone', input: { ids: [] } },
+  'GET /notices': { access: 'anyone', input: page },
+  'POST /notices/read': { access: 'anyone', input: { ids: [] } },
+  'POST /reports': {
+    access: 'anyone',
+    stranger: 404,
+    input: { subject: 'application', id: application.id, reason: 'spam', details: 'Reclamă' },
+  },
+  'GET /blocks': { access: 'anyone', input: page },
+  'GET /blocks/assigned': {
+    access: 'anyone',
+    stranger: 404,
+    input: { subject: 'application', id: application.id },
+  },
+  'POST /blocks': {
+    access: 'anyone',
+    stranger: 404,
+    input: { subject: 'application', id: application.id, endAssigned: false },
+  },
+  'DELETE /blocks/{id}': { access: 'anyone', stranger: 404 },
   'POST /auth/logout': { access: 'anyone', endsSignIn: true },
   'DELETE /account': { access: 'anyone', endsSignIn: true },
 
