@@ -1,15 +1,13 @@
 /** Fills an empty database through the server's own operations, so that every screen has something. */
 import type { Category } from '@racord/domain/categories';
-import { periodOfDays } from '@racord/domain/inactive-period';
+import { periodOfDays } from '@racord/domain/inactive-periods';
 import type { InstallerInput } from '@racord/domain/schemas/installers';
 import { postInput } from '@racord/domain/schemas/requests';
 import { inBucharest } from '@racord/domain/time';
 import { presetWindow } from '@racord/domain/window';
 import sql from 'sql-template-tag';
 
-import { Population } from './population';
-import { SAMPLE_LOGINS, SAMPLE_TOWN, SamplePeople } from './sample-people';
-import { setInactivePeriod } from '../../server/src/availability/inactive-periods';
+import { setInactivePeriods } from '../../server/src/availability/inactive-periods';
 import { addFavourite } from '../../server/src/favourites/queries';
 import { markOpened } from '../../server/src/matching/candidates';
 import { storePhoto } from '../../server/src/photos/store-photo';
@@ -24,6 +22,8 @@ import { apply } from '../../server/src/requests/installer-actions';
 import { postRequest } from '../../server/src/requests/post-request';
 import { expireRequests } from '../../server/src/requests/timed-actions';
 import { writeReview } from '../../server/src/reviews/write-review';
+import { Population } from './population';
+import { keepSamplesPublished, SAMPLE_LOGINS, SAMPLE_TOWN, SamplePeople } from './sample-people';
 
 const JOBS = {
   leak: [
@@ -163,11 +163,9 @@ async function fill(scope: Scope): Promise<void> {
   await post(daysAgo(0.05), await people.account('client'), 'tap', []);
 
   for (const { id } of [inactive, installer]) await addFavourite(scope, client.id, id);
-  await setInactivePeriod(
-    scope,
-    inactive.id,
+  await setInactivePeriods(scope, inactive.id, [
     periodOfDays(undefined, inBucharest(scope.now).plus({ days: 14 })),
-  );
+  ]);
   await scope.db.run(
     sql`UPDATE notifications SET delivered = true, read = created_at < ${daysAgo(1).now}`,
   );
@@ -175,4 +173,5 @@ async function fill(scope: Scope): Promise<void> {
 
 export async function fillIfEmpty(scope: Scope): Promise<void> {
   if (!(await scope.db.first(sql`SELECT FROM profiles LIMIT 1`))) await inTransaction(scope, fill);
+  await keepSamplesPublished(scope);
 }
