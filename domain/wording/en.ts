@@ -24,7 +24,10 @@ export const en: typeof ro = {
     window_ended: 'Was the job done?',
     review_received: 'You received a review',
   },
-  erasedRequest: 'Request of a deleted account',
+  otherCategory: 'Other work',
+  otherAlert: 'News about this request',
+  urgent: 'Urgent',
+  erasedRequest: 'Deleted request',
   weekdays: {
     0: 'Sunday',
     1: 'Monday',

@@ -22,7 +22,12 @@ export const ro = {
     window_ended: 'S-a făcut lucrarea?',
     review_received: 'Ai primit o recenzie',
   },
-  erasedRequest: 'Cerere a unui cont șters',
+  /** These two stand in for a value that only a newer server knows. */
+  otherCategory: 'Alte lucrări',
+  otherAlert: 'Noutăți despre această cerere',
+  urgent: 'Urgent',
+  /** Its client deleted their account, or the operator removed it. */
+  erasedRequest: 'Cerere ștearsă',
   weekdays: {
     0: 'Duminică',
     1: 'Luni',

@@ -22,7 +22,7 @@ import { useApiInfiniteQuery, useApiQuery } from './queries';
 /** Late matches, openings and the end of the window come with no event of their own. */
 const OPEN_REQUEST_POLL_MS = 10_000;
 
-function cached(request: ClientRequest): ClientRequest {
+export function cacheRequest(request: ClientRequest): ClientRequest {
   setQueryData('requests', `/requests/${request.id}`, request);
   return request;
 }
@@ -63,11 +63,11 @@ export function postRequest(body: RequestInput, key: string): Promise<ClientRequ
   return call<ClientRequest>('POST', '/requests', {
     body,
     headers: { 'Idempotency-Key': key },
-  }).then(cached);
+  }).then(cacheRequest);
 }
 
 export function editRequest(id: string, body: RequestInput): Promise<ClientRequest> {
-  return call<ClientRequest>('PUT', `/requests/${id}`, { body }).then(cached);
+  return call<ClientRequest>('PUT', `/requests/${id}`, { body }).then(cacheRequest);
 }
 
 export function useRequestAction(
@@ -77,7 +77,7 @@ export function useRequestAction(
 ): UseMutationResult<unknown, Error, void> {
   return useApiMutation({
     mutationFn: () =>
-      call<ClientRequest>('POST', `/requests/${id}/${action}`, { body }).then(cached),
+      call<ClientRequest>('POST', `/requests/${id}/${action}`, { body }).then(cacheRequest),
     invalidates: ['requests'],
   });
 }
