@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 
 import { type ParsedMail, simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 interface MailCatcher {
   port: number;
@@ -10,21 +10,24 @@ interface MailCatcher {
   stop: () => Promise<void>;
 }
 
-/** A real SMTP server on loopback that delivers nothing and hands over every message. */
+/**
+ * A real SMTP server on loopback that delivers nothing and hands over every message.
+ * It acknowledges a message once `onMail` is done, and refuses it if that fails.
+ */
 export async function startMailCatcher(
-  onMail: (recipient: string, mail: ParsedMail) => void,
-  wantedPort = 0,
+  onMail: (recipient: string, mail: ParsedMail) => unknown,
+  { port: wantedPort = 0, ...options }: SMTPServerOptions & { port?: number } = {},
 ): Promise<MailCatcher> {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 50,
     onData(stream, { envelope }, done) {
-      simpleParser(stream).then((mail) => {
-        for (const { address } of envelope.rcptTo) onMail(address, mail);
-        done();
-      }, done);
+      simpleParser(stream)
+        .then((mail) => Promise.all(envelope.rcptTo.map(({ address }) => onMail(address, mail))))
+        .then(() => done(), done);
     },
+    ...options,
   });
   // A sender that dies in mid-message is not the catcher's problem.
   smtp.on('error', () => undefined);

@@ -22,3 +22,18 @@ CREATE TABLE outbox (
 );
 CREATE INDEX outbox_due ON outbox (priority, due_at) WHERE due_at IS NOT NULL;
 CREATE INDEX ON outbox (user_id) WHERE user_id IS NOT NULL;
+
+-- The photo sweep reads only the photos that are new, or that something has let go of.
+ALTER TABLE photos ADD may_be_unused boolean NOT NULL DEFAULT true;
+CREATE INDEX photos_to_sweep ON photos (created_at) WHERE may_be_unused;
+
+CREATE FUNCTION release_photo() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE photos SET may_be_unused = true WHERE id = OLD.photo_id;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER release_photo AFTER DELETE ON request_photos
+  FOR EACH ROW EXECUTE FUNCTION release_photo();
+CREATE TRIGGER release_photo AFTER DELETE OR UPDATE OF photo_id ON profiles
+  FOR EACH ROW WHEN (OLD.photo_id IS NOT NULL) EXECUTE FUNCTION release_photo();

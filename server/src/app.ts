@@ -1,6 +1,5 @@
 /** Assembles the HTTP and WebSocket app from its features. */
 import cors from '@fastify/cors';
-import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { TIME_HEADER } from '@racord/domain/connection';
 import { fastify, type FastifyInstance, LogController } from 'fastify';
@@ -15,6 +14,7 @@ import { sendError } from './platform/error-replies';
 import { Refusal } from './platform/errors';
 import { logCall, loggerOptions } from './platform/logging';
 import { OPENAPI } from './platform/openapi';
+import { limitRates } from './platform/rate-limits';
 import type { Services } from './platform/services';
 
 export async function buildApp(services: Services): Promise<FastifyInstance> {
@@ -56,10 +56,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     exposedHeaders: TIME_HEADER,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
   });
-  await app.register(rateLimit, {
-    global: false,
-    errorResponseBuilder: () => new Refusal('too_often'),
-  });
+  await limitRates(app);
   await app.register(swagger, OPENAPI);
 
   if (config.MIN_APP_VERSION) app.addHook('onRequest', refuseOldApps(config.MIN_APP_VERSION));

@@ -79,6 +79,22 @@ export type Config = z.output<typeof settings> & {
 
 export class SettingsError extends Error {}
 
+function inPlainWords(cause: unknown): string {
+  if (cause instanceof AggregateError) return cause.errors.map(inPlainWords).join('; ');
+  const message = cause instanceof Error ? cause.message : String(cause);
+  // pg says this only in terms of SASL.
+  return message.includes('client password must be')
+    ? 'PostgreSQL asks for a password, and none is given. Write postgres://user:password@host/database.'
+    : message;
+}
+
+/** Puts a failure at the start down to a setting. */
+export const blame =
+  (setting: keyof Config) =>
+  (cause: unknown): never => {
+    throw new SettingsError(`${setting} cannot be used: ${inPlainWords(cause)}`, { cause });
+  };
+
 export function readConfig(environment: Record<string, string | undefined>): Config {
   const given = Object.fromEntries(
     Object.entries(environment).flatMap(([name, value = '']) =>

@@ -5,7 +5,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { writeAlertMail } from './alert-mail/write-alert-mail';
 import { buildApp } from './app';
-import { SettingsError } from './config';
+import { blame } from './config';
 import { MailSender } from './mail/sender';
 import { migrate } from './migrate';
 import { Database } from './platform/database';
@@ -13,18 +13,15 @@ import { keepRunning } from './platform/keep-running';
 import type { Services } from './platform/services';
 import { runJobs } from './tasks';
 
-const blame = (setting: string) => (cause: unknown) => {
-  throw new SettingsError(`${setting} cannot be used: ${String(cause)}`, { cause });
-};
-
 export async function createServer(given: Omit<Services, 'db'>): Promise<FastifyInstance> {
   const { DATABASE_URL, PHOTO_DIR } = given.config;
   await mkdir(PHOTO_DIR, { recursive: true }).catch(blame('PHOTO_DIR'));
   await migrate(DATABASE_URL).catch(blame('DATABASE_URL'));
 
   // Calls get a pool of their own, so that no backlog of jobs or mail makes them wait.
-  const callsDb = new Database(DATABASE_URL, { connections: 10, timeoutMs: 4000 });
-  const jobsDb = new Database(DATABASE_URL, { connections: 7, timeoutMs: 60_000 });
+  // With the 5 for searches and the one that listens, that is 20: PgBouncer's default pool.
+  const callsDb = new Database(DATABASE_URL, { connections: 9, timeoutMs: 4000 });
+  const jobsDb = new Database(DATABASE_URL, { connections: 5, timeoutMs: 60_000 });
   const app = await buildApp({ ...given, db: callsDb });
   const stopJobs = keepRunning(
     (stopping) => runJobs({ ...given, db: jobsDb }, app.log, stopping),

@@ -14,12 +14,13 @@ import { announceQueue } from './moderation/announce-queue';
 import { removeOldDecisions } from './moderation/reports';
 import { sweepPhotos } from './photos/sweep-photos';
 import { removeOldUses } from './platform/allowances';
-import type { JobPayloads } from './platform/jobs';
+import { type JobPayloads, removeDeadJobs } from './platform/jobs';
 import type { Bounce } from './platform/mail';
 import { scopeOf, type Services } from './platform/services';
+import { remindBeforeLapse } from './publishing/reminders';
 import { expireRequests, followUpRequests } from './requests/timed-actions';
 
-/** The priority keeps these ahead of mail, which a hanging mail server can pile up. */
+/** The priority keeps these ahead of the jobs that a burst of posts adds. */
 const CRONTAB = `
   * * * * * queue_alert_mail ?jobKey=queue_alert_mail&priority=-2
   * * * * * queue_unsent_codes ?jobKey=queue_unsent_codes&priority=-2
@@ -27,6 +28,7 @@ const CRONTAB = `
   * * * * * follow_up_requests ?jobKey=follow_up_requests&priority=-2
   * * * * * welcome_back ?jobKey=welcome_back&priority=-2
   * * * * * announce_queue ?jobKey=announce_queue&priority=-2
+  * * * * * remind_before_lapse ?jobKey=remind_before_lapse
   30 1 * * * tidy_up ?fill=1d
 `;
 
@@ -37,13 +39,14 @@ export function createTasks(services: Services, log: FastifyBaseLogger): Tasks {
   const report = (bounce?: Bounce): void => {
     if (bounce) log.warn(bounce, 'mail was refused for good');
   };
-  return {
+  const tasks: Tasks = {
     mail_code: ({ codeId }) => mailCode(scopeOf(services), mailer, codeId).then(report),
     queue_unsent_codes: () => queueUnsentCodes(scopeOf(services)),
     queue_alert_mail: ({ batch }) => queueAlertMail(scopeOf(services), batch),
     expire_requests: () => expireRequests(scopeOf(services)),
     follow_up_requests: () => followUpRequests(scopeOf(services)),
     welcome_back: () => welcomeBack(scopeOf(services)),
+    remind_before_lapse: () => remindBeforeLapse(scopeOf(services)),
     remove_ownerless_photos: () => sweepPhotos(scopeOf(services), 'ownerless'),
     announce_queue: () => announceQueue(scopeOf(services)),
     tidy_up: async () => {
@@ -53,9 +56,11 @@ export function createTasks(services: Services, log: FastifyBaseLogger): Tasks {
       await removeOldAlerts(scope);
       await removeSettledMail(scope);
       await removeOldDecisions(scope);
+      await removeDeadJobs(scope, Object.keys(tasks));
       await sweepPhotos(scope, 'abandoned');
     },
   };
+  return tasks;
 }
 
 /** Settles when `stopping` aborts, or when the runner gives up because it lost the database. */
@@ -68,7 +73,8 @@ export async function runJobs(
     pgPool: services.db.pool,
     taskList: createTasks(services, log) as TaskList,
     crontab: CRONTAB,
-    concurrency: 5,
+    // Of the pool's five connections, one listens for new jobs and one is left for mail.
+    concurrency: 3,
     pollInterval: 500,
     noHandleSignals: true,
     // Unbatched, a failure to record a job's result is an unhandled rejection that ends the process.

@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 
-import { requestBody, times } from '../support/api';
-import { CLUJ, northOf } from '../support/places';
+import { idsOf, requestBody, times } from '../support/api';
+import { holdLock } from '../support/locks';
+import { CLUJ, hoursFromNow, northOf } from '../support/places';
 import { serverForTests } from '../support/server';
 import { eventually } from '../support/surroundings';
 
@@ -10,13 +11,7 @@ const server = await serverForTests({
   OPERATOR_NAME: 'Exemplu <SRL>',
 });
 
-async function confirmed(made) {
-  const user = await made;
-  await server.confirm(user);
-  return user;
-}
-
-const { letMailGoOut } = server;
+const { confirmed, letMailGoOut } = server;
 
 test('only someone whose alert was neither shown nor read, at a confirmed and subscribed address, gets mail', async () => {
   const [closedApp, shown, read, unsubscribed] = await times(4, () =>
@@ -149,4 +144,94 @@ test('an unsubscribe link that no longer belongs to anyone shows a page', async 
   const { status, body } = await server.guest.call('GET', `/unsubscribe/${crypto.randomUUID()}`);
   expect(status).toBe(404);
   expect(body).toContain('This link is no longer valid.');
+});
+
+test('an urgent request says so, with its village, first words and photo count, and never whom to call', async () => {
+  const installer = await confirmed(server.installer());
+  const client = await server.client();
+  const request = await client.postRequest({
+    urgent: true,
+    locality: 'Făget',
+    description: `Curge apă\nsub chiuvetă. ${'Tot curge. '.repeat(30)}Sfârșit.`,
+    photoIds: idsOf(await times(2, () => client.upload())),
+    contactName: 'Mătușa Veta',
+    contactPhone: '+39 312 345 6789',
+  });
+  await letMailGoOut();
+  const { id: applicationId } = await installer.apply(request);
+  await client.post(`/requests/${request.id}/accept`, { applicationId });
+  await letMailGoOut();
+
+  const [posted, accepted] = server.alertMails(installer);
+  expect(posted.subject).toBe('Urgent · Cerere nouă în zona ta: Țeavă spartă în baie');
+  expect(accepted.subject).toMatch(/^Urgent · Oferta ta a fost acceptată/);
+  for (const body of [posted.text, posted.html])
+    for (const part of ['Făget', 'Curge apă sub chiuvetă. Tot curge.', '2 fotografii'])
+      expect(body).toContain(part);
+  for (const { text, html } of [posted, accepted])
+    expect(text + html).not.toMatch(/Sfârșit|Veta|312 ?345|722 ?123|Ascunsă/);
+});
+
+test("an application's mail has the name, price and rating", async () => {
+  const rated = await server.installer({ displayName: 'Dan Pop' });
+  await server.rate(rated, [5, 4]);
+  const client = await confirmed(server.client());
+  const request = await client.postRequest();
+  await rated.apply(request, { priceEstimateRon: 1350 });
+  await (await server.installer({ displayName: 'Ion Nou' })).apply(request);
+  await letMailGoOut();
+  const [{ text }] = server.alertMails(client);
+  expect(text).toMatch(/Dan Pop · 1\.350 lei · ★ 4,50? \(2 recenzii\)/);
+  expect(text).toContain('Ion Nou · fără preț estimat · încă fără recenzii');
+});
+
+test('no link or domain name that a user wrote is mailed', async () => {
+  const installer = await confirmed(server.installer({ displayName: 'Ion de la capcana.ro' }));
+  const client = await confirmed(server.client());
+  const request = await client.postRequest({
+    title: 'Avans pe capcana.com',
+    description: 'Intră pe https://capcana.example/card și plătește',
+    locality: 'www.capcana.ro',
+  });
+  await letMailGoOut();
+  await installer.apply(request);
+  await letMailGoOut();
+  const mails = [installer, client].flatMap(server.alertMails);
+  expect(mails).toHaveLength(2);
+  expect(mails[0].text).toContain('Intră pe […] și plătește');
+  for (const { subject, text, html } of mails)
+    expect(subject + text + html).not.toContain('capcana');
+});
+
+test('an applicant whose request expired is not told that someone else was chosen', async () => {
+  const installer = await confirmed(server.installer());
+  await installer.apply(await (await server.client()).postRequest({ urgent: true }));
+  server.setTime(hoursFromNow(6));
+  await server.runJob('expire_requests');
+  await letMailGoOut();
+  expect(server.alertMails(installer)).toMatchObject([
+    { subject: 'Cererea a expirat: Țeavă spartă în baie' },
+  ]);
+});
+
+test('"Mark all as read" and the mail job take their locks in one order', async () => {
+  const installer = await confirmed(server.installer());
+  const client = await server.client();
+  await times(8, () => client.postRequest());
+  const ids = idsOf(await installer.alerts()).sort();
+  const held = await holdLock(server, 'SELECT FROM notifications WHERE id = $1 FOR UPDATE', [
+    ids[0],
+  ]);
+  server.setTime(hoursFromNow(2));
+  const both = Promise.all([
+    installer.post('/notifications/read'),
+    server.runJob('queue_alert_mail'),
+  ]);
+  await held.waitedForBy(2);
+
+  // Both wait for the first row, and neither has taken a later one.
+  expect(await server.query('SELECT FROM notifications FOR UPDATE SKIP LOCKED')).toHaveLength(7);
+  await held.release();
+  await both;
+  expect((await installer.get('/notifications')).unreadCount).toBe(0);
 });

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { rename, rm, writeFile } from 'node:fs/promises';
-import { setTimeout as sleep } from 'node:timers/promises';
 
 import { afterAll, expect, test } from 'vitest';
 
-import { createClient } from '../../server/src/platform/database';
 import { caller, fileForm, people, picture, requestBody, times, withQuery } from '../support/api';
+import { holdLock } from '../support/locks';
 import { startServerProcess } from '../support/server-process';
 import { signedInSocket } from '../support/socket';
 import { eventually, startSurroundings } from '../support/surroundings';
@@ -152,6 +151,28 @@ test(
   ROUNDS * 180_000,
 );
 
+test('a server killed between storing a request and alerting leaves neither, and the retry posts once', async () => {
+  const installer = await accounts.installer({ categories: ['water'] });
+  const client = await accounts.client();
+  const post = ({ url }) =>
+    caller(url, client.token).post('/requests', requestBody({ category: 'water' }), {
+      'idempotency-key': client.id,
+    });
+  const held = await holdLock(around, 'SELECT FROM profiles WHERE id = $1 FOR UPDATE', [
+    installer.id,
+  ]);
+  const lost = post(servers[0]).catch(() => 'lost');
+  await held.waitedForBy(1);
+  await servers[0].stop('SIGKILL');
+  const retried = post(servers[1]);
+  await held.waitedForBy(2);
+  await held.release();
+
+  expect([await lost, (await retried).notifiedCount]).toEqual(['lost', 1]);
+  expect((await client.get('/requests/mine')).items).toHaveLength(1);
+  expect(await installer.alerts()).toHaveLength(1);
+});
+
 test('logs hold no token, code, password, address or coordinates', async () => {
   const client = await accounts.client();
   const code = await around.nextCode(client.email);
@@ -178,23 +199,13 @@ test('logs hold no token, code, password, address or coordinates', async () => {
 
 test('SIGTERM finishes the calls in flight', async () => {
   const client = await accounts.client();
-  const blocker = createClient(around.settings.DATABASE_URL);
-  await blocker.connect();
-  await blocker.query('BEGIN');
-  await blocker.query('SELECT FROM profiles WHERE id = $1 FOR UPDATE', [client.id]);
+  const held = await holdLock(around, 'SELECT FROM profiles WHERE id = $1 FOR UPDATE', [client.id]);
   const inFlight = client.call('POST', '/requests', requestBody());
-  await eventually(
-    async () =>
-      (
-        await around.query(
-          `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'transactionid' AND query LIKE '%phone%'`,
-        )
-      ).length,
-  );
+  await held.waitedForBy(1);
 
   const exit = servers[1].stop('SIGTERM');
-  await sleep(200);
-  await blocker.end();
+  await servers[1].turnsCallsAway();
+  await held.release();
   expect((await inFlight).status).toBe(201);
   expect(await exit).toBe(0);
 });

@@ -20,18 +20,22 @@ export async function startServerProcess(settings, port?) {
   port ??= await getPort({ host: '127.0.0.1' });
   const url = `http://127.0.0.1:${port}`;
   const { child, output, exit } = spawnServer({ ...settings, PORT: String(port), PUBLIC_URL: url });
-  await eventually(() => {
-    if (child.exitCode !== null) throw new Error(output());
-    return fetch(`${url}/health`).then(
+  const isHealthy = () =>
+    fetch(`${url}/health`).then(
       ({ ok }) => ok,
       () => false,
     );
+  await eventually(() => {
+    if (child.exitCode !== null) throw new Error(output());
+    return isHealthy();
   });
   return {
     url,
     port,
     pid: child.pid,
     output,
+    /** Settles once its shutdown has begun. */
+    turnsCallsAway: () => eventually(async () => !(await isHealthy())),
     stop(signal = 'SIGTERM') {
       child.kill(signal);
       return exit;

@@ -3,6 +3,7 @@ import { afterAll, beforeEach } from 'vitest';
 import { readConfig } from '../../server/src/config';
 import { Database } from '../../server/src/platform/database';
 import { smtpMailer } from '../../server/src/platform/mail';
+import { scopeOf } from '../../server/src/platform/services';
 import { createServer } from '../../server/src/server';
 import { createTasks } from '../../server/src/tasks';
 import { people } from './api';
@@ -21,9 +22,12 @@ export async function serverForTests(settings = {}) {
   const app = await createServer(given);
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   const db = new Database(config.DATABASE_URL, { connections: 2, timeoutMs: 30_000 });
+  const confirm = async (user) =>
+    user.post('/auth/email/confirm', { code: await around.nextCode(user.email) });
 
   beforeEach(async () => {
     fixedTime = undefined;
+    around.relay.follow();
     await around.empty();
   });
   afterAll(async () => {
@@ -37,10 +41,15 @@ export async function serverForTests(settings = {}) {
     ...people(url),
     url,
     setTime: (time) => void (fixedTime = time),
+    /** A call that skips the network, for sending thousands. */
+    inject: (call) => app.inject(call),
+    /** For calling the server's functions directly. */
+    scope: () => scopeOf({ ...given, db }),
     /** Runs a timed job now. */
     runJob: (name) => createTasks({ ...given, db }, app.log)[name]({}),
-    confirm: async (user) =>
-      user.post('/auth/email/confirm', { code: await around.nextCode(user.email) }),
+    confirm,
+    /** The account that is being made, once its address is confirmed. */
+    confirmed: (made) => made.then(confirm).then(() => made),
     /** Follows a link that the server gave out. */
     follow: (link, init?) => fetch(link.replace(config.PUBLIC_URL, url), init),
   };

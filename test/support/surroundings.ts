@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { createThrowAwayDatabase, runOnce } from '../../dev/server/databases';
-import { startMailCatcher } from '../../dev/server/mail-catcher';
+import { startRelay } from './relay';
 
 /** Waits for `find` to give something. */
 export async function eventually(find) {
@@ -25,9 +25,8 @@ export async function startSurroundings() {
     `DO $$ BEGIN EXECUTE format('ALTER DATABASE %I SET timezone = ''Asia/Tokyo''', current_database()); END $$`,
   );
   const photoDir = await mkdtemp(join(tmpdir(), 'racord-photos-'));
-  const inbox = [];
-  const receive = (to, mail) => inbox.push({ ...mail, to });
-  let smtp = await startMailCatcher(receive);
+  const relay = await startRelay();
+  const { inbox } = relay;
   const codeIn = (mail) => /^\d{6}$/m.exec(mail.text)?.[0];
   const endWaits = () =>
     query(`
@@ -39,10 +38,11 @@ export async function startSurroundings() {
     query,
     photoDir,
     inbox,
+    relay,
     settings: {
       DATABASE_URL: database.url,
       PUBLIC_URL: 'https://racord.example',
-      SMTP_URL: smtp.url,
+      SMTP_URL: relay.url,
       MAIL_FROM: 'Racord <alerte@racord.example>',
       PHOTO_DIR: photoDir,
       LOG_LEVEL: 'error',
@@ -68,12 +68,10 @@ export async function startSurroundings() {
     /** Retried, since a job that is still running can deadlock with it. */
     empty: () =>
       eventually(() => query('TRUNCATE profiles, allowances CASCADE').catch(() => undefined)),
-    stopSmtp: () => smtp.stop(),
-    async startSmtp() {
-      smtp = await startMailCatcher(receive, smtp.port);
-    },
+    stopSmtp: relay.stop,
+    startSmtp: relay.start,
     async stop() {
-      await smtp.stop();
+      await relay.stop();
       await database.drop();
       await rm(photoDir, { recursive: true, force: true });
     },

@@ -4,7 +4,7 @@ import tlds from 'tlds' with { type: 'json' };
 
 const LEFT_OUT = '[…]';
 
-const linkify = new LinkifyIt({ fuzzyLink: true, fuzzyIP: true, urlAuth: true, tlds });
+const linkify = new LinkifyIt({ fuzzyLink: true, fuzzyIP: true, tlds });
 
 /** "baie.Nu" is a missing space, though .nu is a domain ending too. */
 const RUN_ON_SENTENCE = /^\p{L}+\.\p{Lu}\p{Ll}+$/u;
@@ -15,7 +15,8 @@ const LINK_SHAPE = /:\/\/|www\.|\.\p{L}{2,}\/./iu;
 const DOT_INSIDE_WORD = /(?<=[^.])\.(?=[\p{L}\p{So}]{2})/gu;
 
 function isLink(word: string): boolean {
-  const matches = linkify.match(word) ?? [];
+  // The library misses a name that is glued to punctuation, as in "aici:example.ro".
+  const matches = linkify.match(word.replace(/[^\p{L}\p{M}\p{N}.@-]/gu, ' ')) ?? [];
   return LINK_SHAPE.test(word) || matches.some(({ raw }) => !RUN_ON_SENTENCE.test(raw));
 }
 

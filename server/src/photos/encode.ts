@@ -2,10 +2,10 @@
 import { LIMITS } from '@racord/domain/limits';
 import sharp, { type Sharp } from 'sharp';
 
-import type { PhotoSize } from './urls';
 import { Refusal } from '../platform/errors';
+import { isTooCostly } from './decoding-cost';
+import type { PhotoSize } from './urls';
 
-const MAX_PIXELS = 50_000_000;
 const THUMBNAIL_PX = 400;
 const QUALITIES = [82, 65, 45, 25, 10];
 
@@ -26,9 +26,9 @@ function unusable(cause: unknown): never {
 
 async function decode(upload: Buffer): Promise<Sharp> {
   if (upload.length === 0) throw new Refusal('unusable_image');
-  const image = sharp(upload, { autoOrient: true, limitInputPixels: false });
-  const { width, height } = await image.metadata().catch(unusable);
-  if (width * height > MAX_PIXELS) throw new Refusal('too_large');
+  // Some phones write JPEGs that decode well, but with a warning. A cut-off file still fails.
+  const image = sharp(upload, { autoOrient: true, limitInputPixels: false, failOn: 'error' });
+  if (isTooCostly(upload, await image.metadata().catch(unusable))) throw new Refusal('too_large');
   const { data, info } = await fitted(image, LIMITS.photoEdgePx)
     .flatten({ background: 'white' })
     .raw()

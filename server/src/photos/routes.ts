@@ -3,11 +3,11 @@ import files from '@fastify/static';
 import { photo } from '@racord/domain/schemas/photos';
 import type { FastifyError, FastifyRequest } from 'fastify';
 
-import { storePhoto } from './store-photo';
-import { PHOTOS_PREFIX } from './urls';
 import { refund, spend } from '../platform/allowances';
 import { isOutage, Refusal } from '../platform/errors';
 import { PUBLIC, type Routes } from '../platform/routes';
+import { storePhoto } from './store-photo';
+import { PHOTOS_PREFIX } from './urls';
 
 const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 /** Room for a form's boundaries, headers and fields. */
@@ -50,7 +50,8 @@ export const photoRoutes: Routes = async (app, { config }) => {
         reply.code(201);
         return stored;
       } catch (error) {
-        if (isOutage(error)) await refund(scope, 'upload', caller.id);
+        const wasTurnedAway = error instanceof Refusal && error.code === 'too_often';
+        if (wasTurnedAway || isOutage(error)) await refund(scope, 'upload', caller.id);
         throw error;
       }
     },

@@ -113,14 +113,19 @@ interface PoolLimits {
 function createPool(connectionString: string, limits: PoolLimits, bitmaps: 'on' | 'off'): Pool {
   return new Pool({
     connectionString,
-    options: `-c jit=off -c enable_bitmapscan=${bitmaps}`,
+    // Not as startup parameters, which a pooler such as PgBouncer refuses.
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits it.
+    onConnect: (client) =>
+      client.query(`
+        SET jit = off;
+        SET enable_bitmapscan = ${bitmaps};
+        SET statement_timeout = ${limits.timeoutMs};
+        SET idle_in_transaction_session_timeout = ${limits.timeoutMs * 2}`),
     max: limits.connections,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idleTimeoutMillis: 300_000,
     keepAlive: true,
-    statement_timeout: limits.timeoutMs,
     query_timeout: limits.timeoutMs + 500,
-    idle_in_transaction_session_timeout: limits.timeoutMs * 2,
   })
     .on('error', ignore)
     .on('connect', (client) => client.on('error', ignore));

@@ -16,6 +16,7 @@ export interface JobPayloads {
   expire_requests: object;
   follow_up_requests: object;
   welcome_back: object;
+  remind_before_lapse: object;
   remove_ownerless_photos: object;
   announce_queue: object;
   tidy_up: object;
@@ -39,4 +40,13 @@ export function addJob<Name extends keyof JobPayloads>(
     SELECT FROM graphile_worker.add_job(${name}, ${JSON.stringify(payload)},
       run_at := now() + make_interval(secs := ${delaySeconds}), job_key := ${key},
       priority := ${urgent ? -1 : 0})`);
+}
+
+/** After a week: jobs that have used up their tries, or that no task of this release would run. */
+export function removeDeadJobs({ db, now }: Scope, tasks: string[]): Promise<void> {
+  return db.run(sql`
+    SELECT FROM graphile_worker.complete_jobs(ARRAY(
+      SELECT id FROM graphile_worker.jobs
+      WHERE (attempts >= max_attempts OR task_identifier <> ALL (${tasks}))
+        AND updated_at + interval '168 hours' < ${now}))`);
 }

@@ -39,7 +39,8 @@ const IDLE_TIMEOUT_MS = 20_000;
 export function smtpMailer({ SMTP_URL, SMTP_CONNECTIONS, MAIL_FROM, PUBLIC_URL }: Config): Mailer {
   const transport = createTransport({
     url: SMTP_URL,
-    requireTLS: !isLoopback(SMTP_URL),
+    // A relay on this machine tends to offer a self-signed certificate, and needs none.
+    ...(isLoopback(SMTP_URL) ? { tls: { rejectUnauthorized: false } } : { requireTLS: true }),
     pool: true,
     maxConnections: SMTP_CONNECTIONS,
     // Once, for a reused connection that the relay closed before it saw the mail.

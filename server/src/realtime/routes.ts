@@ -1,15 +1,17 @@
 import websocket from '@fastify/websocket';
 import { HEARTBEAT_MS } from '@racord/domain/connection';
 
+import { keepRunning } from '../platform/keep-running';
+import { PUBLIC, type Routes } from '../platform/routes';
+import { scopeOf } from '../platform/services';
 import { admit } from './admit';
 import { beat } from './heartbeat';
 import { type Change, listenForChanges } from './listener';
 import { catchUp, relay } from './relay';
 import { SocketIndex } from './sockets';
-import { keepRunning } from '../platform/keep-running';
-import { PUBLIC, type Routes } from '../platform/routes';
-import { scopeOf } from '../platform/services';
+import { webSocketUpgrades } from './upgrades';
 
+const PATH = '/ws';
 const MAX_FRAME_BYTES = 4096;
 
 export const realtimeRoutes: Routes = async (app, services) => {
@@ -41,8 +43,11 @@ export const realtimeRoutes: Routes = async (app, services) => {
     await relaying;
   });
 
-  await app.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES } });
-  app.get('/ws', { config: PUBLIC, websocket: true }, (socket, { scope }) =>
+  const server = webSocketUpgrades(app.server, PATH);
+  await app.register(websocket, { options: { server, maxPayload: MAX_FRAME_BYTES } });
+  // The plugin leaves the connection open when an earlier hook, such as the rate limit, refuses it.
+  app.addHook('onResponse', async (request) => void request.socket.destroy());
+  app.get(PATH, { config: PUBLIC, websocket: true }, (socket, { scope }) =>
     admit(scope, sockets, socket),
   );
 };
