@@ -8,7 +8,10 @@ export const subject = z.enum(['request', 'application', 'installer', 'review'])
 export type Subject = z.output<typeof subject>;
 
 /** The rules of the terms. A reporter names one, and so does a removal or a suspension. */
-export const ground = z.enum(['spam', 'fraud', 'abuse', 'illegal', 'personal_data', 'other']);
+export const ground = z.enum(
+  ['spam', 'fraud', 'abuse', 'illegal', 'personal_data', 'other'],
+  'no_reason',
+);
 export type Ground = z.output<typeof ground>;
 
 /** Something that a person wrote. */
