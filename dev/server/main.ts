@@ -4,22 +4,21 @@ import { networkInterfaces } from 'node:os';
 import closeWithGrace from 'close-with-grace';
 import getPort from 'get-port';
 
+import { blame, readConfig, SettingsError } from '../../server/src/config';
+import { Database } from '../../server/src/platform/database';
+import { smtpMailer } from '../../server/src/platform/mail';
+import { createServer } from '../../server/src/server';
 import { createDatabaseIfMissing, databaseUrl } from './databases';
 import { runExpo } from './expo';
 import { startMailCatcher } from './mail-catcher';
 import { fillIfEmpty } from './sample-data';
 import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from './sample-people';
-import { readConfig, SettingsError } from '../../server/src/config';
-import { Database } from '../../server/src/platform/database';
-import { smtpMailer } from '../../server/src/platform/mail';
-import { createServer } from '../../server/src/server';
 
 const forPhone = process.argv.includes('--phone');
 
 function explainAndExit(error: unknown): never {
-  const reasons = (error instanceof AggregateError ? error.errors : [error]) as Error[];
-  const subject = error instanceof SettingsError ? '' : 'PostgreSQL cannot be used: ';
-  console.error(`${subject}${reasons.map(({ message }) => message).join('; ')}
+  if (!(error instanceof SettingsError)) throw error;
+  console.error(`${error.message}
 Set DATABASE_URL to a running server and a role that may create databases, for example
   DATABASE_URL=postgres://user:password@127.0.0.1:5432/racord_dev`);
   process.exit(1);
@@ -32,7 +31,7 @@ function lanAddress(): string {
   return process.env.HOST ?? found?.address ?? '127.0.0.1';
 }
 
-await createDatabaseIfMissing().catch(explainAndExit);
+await createDatabaseIfMissing().catch(blame('DATABASE_URL')).catch(explainAndExit);
 
 const host = forPhone ? lanAddress() : '127.0.0.1';
 const port = await getPort({ port: 3000 });
