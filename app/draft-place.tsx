@@ -8,23 +8,20 @@ import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form';
 import { ActionRow, RowGroup } from '@/components/ui/rows';
 import { useDraftStep } from '@/hooks/use-draft-step';
-import { useLocate } from '@/hooks/use-locate';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useWords } from '@/hooks/use-words';
 import { useOwnRequests } from '@/lib/api/requests';
 import { addressField } from '@/lib/draft/steps';
-import { fullAddress, pinAt, pinOf } from '@/lib/places';
+import { fullAddress, pinOf } from '@/lib/places';
 
 export default function DraftPlaceScreen(): ReactNode {
   const { t } = useWords();
   const { draft, change, next } = useDraftStep();
   const previous = useOwnRequests().data?.find(({ id }) => id !== draft.editing);
-  const locator = useLocate((position) => change({ pin: pinAt(position) }));
   const { control, whenValid } = useSchemaForm(addressField, { address: draft.address }, change);
   const [tried, setTried] = useState(false);
 
   function moveOn(): void {
-    locator.cancel();
     next();
   }
 
@@ -51,12 +48,7 @@ export default function DraftPlaceScreen(): ReactNode {
           />
         </RowGroup>
       )}
-      <LocationFields
-        pin={draft.pin}
-        locator={locator}
-        showProblem={tried}
-        onChange={(pin) => change({ pin })}
-      />
+      <LocationFields pin={draft.pin} showProblem={tried} onChange={(pin) => change({ pin })} />
       <FormField
         control={control}
         name="address"

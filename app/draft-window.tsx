@@ -23,6 +23,7 @@ import { tones } from '@/lib/theme/colors';
 const ICONS: Record<WindowPreset, IconName> = {
   asap: 'run-fast',
   tomorrow: 'weather-sunset-up',
+  flexible: 'calendar-month-outline',
   thisWeek: 'calendar-week-outline',
 };
 
@@ -66,13 +67,13 @@ export default function DraftWindowScreen(): ReactNode {
       </Column>
       <SectionTitle title={t('draft.window.custom')} />
       <MomentField
-        label={t('draft.window.from')}
+        edge="start"
         value={window.windowStart}
         now={now}
         onChange={(windowStart) => adjust({ windowStart })}
       />
       <MomentField
-        label={t('draft.window.until')}
+        edge="end"
         value={window.windowEnd}
         now={now}
         problem={problem}

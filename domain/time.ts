@@ -11,6 +11,12 @@ export function toInstant(time: DateTime): string {
   return time.toJSDate().toISOString();
 }
 
+export const isMidnight = ({ hour, minute }: DateTime): boolean => hour === 0 && minute === 0;
+
+/** The clock of the machine that this runs on shows another hour than Bucharest's. */
+export const isInOtherZone = (now: Date): boolean =>
+  inBucharest(now).offset !== -now.getTimezoneOffset();
+
 /** The weekday (0 is Sunday) and minute of the day that a clock in Bucharest shows. */
 export function wallClock(now: Date): { weekday: number; minute: number } {
   const { weekday, hour, minute } = inBucharest(now);

@@ -1,8 +1,9 @@
 /** Pins and places as screens need them. */
 import type { Point } from '@racord/domain/geo';
-import { suggestPlace } from '@racord/domain/places/nearest';
+import { movePin, type NamedPin } from '@racord/domain/places/moved-pin';
 import { countyName } from '@racord/domain/places/register';
 import type { Pin } from '@racord/domain/schemas/location';
+import { placeName } from '@racord/domain/wording/format';
 import { z } from 'zod';
 
 export const ROMANIA = { centre: { lat: 45.9, lng: 25 }, radiusKm: 330 };
@@ -17,17 +18,15 @@ export const savedPin = z.object({
 
 export const pinOf = ({ lat, lng, countyCode, city }: Pin): Pin => ({ lat, lng, countyCode, city });
 
-/** A point with the county and city that it most likely belongs to. */
-export const pinAt = ({ lat, lng }: Point): Pin =>
-  pinOf({ ...suggestPlace({ lat, lng }), lat, lng });
+export const pinAt = (point: Point): NamedPin => movePin(undefined, point);
 
-/** "Florești, Cluj", but just "Brașov". */
-export function cityLabel({ city, countyCode }: Pick<Pin, 'city' | 'countyCode'>): string {
-  return [...new Set([city, countyName(countyCode)])].join(', ');
+interface Named extends Pick<Pin, 'city' | 'countyCode'> {
+  locality?: string | null;
 }
 
-export function fullAddress(
-  place: Pick<Pin, 'city' | 'countyCode'> & { address?: string },
-): string {
-  return [place.address, cityLabel(place)].filter(Boolean).join(', ');
-}
+/** "Luna de Sus, Florești, Cluj", but just "Brașov". */
+export const cityLabel = ({ locality, city, countyCode }: Named): string =>
+  placeName(locality, city, countyName(countyCode));
+
+export const fullAddress = (place: Named & { address?: string }): string =>
+  placeName(place.address, cityLabel(place));

@@ -1,4 +1,4 @@
-import { inBucharest, toInstant } from '@racord/domain/time';
+import { inBucharest, isMidnight, toInstant } from '@racord/domain/time';
 import type { DateTime } from 'luxon';
 import { type ReactNode, useState } from 'react';
 
@@ -8,22 +8,27 @@ import { Row } from '@/components/ui/layout';
 import { useWords } from '@/hooks/use-words';
 
 interface Props {
-  label: string;
+  edge: 'start' | 'end';
   value: string;
   now: Date;
   problem?: string;
   onChange: (instant: string) => void;
 }
 
-/** A day and an hour, in Bucharest time. */
-export function MomentField({ label, value, now, problem, onChange }: Props): ReactNode {
+/** The day and hour at which a window starts or ends, in Bucharest time. */
+export function MomentField({ edge, value, now, problem, onChange }: Props): ReactNode {
   const { t, format } = useWords();
   const [open, setOpen] = useState<'day' | 'hour'>();
+  const label = t(`draft.window.${edge}`);
+  const shown = format[edge](value, now);
   const invalid = problem !== undefined;
+  // The pickers know no 24:00, so for an end their 00:00 stands for the close of the day shown.
+  const acrossMidnight = (time: DateTime, days: number): DateTime =>
+    edge === 'end' && isMidnight(time) ? time.plus({ days }) : time;
   const picker = {
     label,
-    value: inBucharest(value),
-    onPick: (picked: DateTime) => onChange(toInstant(picked)),
+    value: acrossMidnight(inBucharest(value), -1),
+    onPick: (picked: DateTime) => onChange(toInstant(acrossMidnight(picked, 1))),
     onClose: () => setOpen(undefined),
   };
   return (
@@ -32,14 +37,14 @@ export function MomentField({ label, value, now, problem, onChange }: Props): Re
         <Select
           icon="calendar-blank-outline"
           label={t('draft.window.dayOf', { label })}
-          value={format.shortDay(value)}
+          value={shown.day}
           invalid={invalid}
           onPress={() => setOpen('day')}
         />
         <Select
           icon="clock-outline"
           label={t('draft.window.hourOf', { label })}
-          value={format.hour(value)}
+          value={shown.hour}
           invalid={invalid}
           onPress={() => setOpen('hour')}
         />

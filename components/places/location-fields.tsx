@@ -1,61 +1,85 @@
-import type { Point } from '@racord/domain/geo';
-import { type Pin, pinInput } from '@racord/domain/schemas/location';
-import { type ReactNode, useState } from 'react';
+import { movePin, type NamedPin } from '@racord/domain/places/moved-pin';
+import { pinInput } from '@racord/domain/schemas/location';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Field, Select } from '@/components/ui/field';
 import { Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { useDevice } from '@/context/DeviceContext';
-import type { Locator } from '@/hooks/use-locate';
+import { useLocate } from '@/hooks/use-locate';
 import { useWords } from '@/hooks/use-words';
-import { cityLabel, pinAt, pinOf } from '@/lib/places';
+import type { Position } from '@/lib/device/location';
+import { cityLabel, pinOf } from '@/lib/places';
 import { useOrigin } from '@/lib/search/state';
 
 import { AreaMap } from './area-map';
 import { PinMap } from './pin-map';
 import { PlacePicker } from './place-picker';
 
+/** A position that may be further off than this could be another street, or another village. */
+const TRUSTED_ACCURACY_M = 200;
+
 interface Props {
-  pin: Pin | undefined;
+  pin: NamedPin | undefined;
   radiusKm?: number;
-  locator: Locator;
   /** Set once the person has tried to go on. */
   showProblem: boolean;
-  onChange: (pin: Pin) => void;
+  onChange: (pin: NamedPin) => void;
 }
 
+const isAt = (pin: NamedPin | undefined, other: NamedPin | undefined): boolean =>
+  pin?.lat === other?.lat && pin?.lng === other?.lng;
+
 /** Three ways to the same pin, so that one is left when location or the map does not work. */
-export function LocationFields({
-  pin,
-  radiusKm,
-  locator,
-  showProblem,
-  onChange,
-}: Props): ReactNode {
-  const { t } = useWords();
+export function LocationFields({ pin, radiusKm, showProblem, onChange }: Props): ReactNode {
+  const { t, format } = useWords();
   const { Map } = useDevice();
+  const navigation = useNavigation();
   const origin = useOrigin();
   const [open, setOpen] = useState<'picker' | 'map'>();
+  /** A position that becomes the pin only once the person has checked it. */
+  const [rough, setRough] = useState<Position>();
   /** Where the pin was before a city moved it, for someone who only meant to correct the city. */
-  const [move, setMove] = useState<{ from: Pin; to: Pin }>();
+  const [move, setMove] = useState<{ from: NamedPin; to: NamedPin }>();
   const problem = showProblem ? pinInput.safeParse(pin).error?.issues[0]?.message : undefined;
-  const close = (): void => setOpen(undefined);
 
-  function place(next: Pin): void {
+  const locator = useLocate(
+    (position) => {
+      if (position.accuracyM <= TRUSTED_ACCURACY_M) onChange(movePin(pin, position));
+      else {
+        setRough(position);
+        setOpen(Map ? 'map' : 'picker');
+      }
+    },
+    undefined,
+    { precise: true },
+  );
+  // A position that comes after the person has gone on must not move their pin.
+  useEffect(() => navigation.addListener('blur', locator.cancel), [navigation, locator.cancel]);
+
+  function show(overlay: typeof open): void {
     locator.cancel();
-    onChange(next);
+    setRough(undefined);
+    setOpen(overlay);
   }
 
-  function moveToCity(city: Pin): void {
-    const to = pinOf(city);
-    const wasExact = pin && pin !== move?.to;
+  function moveToCity(city: NamedPin): void {
+    const to = { ...pinOf(city), locality: city.locality };
+    const wasExact = pin && !isAt(pin, move?.to);
     setMove({ to, from: wasExact ? { ...to, lat: pin.lat, lng: pin.lng } : to });
-    place(to);
+    onChange(to);
   }
 
+  const close = (): void => show(undefined);
   const canUndoMove =
-    move && move.to === pin && move.from !== pin && pinInput.safeParse(move.from).success;
+    move && isAt(pin, move.to) && !isAt(pin, move.from) && pinInput.safeParse(move.from).success;
+  const roughKm = (rough?.accuracyM ?? 0) / 1000;
+  const doubt = rough && {
+    radiusKm: roughKm,
+    text: t('position.rough', { distance: format.distance(roughKm) }),
+  };
 
   return (
     <>
@@ -76,7 +100,7 @@ export function LocationFields({
             kind="secondary"
             icon="map-outline"
             label={t('places.useMap')}
-            onPress={() => setOpen('map')}
+            onPress={() => show('map')}
           />
         )}
       </Row>
@@ -92,10 +116,10 @@ export function LocationFields({
           <Select
             icon="map-marker-outline"
             label={t('places.city')}
-            value={pin && cityLabel(pin)}
+            value={pin && cityLabel(pinOf(pin))}
             placeholder={t('places.title')}
             invalid={problem !== undefined}
-            onPress={() => setOpen('picker')}
+            onPress={() => show('picker')}
           />
         </Row>
       </Field>
@@ -104,17 +128,25 @@ export function LocationFields({
           tone="neutral"
           icon="map-marker-right-outline"
           text={t('places.moved')}
-          action={{ label: t('places.undoMove'), onPress: () => place(move.from) }}
+          action={{ label: t('places.undoMove'), onPress: () => onChange(move.from) }}
         />
       )}
       {pin && (
         <AreaMap label={t('places.mapOf', { place: pin.city })} centre={pin} radiusKm={radiusKm} />
       )}
-      {open === 'picker' && <PlacePicker onPick={moveToCity} onClose={close} />}
+      {open === 'picker' && (
+        <PlacePicker
+          lead={doubt && <Notice tone="warning" icon="crosshairs-question" text={doubt.text} />}
+          onPick={moveToCity}
+          onClose={close}
+        />
+      )}
       {open === 'map' && (
         <PinMap
-          start={pin ?? origin}
-          onPick={(point: Point) => place(pinAt(point))}
+          pin={pin}
+          start={rough ?? pin ?? origin}
+          doubt={doubt}
+          onPick={onChange}
           onClose={close}
         />
       )}

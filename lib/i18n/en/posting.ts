@@ -44,10 +44,15 @@ export const posting: Translated<typeof romanian> = {
     window: {
       title: 'When can someone come?',
       hint: 'The request stays open until the window ends.',
-      preset: { asap: 'As soon as possible', tomorrow: 'Tomorrow', thisWeek: 'This week' },
+      preset: {
+        asap: 'As soon as possible',
+        tomorrow: 'Tomorrow',
+        thisWeek: 'This week',
+        flexible: 'I am flexible',
+      },
       custom: 'Or choose the window',
-      from: 'From',
-      until: 'Until',
+      start: 'From',
+      end: 'Until',
       dayOf: '{{label}}, day',
       hourOf: '{{label}}, time',
     },
@@ -66,6 +71,7 @@ export const posting: Translated<typeof romanian> = {
       save: 'Save changes',
     },
   },
+  position: { rough: 'Your position may be {{distance}} off.' },
   photos: {
     label: 'Photos (optional)',
     add: 'Add a photo',

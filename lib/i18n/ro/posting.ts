@@ -41,10 +41,15 @@ export const posting = {
     window: {
       title: 'Când poate veni cineva?',
       hint: 'Cererea rămâne deschisă până la sfârșitul intervalului.',
-      preset: { asap: 'Cât mai repede', tomorrow: 'Mâine', thisWeek: 'Săptămâna aceasta' },
+      preset: {
+        asap: 'Cât mai repede',
+        tomorrow: 'Mâine',
+        thisWeek: 'Săptămâna aceasta',
+        flexible: 'Nu mă grăbesc',
+      },
       custom: 'Sau alege intervalul',
-      from: 'De la',
-      until: 'Până la',
+      start: 'De la',
+      end: 'Până la',
       dayOf: '{{label}}, ziua',
       hourOf: '{{label}}, ora',
     },
@@ -63,6 +68,7 @@ export const posting = {
       save: 'Salvează modificările',
     },
   },
+  position: { rough: 'Poziția ta poate fi greșită cu {{distance}}.' },
   photos: {
     label: 'Fotografii (opțional)',
     add: 'Adaugă o fotografie',
