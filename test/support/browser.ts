@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
 import { people } from './api';
-import { Phone } from './phone';
+import { isAppFile, Phone } from './phone';
 import { CLUJ } from './places';
 import { startServerProcess } from './server-process';
 import { startSurroundings } from './surroundings';
@@ -10,8 +10,6 @@ export { expect };
 
 /** What the browser itself logs about a refused call or a cut line. */
 const NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/;
-
-const isAppFile = ({ pathname }) => /^\/($|_expo\/|assets\/|favicon)/.test(pathname);
 
 function preparePage(account) {
   if (account && !sessionStorage.getItem('preferences')) {
@@ -32,7 +30,7 @@ export const test = base.extend({
   server: [
     async ({}, provide) => {
       const around = await startSurroundings();
-      const settings = { ...around.settings, ALERT_MAIL_DELAY_SECONDS: '5' };
+      const settings = { ...around.settings, OPERATOR_EMAILS: 'operator@racord.example' };
       let running = await startServerProcess(settings);
       const restart = async () => {
         await running.stop('SIGKILL');
@@ -50,14 +48,15 @@ export const test = base.extend({
     await server.empty();
     const phones = [];
     const errors = [];
-    await provide(async ({ user, position = CLUJ, locale = 'en-GB', path = '/', before } = {}) => {
+    await provide(async ({ user, position = CLUJ, path = '/', before, ...emulated } = {}) => {
       const context = await browser.newContext({
-        locale,
+        locale: 'en-GB',
         viewport: { width: 390, height: 844 },
         timezoneId: 'Pacific/Honolulu',
         // A page served by a route has no address, so Chromium asks before it may open a socket to loopback.
         permissions: ['local-network-access', ...(position ? ['geolocation'] : [])],
         geolocation: position ? { latitude: position.lat, longitude: position.lng } : undefined,
+        ...emulated,
       });
       await context.route(isAppFile, (route) => {
         const { pathname } = new URL(route.request().url());
@@ -79,10 +78,11 @@ export const test = base.extend({
           !NETWORK_LOG.test(message.text()) &&
           errors.push(message.text()),
       );
-      await before?.(page);
+      const phone = new Phone(page);
+      await before?.(page, phone);
       await page.goto(server.url + path);
-      phones.push(new Phone(page));
-      return phones.at(-1);
+      phones.push(phone);
+      return phone;
     });
     try {
       for (const phone of phones) expect(await phone.accessibilityFindings()).toEqual([]);
