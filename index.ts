@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { createElement } from 'react';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import { Root } from '@/app/root';
 import { socketRealtime } from '@/lib/alerts/socket';
@@ -30,6 +30,7 @@ const device: DeviceServices = {
   photoFiles: phonePhotoFiles,
   realtime,
   push: socketPushGateway(realtime),
+  setColorScheme: Appearance.setColorScheme,
 };
 
 registerRootComponent(() => createElement(Root, { device }));

@@ -1,26 +1,21 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ToastHost } from '@/components/ui/toast-host';
+import { ThemeProvider } from '@/components/ui/theme-provider';
 import { DeviceContext } from '@/context/DeviceContext';
-import { useTheme } from '@/hooks/use-theme';
 import { queryClient } from '@/lib/api/cache';
 import type { DeviceServices } from '@/lib/device/types';
 import { useSession } from '@/lib/session';
 import { startApp } from '@/lib/startup';
-import { paperTheme } from '@/lib/theme/libraries';
 
 import { Navigator } from './navigator';
 
 void preventAutoHideAsync();
 
 export function Root({ device }: { device: DeviceServices }): ReactNode {
-  const { colors } = useTheme();
   const [started, setStarted] = useState(false);
   // Each change of person gets a new navigator, so that no screen outlives its account.
   const person = useSession(
@@ -40,11 +35,9 @@ export function Root({ device }: { device: DeviceServices }): ReactNode {
       <SafeAreaProvider>
         <DeviceContext value={device}>
           <QueryClientProvider client={queryClient}>
-            <PaperProvider theme={paperTheme(colors)}>
-              <StatusBar style="dark" />
+            <ThemeProvider>
               <Navigator key={person} />
-              <ToastHost />
-            </PaperProvider>
+            </ThemeProvider>
           </QueryClientProvider>
         </DeviceContext>
       </SafeAreaProvider>

@@ -1,9 +1,5 @@
 import { createContext } from 'react';
 
-import { lightPalette, type Palette } from '@/lib/theme/colors';
+import { type Theme, themes } from '@/lib/theme/colors';
 
-export interface Theme {
-  colors: Palette;
-}
-
-export const ThemeContext = createContext<Theme>({ colors: lightPalette });
+export const ThemeContext = createContext<Theme>(themes.light);

@@ -1,7 +1,8 @@
 import { use } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type Theme, ThemeContext } from '@/context/ThemeContext';
+import { ThemeContext } from '@/context/ThemeContext';
+import type { Theme } from '@/lib/theme/colors';
 
 export function useTheme(): Theme {
   return use(ThemeContext);

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator } from 'react-native';
 
+import { useFormArea } from '@/context/FormAreaContext';
 import { useOnline } from '@/hooks/use-online';
 import { makeStyles, useTheme } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
@@ -51,13 +52,20 @@ export function Button({
   const { colors } = useTheme();
   const styles = useStyles();
   const { t } = useWords();
+  const area = useFormArea();
   const offline = !useOnline() && needsNetwork;
   const look = offline ? tones.neutral : LOOKS[kind];
   const shownIcon = offline ? 'wifi-off' : icon;
   const isLink = kind === 'link';
+
+  function press(): void {
+    onPress();
+    if (kind === 'primary' || kind === 'danger') area.revealProblems();
+  }
+
   return (
     <Tappable
-      onPress={offline ? () => showToast(t('failure.offline')) : () => onPress()}
+      onPress={offline ? () => showToast(t('failure.offline')) : press}
       disabled={busy === true || disabled}
       aria-busy={busy}
       style={[
@@ -70,7 +78,7 @@ export function Button({
       ]}
     >
       {busy ? (
-        <ActivityIndicator aria-hidden size={18} color={colors[look.text]} />
+        <ActivityIndicator aria-hidden color={colors[look.text]} />
       ) : (
         shownIcon && <Icon name={shownIcon} size={20} color={look.text} />
       )}

@@ -1,6 +1,7 @@
 import { asFieldCode } from '@racord/domain/errors';
 import type { ReactNode } from 'react';
 
+import { useProblemRef } from '@/hooks/use-problem-ref';
 import { makeStyles } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
 import { radii, sizes, space } from '@/lib/theme';
@@ -9,17 +10,6 @@ import { Icon, type IconName } from './icon';
 import { Column, Row } from './layout';
 import { Tappable } from './tappable';
 import { Text } from './text';
-
-function FieldProblem({ problem }: { problem: string | undefined }): ReactNode {
-  const { t } = useWords();
-  return (
-    problem && (
-      <Text role="alert" variant="meta" color="error">
-        {t(`field.${asFieldCode(problem)}`)}
-      </Text>
-    )
-  );
-}
 
 interface FieldProps {
   label: string;
@@ -32,14 +22,21 @@ interface FieldProps {
 }
 
 export function Field({ label, hint, problem, aside, children }: FieldProps): ReactNode {
+  const { t } = useWords();
+  const message = problem && t(`field.${asFieldCode(problem)}`);
+  const ref = useProblemRef(message && `${label}: ${message}`);
   return (
-    <Column gap="xs">
+    <Column ref={ref} gap="xs">
       <Row spread wrap>
         <Text variant="label">{label}</Text>
         {aside}
       </Row>
       {children}
-      <FieldProblem problem={problem} />
+      {message ? (
+        <Text role="alert" variant="meta" color="error">
+          {message}
+        </Text>
+      ) : null}
       {hint && !problem && (
         <Text variant="meta" color="secondary">
           {hint}

@@ -75,5 +75,5 @@ export function FormRefusal<Typed extends FieldValues, Valid>({
   control,
 }: InForm<Typed, Valid>): ReactNode {
   const message = useFormState({ control }).errors.root?.message;
-  return message && <Notice tone="danger" icon="alert-circle-outline" text={message} />;
+  return message && <Notice blocking tone="danger" icon="alert-circle-outline" text={message} />;
 }

@@ -11,10 +11,19 @@ import { Icon, type IconName } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
 
-export function Badge({ tone, label }: { tone: Tone; label: string }): ReactNode {
+export function Badge({
+  tone,
+  label,
+  icon,
+}: {
+  tone: Tone;
+  label: string;
+  icon?: IconName;
+}): ReactNode {
   const { colors } = useTheme();
   return (
-    <Row style={[styles.badge, { backgroundColor: colors[tones[tone].fill] }]}>
+    <Row gap="xs" style={[styles.badge, { backgroundColor: colors[tones[tone].fill] }]}>
+      {icon && <Icon name={icon} size={14} color={tones[tone].text} />}
       <Text variant="badge" tone={tone}>
         {label}
       </Text>

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { type Gap, space } from '@/lib/theme';
 
 interface Props extends ViewProps {
+  ref?: Ref<View>;
   gap?: Gap;
   /** Takes the room that its siblings leave. */
   fill?: boolean;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useProblemRef } from '@/hooks/use-problem-ref';
 import { useTheme } from '@/hooks/use-theme';
 import { radii, space } from '@/lib/theme';
 import { type Tone, tones } from '@/lib/theme/colors';
@@ -16,15 +17,19 @@ interface Props {
   title?: string;
   text: string;
   action?: Action;
+  /** It stops the main button, and so is kept in view like a field's error. */
+  blocking?: boolean;
 }
 
 /** Something that the person should know, with its remedy if it has one. */
-export function Notice({ tone, icon, title, text, action }: Props): ReactNode {
+export function Notice({ tone, icon, title, text, action, blocking }: Props): ReactNode {
   const { colors } = useTheme();
+  const ref = useProblemRef(blocking ? text : undefined);
   return (
     <Row
+      ref={ref}
       top
-      aria-live="polite"
+      aria-live={blocking ? 'off' : 'polite'}
       style={[
         styles.notice,
         action && styles.withAction,

@@ -1,6 +1,6 @@
 /** What covers a screen for a moment. Android's Back closes it. */
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useId, useState } from 'react';
 import {
   Animated,
   BackHandler,
@@ -13,8 +13,9 @@ import {
 } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { create } from 'zustand';
 
+import { FormAreaProvider } from '@/context/FormAreaContext';
+import { OverlayContext, useOpenOverlays } from '@/context/OverlayContext';
 import { makeStyles } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
 import { radii, sizes, space } from '@/lib/theme';
@@ -25,13 +26,14 @@ import { Column, Row } from './layout';
 import { Screen } from './screen';
 import { Scroller } from './scroller';
 import { Text } from './text';
-
-const useOpenCount = create(() => 0);
+import { ToastSlot } from './toast';
 
 /** Hides the screens from screen readers while something covers them. */
 export function UnderOverlays({ children }: { children: ReactNode }): ReactNode {
+  const isCovered = useOpenOverlays(({ ids }) => ids.length > 0);
   return (
-    <Column fill aria-hidden={useOpenCount() > 0}>
+    // Fabric would flatten this view whenever it is not hidden, and so detach every native screen.
+    <Column fill collapsable={false} aria-hidden={isCovered}>
       {children}
     </Column>
   );
@@ -51,18 +53,19 @@ function Overlay(props: OverlayProps): ReactNode {
 }
 
 function Cover({ title, onClose, children }: OverlayProps): ReactNode {
+  const id = useId();
   const [opacity] = useState(() => new Animated.Value(0));
   const close = useEffectEvent(() => onClose?.());
 
   useEffect(() => {
     Animated.timing(opacity, { toValue: 1, duration: 150, useNativeDriver: true }).start();
-    const count = (change: number): void => {
+    Keyboard.dismiss();
+    useOpenOverlays.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => {
       Keyboard.dismiss();
-      useOpenCount.setState((open) => open + change);
+      useOpenOverlays.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
     };
-    count(1);
-    return () => count(-1);
-  }, [opacity]);
+  }, [id, opacity]);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;
@@ -82,7 +85,7 @@ function Cover({ title, onClose, children }: OverlayProps): ReactNode {
         onAccessibilityEscape={onClose}
         style={[StyleSheet.absoluteFill, { opacity }]}
       >
-        {children}
+        <OverlayContext value={id}>{children}</OverlayContext>
       </Animated.View>
     </Portal>
   );
@@ -123,12 +126,15 @@ export function Sheet({ title, onClose, footer, children }: OverlayProps): React
             </Text>
             {onClose && <IconButton icon="close" label={t('common.close')} onPress={onClose} />}
           </Row>
-          <Scroller snug>{children}</Scroller>
-          {footer && (
-            <Row wrap style={styles.sheetFooter}>
-              {footer}
-            </Row>
-          )}
+          <FormAreaProvider>
+            <Scroller snug>{children}</Scroller>
+            <ToastSlot />
+            {footer && (
+              <Row wrap style={styles.sheetFooter}>
+                {footer}
+              </Row>
+            )}
+          </FormAreaProvider>
         </View>
       </KeyboardAvoidingView>
     </Overlay>

@@ -1,7 +1,7 @@
 /** Grouped rows, as in a settings list. */
 import { Children, Fragment, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Divider } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
+import { Divider, Switch } from 'react-native-paper';
 
 import { space } from '@/lib/theme';
 import { type Tone, tones } from '@/lib/theme/colors';
@@ -53,36 +53,44 @@ interface Props {
 }
 
 export function ActionRow({ icon, tone = 'brand', label, detail, on, onPress }: Props): ReactNode {
-  return (
-    <Tappable
-      role={on === undefined ? 'button' : 'switch'}
-      aria-checked={on}
-      onPress={onPress}
-      style={styles.row}
-    >
-      <Row gap="md">
-        <IconTile name={icon} look={tones[tone]} size={32} />
-        <Column fill>
-          <Text variant="medium" tone={tone === 'danger' ? tone : undefined}>
-            {label}
+  const content = (
+    <Row gap="md">
+      <IconTile name={icon} look={tones[tone]} size={32} />
+      <Column fill>
+        <Text variant="medium" tone={tone === 'danger' ? tone : undefined}>
+          {label}
+        </Text>
+        {detail !== undefined && (
+          <Text color="secondary" numberOfLines={4}>
+            {detail}
           </Text>
-          {detail !== undefined && (
-            <Text color="secondary" numberOfLines={4}>
-              {detail}
-            </Text>
-          )}
-        </Column>
-        {on === undefined ? (
-          <Icon name="chevron-right" size={20} />
-        ) : (
-          <Icon
-            name={on ? 'toggle-switch' : 'toggle-switch-off-outline'}
-            size={48}
-            color={on ? 'brand' : 'icon'}
-          />
         )}
-      </Row>
-    </Tappable>
+      </Column>
+      {on === undefined && <Icon name="chevron-right" size={20} />}
+    </Row>
+  );
+  if (on === undefined)
+    return (
+      <Tappable onPress={onPress} style={styles.row}>
+        {content}
+      </Tappable>
+    );
+  // The whole row takes a press, and screen readers meet only the switch.
+  return (
+    <View>
+      <Tappable
+        role="none"
+        accessible={false}
+        tabIndex={-1}
+        onPress={onPress}
+        style={[styles.row, styles.besideSwitch]}
+      >
+        {content}
+      </Tappable>
+      <View style={styles.switch}>
+        <Switch aria-label={label} value={on} onValueChange={() => onPress()} />
+      </View>
+    </View>
   );
 }
 
@@ -90,4 +98,13 @@ const styles = StyleSheet.create({
   caption: { paddingLeft: space.sm, paddingTop: space.sm },
   group: { gap: 0, paddingVertical: space.xs },
   row: { paddingVertical: space.md },
+  besideSwitch: { paddingRight: 72 },
+  switch: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 
+import { FormAreaProvider } from '@/context/FormAreaContext';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useOnline } from '@/hooks/use-online';
 import { makeStyles } from '@/hooks/use-theme';
@@ -10,6 +11,7 @@ import { space } from '@/lib/theme';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
+import { ToastSlot } from './toast';
 
 function OfflineBanner(): ReactNode {
   const styles = useStyles();
@@ -38,14 +40,17 @@ export function Screen({ header, footer, children }: Props): ReactNode {
   return (
     // Android draws edge to edge and no longer resizes the window, so it needs the padding too.
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      {header}
-      {!online && <OfflineBanner />}
-      <Column fill>{children}</Column>
-      {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottom + space.lg }]}>{footer}</View>
-      ) : (
-        <View style={{ height: bottom }} />
-      )}
+      <FormAreaProvider>
+        {header}
+        {!online && <OfflineBanner />}
+        <Column fill>{children}</Column>
+        <ToastSlot />
+        {footer ? (
+          <View style={[styles.footer, { paddingBottom: bottom + space.lg }]}>{footer}</View>
+        ) : (
+          <View style={{ height: bottom }} />
+        )}
+      </FormAreaProvider>
     </KeyboardAvoidingView>
   );
 }

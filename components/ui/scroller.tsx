@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { Keyboard, ScrollView, StyleSheet, TextInput, View } from 'react-native';
 
+import { useFormArea } from '@/context/FormAreaContext';
 import { space } from '@/lib/theme';
 
 /** Room above a focused input for its label. */
@@ -13,6 +14,18 @@ export const CONTENT_PADDING = { padding: space.lg, paddingBottom: space.xl * 2 
 export function Scroller({ children, snug }: { children: ReactNode; snug?: boolean }): ReactNode {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
+
+  const area = useFormArea();
+  useEffect(() => {
+    const viewport = scroll.current?.getNativeScrollRef();
+    if (!viewport || !content.current) return;
+    area.setScroller({
+      viewport,
+      content: content.current,
+      scrollTo: (y) => scroll.current?.scrollTo({ y }),
+    });
+    return () => area.setScroller(undefined);
+  }, [area]);
 
   function revealFocusedField(): void {
     if (!content.current || !Keyboard.isVisible()) return;

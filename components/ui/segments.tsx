@@ -51,5 +51,5 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   target: { flexGrow: 1, padding: space.xs },
   segment: { padding: space.sm, borderRadius: radii.sm },
-  selected: { backgroundColor: colors.surface },
+  selected: { backgroundColor: colors.thumb },
 }));

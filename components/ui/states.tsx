@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { useTheme } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
 import { space } from '@/lib/theme';
 
@@ -12,7 +12,15 @@ import { Text } from './text';
 
 export function Loading(): ReactNode {
   const { t } = useWords();
-  return <ActivityIndicator aria-label={t('common.loading')} style={styles.state} />;
+  const { colors } = useTheme();
+  return (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      size="large"
+      color={colors.brand}
+      style={styles.state}
+    />
+  );
 }
 
 interface EmptyProps {

@@ -1,12 +1,13 @@
 /** The browser entry: the shipped app, with stand-ins for what a browser lacks or shares between tabs. */
 import './phone-frame.css';
 
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
 import { Root } from '@/app/root';
 import { socketRealtime } from '@/lib/alerts/socket';
 import { socketPushGateway } from '@/lib/alerts/socket-push';
 import type { DeviceServices } from '@/lib/device/types';
-import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
 
 import { browserNotifications } from './notifications';
 import { OutlineMap } from './outline-map';
@@ -26,6 +27,9 @@ const device: DeviceServices = {
   photoFiles: tabPhotoFiles,
   realtime,
   push: socketPushGateway(realtime),
+  setColorScheme(scheme) {
+    document.documentElement.style.colorScheme = scheme === 'unspecified' ? 'light dark' : scheme;
+  },
 };
 
 registerRootComponent(() => createElement(Root, { device }));

@@ -1,8 +1,5 @@
-body {
-  background: #e0e0ea;
-}
-
 #root {
+  outline: 100vw solid rgb(128 128 150 / 22%);
   max-width: 390px;
   margin: 0 auto;
 }

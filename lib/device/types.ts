@@ -1,5 +1,6 @@
 /** What the app needs from the device that it runs on. The entry point hands these in. */
 import type { ComponentType } from 'react';
+import type { ColorSchemeName } from 'react-native';
 
 import type { MapProps } from './map';
 import type { PushGateway, Realtime } from './realtime';
@@ -26,10 +27,11 @@ export interface SystemNotifications {
 export interface PhotoFiles {
   keep: (name: string, sourceUri: string) => Promise<void>;
   uriOf: (name: string) => Promise<string>;
-  /** Any local JPEG, in the form that an upload takes. */
+  /** Any local photo, in the form that an upload takes. */
   read: (uri: string) => Promise<Blob>;
   remove: (name: string) => Promise<void>;
-  removeAll: () => Promise<void>;
+  /** Spares the photos with these names. */
+  removeAll: (spared?: string[]) => Promise<void>;
 }
 
 export interface DeviceServices {
@@ -42,4 +44,6 @@ export interface DeviceServices {
   photoFiles: PhotoFiles;
   realtime: Realtime;
   push: PushGateway;
+  /** Makes the keyboard and the system's dialogs light or dark. */
+  setColorScheme: (scheme: ColorSchemeName) => void;
 }

@@ -1,6 +1,6 @@
 /** Colours by role. `onX` is the text that stands on `x`. Screens get them from `useTheme`. */
 
-export const lightPalette = {
+const light = {
   brand: '#6c3bff',
   onBrand: '#ffffff',
   brandStrong: '#4621c0',
@@ -10,9 +10,12 @@ export const lightPalette = {
   surface: '#ffffff',
   sunken: '#f2f2f7',
   track: '#eff0f3',
+  thumb: '#ffffff',
   border: '#e0e0ea',
   inverse: '#111122',
   onInverse: '#ffffff',
+  brandOnInverse: '#e4d6ff',
+  photoPaper: '#ffffff',
   photoViewer: '#111122',
   ink: '#111122',
   secondary: '#5a5a70',
@@ -43,7 +46,64 @@ export const lightPalette = {
   onCategory: '#ffffff',
 };
 
-export type Palette = typeof lightPalette;
+export type Palette = typeof light;
+
+const dark: Palette = {
+  brand: '#ab91ff',
+  onBrand: '#190a4a',
+  brandStrong: '#d6c9ff',
+  brandTint: '#261e47',
+  brandMuted: '#3b2d78',
+  canvas: '#101018',
+  surface: '#1b1b27',
+  sunken: '#292939',
+  track: '#252534',
+  thumb: '#424259',
+  border: '#36364a',
+  inverse: '#ececf4',
+  onInverse: '#111122',
+  brandOnInverse: '#4621c0',
+  photoPaper: '#ffffff',
+  photoViewer: '#000000',
+  ink: '#f2f2f8',
+  secondary: '#b1b1c5',
+  placeholder: '#9292a8',
+  icon: '#9d9db3',
+  error: '#ff8f8f',
+  star: '#fbbf24',
+  backdrop: 'rgba(0, 0, 0, 0.62)',
+  mapArea: 'rgba(171, 145, 255, 0.2)',
+  clear: 'transparent',
+
+  good: '#122e22',
+  onGood: '#7fe0ab',
+  info: '#15264a',
+  onInfo: '#9dc1ff',
+  warning: '#33270d',
+  onWarning: '#fbcb62',
+  danger: '#3b181d',
+  onDanger: '#ffa6a6',
+
+  thermal: '#d4500b',
+  sanitary: '#0c8a7f',
+  ventilation: '#7449f5',
+  water: '#2a72d8',
+  electrical: '#b87100',
+  renewable: '#149053',
+  post_install_repair: '#c9246d',
+  onCategory: '#ffffff',
+};
+
+export interface Theme {
+  dark: boolean;
+  colors: Palette;
+}
+
+export const themes = {
+  light: { dark: false, colors: light },
+  dark: { dark: true, colors: dark },
+} satisfies Record<string, Theme>;
+
 export type ColorRole = keyof Palette;
 
 export interface Look {

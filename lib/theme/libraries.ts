@@ -1,35 +1,39 @@
-/** A palette in the forms that Paper and React Navigation take. */
-import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+/** A theme in the forms that Paper and React Navigation take. */
+import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 
-import type { Palette } from './colors';
+import { type Palette, type Theme, themes } from './colors';
 
-export const paperTheme = (colors: Palette): MD3Theme => ({
-  ...MD3LightTheme,
-  fonts: configureFonts({ config: { fontFamily: 'Geist_500Medium', fontWeight: 'normal' } }),
-  colors: {
-    ...MD3LightTheme.colors,
-    primary: colors.brand,
-    onPrimary: colors.onBrand,
-    primaryContainer: colors.brandMuted,
-    onPrimaryContainer: colors.brandStrong,
-    background: colors.canvas,
-    surface: colors.surface,
-    surfaceVariant: colors.sunken,
-    onSurface: colors.ink,
-    onSurfaceVariant: colors.secondary,
-    outline: colors.border,
-    outlineVariant: colors.border,
-    error: colors.error,
-    backdrop: colors.backdrop,
-    inverseSurface: colors.inverse,
-    inverseOnSurface: colors.onInverse,
-    inversePrimary: colors.brandMuted,
-    elevation: { ...MD3LightTheme.colors.elevation, level3: colors.surface },
-  },
-});
+const fonts = configureFonts({ config: { fontFamily: 'Geist_500Medium', fontWeight: 'normal' } });
 
-export const navigationTheme = (colors: Palette): Theme => ({
+export function paperTheme({ dark, colors }: Theme): MD3Theme {
+  const base = dark ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...base,
+    fonts,
+    colors: {
+      ...base.colors,
+      primary: colors.brand,
+      onPrimary: colors.onBrand,
+      primaryContainer: colors.brandMuted,
+      onPrimaryContainer: colors.brandStrong,
+      background: colors.canvas,
+      onBackground: colors.ink,
+      surface: colors.surface,
+      surfaceVariant: colors.sunken,
+      onSurface: colors.ink,
+      onSurfaceVariant: colors.secondary,
+      outline: colors.border,
+      outlineVariant: colors.border,
+      error: colors.error,
+      backdrop: colors.backdrop,
+      elevation: { ...base.colors.elevation, level3: colors.surface },
+    },
+  };
+}
+
+export const navigationTheme = (colors: Palette): NavigationTheme => ({
   ...DefaultTheme,
+  dark: colors === themes.dark.colors,
   colors: { ...DefaultTheme.colors, primary: colors.brand, background: colors.canvas },
 });
