@@ -16,6 +16,8 @@ export const routeTable = ({ application }) => ({
   'GET /open/{kind}/{id}': { access: 'public', input: { lang: 'en' } },
   'GET /unsubscribe/{token}': { access: 'public' },
   'POST /unsubscribe/{token}': { access: 'public' },
+  'GET /keep/{token}': { access: 'public' },
+  'POST /keep/{token}': { access: 'public' },
   'GET /photos/{folder}/{file}': { access: 'public' },
   'POST /auth/signup': {
     access: 'public',
@@ -117,6 +119,10 @@ export const routeTable = ({ application }) => ({
   'PUT /me/inactive': {
     access: 'installer',
     input: { inactiveFrom: hoursFromNow(90), inactiveUntil: hoursFromNow(99) },
+  },
+  'PUT /me/inactive-periods': {
+    access: 'installer',
+    input: { periods: [{ from: hoursFromNow(90), until: hoursFromNow(99) }] },
   },
   'GET /requests/open': { access: 'installer', input: page },
   'GET /applications/mine': { access: 'installer', input: page },

@@ -3,8 +3,8 @@ import { approximateArea, type Point, shownDistanceKm } from '@racord/domain/geo
 import type { AreaRequest } from '@racord/domain/schemas/requests';
 import sql, { type Sql } from 'sql-template-tag';
 
+import { isListed } from '../installers/conditions';
 import { fits, isOpen, STORED_REQUEST } from './rule';
-import { isActive } from '../installers/conditions';
 
 export const requestStatus = (now: Date): Sql =>
   sql`request_status(r.status, r.window_end, ${now})`;
@@ -32,7 +32,7 @@ export function standingOf(now: Date, userId: Sql | string): Sql {
       WHERE request_id = r.id AND status = 'pending' AND (installer_id = i.id) IS NOT FALSE LIMIT 1
     ) IS TRUE,
     'fits', (${fits(STORED_REQUEST)}) IS TRUE,
-    'isListed', i.id IS NOT NULL AND ${isActive(now)},
+    'isListed', ${isListed(now)} IS TRUE,
     'declined', ${candidateIs(sql`declined`)})`;
 }
 
