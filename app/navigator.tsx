@@ -14,6 +14,7 @@ import { navigationTheme } from '@/lib/theme/libraries';
 
 import AboutScreen from './about';
 import AccountEditScreen from './account-edit';
+import BlocksScreen from './blocks';
 import DraftCategoryScreen from './draft-category';
 import DraftDescriptionScreen from './draft-description';
 import DraftPlaceScreen from './draft-place';
@@ -23,6 +24,7 @@ import EmailChangeScreen from './email-change';
 import EmailConfirmScreen from './email-confirm';
 import InactivePeriodScreen from './inactive-period';
 import InstallerProfileScreen from './installer-profile';
+import NoticesScreen from './notices';
 import NotificationsScreen from './notifications';
 import PasswordForgotScreen from './password-forgot';
 import PasswordResetScreen from './password-reset';
@@ -85,6 +87,8 @@ export function Navigator(): ReactNode {
                   component={role === 'client' ? RequestClientScreen : RequestInstallerScreen}
                 />
                 <Stack.Screen name="Notifications" component={NotificationsScreen} />
+                <Stack.Screen name="Notices" component={NoticesScreen} />
+                <Stack.Screen name="Blocks" component={BlocksScreen} />
                 <Stack.Screen name="EmailConfirm" component={EmailConfirmScreen} />
                 <Stack.Screen name="EmailChange" component={EmailChangeScreen} />
               </>

@@ -61,6 +61,7 @@ export const FIELD_CODES = [
   'price_too_high',
   'no_category',
   'no_stars',
+  'no_reason',
   'unknown_county',
   'unknown_city',
   'outside_romania',

@@ -26,6 +26,8 @@ type PlainScreen =
   | 'Tabs'
   | 'TopRated'
   | 'Notifications'
+  | 'Notices'
+  | 'Blocks'
   | 'EmailChange'
   | 'EmailConfirm'
   | 'InactivePeriod'

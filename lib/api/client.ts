@@ -76,6 +76,10 @@ function queryString(query: Query): string {
   return pairs.length > 0 ? `?${pairs.join('&')}` : '';
 }
 
+/** The address of one of the server's web pages. */
+export const serverUrl = (path: string, query: Query): string =>
+  connection.url + path + queryString(query);
+
 export async function call<Reply = undefined>(
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE',
   path: string,

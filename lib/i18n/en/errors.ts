@@ -59,6 +59,7 @@ export const errors: Translated<typeof romanian> = {
     phone_in_use: 'Keep a number while a request is open or under way: the installer calls it.',
     wrong_phone: 'This is not the number of the request.',
     wrong_password: 'This password is wrong.',
+    no_reason: 'Choose a reason.',
     no_stars: 'Choose from 1 to 5 stars.',
     invalid_price: 'Enter one amount in lei, such as 250.',
     fractional_price: 'Enter whole lei, with no comma or decimals.',

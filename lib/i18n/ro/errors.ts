@@ -58,6 +58,7 @@ export const errors = {
     phone_in_use: 'Ai o cerere deschisă sau în lucru, iar instalatorul are nevoie de numărul tău.',
     wrong_phone: 'Nu acesta este numărul din cerere.',
     wrong_password: 'Parola nu este corectă.',
+    no_reason: 'Alege un motiv.',
     no_stars: 'Alege între 1 și 5 stele.',
     invalid_price: 'Scrie o singură sumă în lei, de exemplu 250.',
     fractional_price: 'Scrie suma în lei întregi, fără virgulă sau zecimale.',

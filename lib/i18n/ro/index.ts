@@ -7,6 +7,7 @@ import { errors } from './errors';
 import { finding } from './finding';
 import { posting } from './posting';
 import { requests } from './requests';
+import { trust } from './trust';
 import { working } from './working';
 
 export const ro = {
@@ -18,5 +19,6 @@ export const ro = {
   ...finding,
   ...posting,
   ...requests,
+  ...trust,
   ...working,
 };
