@@ -150,7 +150,7 @@ export const areaRequest = requestSummary.extend({
 });
 export type AreaRequest = z.output<typeof areaRequest>;
 
-const contactRequest = areaRequest.extend({
+export const contactRequest = areaRequest.extend({
   view: z.literal('contact'),
   ...contactDetails.shape,
   clientName: z.string(),
