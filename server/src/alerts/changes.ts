@@ -10,7 +10,8 @@ const REMOVAL_BATCH = 5000;
 
 const SHOWN_BY_REQUEST = ALERT_TYPES.filter((type) => ALERTS[type].leadsTo === 'requests');
 
-const lockedInOrder = (condition: Sql): Sql =>
+/** A condition that locks and picks the rows of `notifications n` that meet `condition`. */
+export const lockedInOrder = (condition: Sql): Sql =>
   sql`id = ANY (ARRAY(SELECT id FROM notifications n WHERE ${condition} ORDER BY id FOR UPDATE))`;
 
 /** `condition` is over `notifications n`, and `changes` is a SET list. */

@@ -20,7 +20,10 @@ const MEANINGS: Record<ErrorCode, [status: number, message: string]> = {
   already_reviewed: [409, 'This request already has a review.'],
   installer_inactive: [409, 'An inactive installer cannot apply.'],
   installer_gone: [409, 'The installer has deleted their account.'],
-  too_large: [413, 'A JSON body may be 64 KB, and an upload 10 MB and 50 megapixels.'],
+  too_large: [
+    413,
+    'A JSON body may be 64 KB, and an upload 10 MB, 50 megapixels and 16,384 pixels a side.',
+  ],
   unusable_image: [415, 'The file is not a whole JPEG, PNG or WebP image.'],
   update_required: [426, 'This version of the app is no longer served. Update it.'],
   request_limit: [429, 'Too many requests posted in 24 hours.'],
@@ -31,7 +34,7 @@ const MEANINGS: Record<ErrorCode, [status: number, message: string]> = {
   block_limit: [429, 'An account may hold 500 blocks.'],
   sign_in_paused: [429, 'Too many wrong passwords. Wait, or reset the password.'],
   phone_proof_paused: [429, 'Too many wrong phone numbers in 24 hours.'],
-  too_often: [429, 'Too many calls from this network address.'],
+  too_often: [429, 'Too many calls from this caller. Wait a moment.'],
   internal: [500, 'Something went wrong on the server.'],
   unavailable: [503, 'The service is unavailable. Try again.'],
 };
