@@ -24,3 +24,16 @@ export function readEmail(typed: string): Reading<string> {
   const address = visible.replace(/^(mailto:|[^@<]*<)/, '').replace(/>?[.,;]?$/, '');
   return isAddress(address) ? { value: address } : { problem: 'invalid_email' };
 }
+
+interface Addresses {
+  email: string | null;
+  emailConfirmed: boolean;
+  pendingEmail: string | null;
+  mailboxMissing: boolean;
+}
+
+/** The address of an account that waits for a mailed code, if one does. */
+export function addressToProve(account: Addresses): string | null {
+  const isProved = account.emailConfirmed && !account.mailboxMissing;
+  return account.pendingEmail ?? (isProved ? null : account.email);
+}

@@ -15,7 +15,16 @@ CREATE INDEX profiles_deleted ON profiles (deleted_at) WHERE deleted_at IS NOT N
 -- The same fact, where searches can test it without a join.
 ALTER TABLE installers ADD deleted boolean NOT NULL DEFAULT false;
 
+-- A code now has the id of its mail, and counts its minutes from when that left. One that was never
+-- sent is dropped, since the app asks for another.
+DELETE FROM email_codes WHERE code_hash IS NULL;
+INSERT INTO outbox (id, priority, due_at, tried_at)
+SELECT id, 0, NULL, expires_at - interval '15 minutes' FROM email_codes;
 ALTER TABLE email_codes
+  DROP expires_at,
+  DROP unsent_since,
+  ALTER id DROP DEFAULT,
+  ALTER code_hash SET NOT NULL,
   DROP CONSTRAINT email_codes_purpose_check,
   ADD CHECK (purpose IN ('confirm', 'reset', 'delete'));
 

@@ -1,8 +1,10 @@
+import { readEmail } from '@racord/domain/email';
 import { monogram, reviewSignature } from '@racord/domain/names';
 import { readPhone } from '@racord/domain/phone';
 import { readPrice } from '@racord/domain/price';
 import { formatMinute, readMinute } from '@racord/domain/schedule';
 import { typedApplication } from '@racord/domain/schemas/applications';
+import { displayName } from '@racord/domain/schemas/fields';
 import { formatsFor } from '@racord/domain/wording/format';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -19,6 +21,9 @@ test.each([
   '40722123456',
   '+40 (0)722 123 456',
   '(+40) 722 123 456',
+  'tel. 0722 123 456',
+  'Mobil: +40722123456 (Ion)',
+  '0722123456;',
   '\u202a+40\u00a0722\u2011123\u2011456\u202c',
 ])('the phone %j becomes E.164', (typed) => {
   expect(readPhone(typed)).toEqual({ value: '+40722123456' });
@@ -105,8 +110,55 @@ test.each([
   ['Ștefan Țurcanu', 'ȘȚ', 'Ștefan Ț.'],
   ['S\u0326tefan  t\u0326urcanu', 'ȘȚ', 'Ștefan Ț.'],
   ['Ana Maria Pop', 'AM', 'Ana P.'],
+  ['Ing. Dan Pop', 'DP', 'Dan P.'],
+  ['dr.ing.Dan Pop', 'DP', 'Dan P.'],
+  ['D-na Ana-Maria Pop', 'AP', 'Ana-Maria P.'],
+  ['🌸 Ana Pop', 'AP', 'Ana P.'],
+  ['🌸Ana🌸Pop', 'AP', 'Ana P.'],
+  ['محمد حسن', 'مح', 'محمد ح.'],
   ['Ion 🔧', 'I', 'Ion'],
   ['🔧', '🔧', '🔧'],
 ])('%j shortens to %j and %j', (name, letters, signature) => {
   expect([monogram(name), reviewSignature(name)]).toEqual([letters, signature]);
+});
+
+test.each(['\u200b', ' \u2060\u200d ', '\u3164', '\u2800'])('the name %j is empty', (name) => {
+  expect(displayName.safeParse(name).error.issues).toMatchObject([{ message: 'required' }]);
+});
+
+test('a name loses direction marks, and keeps what joins an emoji', () => {
+  expect(displayName.parse('\u202e\u200bIon 👨\u200d🔧 ❤\ufe0f\u202c')).toBe(
+    'Ion 👨\u200d🔧 ❤\ufe0f',
+  );
+});
+
+test.each([
+  '\u200bana@example.com\u200b',
+  '\u202aAna@Example.com\u202c ',
+  'mailto:ana@example.com',
+  'Ana Pop <ana@example.com>;',
+  'ana@example.com.',
+])('the address %j is read as pasted', (typed) => {
+  expect(readEmail(typed)).toEqual({ value: 'ana@example.com' });
+});
+
+test.each(['a&b@example.com', "o'neil+x@example.co.uk", 'ana@instalații.example'])(
+  'the address %j is accepted',
+  (value) => {
+    expect(readEmail(value)).toEqual({ value });
+  },
+);
+
+test.each([
+  'ana@example',
+  'ana pop@example.com',
+  'ana..pop@example.com',
+  'ana@example..com',
+  'ana@example,com',
+  'ana@127.0.0.11',
+  'ana@example.com, dan@example.com',
+  'ana@example.com <dan@example.com>',
+  'ana@example.com\nBcc: dan',
+])('the address %j is refused', (typed) => {
+  expect(readEmail(typed)).toEqual({ problem: 'invalid_email' });
 });

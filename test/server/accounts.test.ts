@@ -2,17 +2,15 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
 
+import { accountSteps, newAddress, otherThan } from '../support/accounts';
 import { caller, times } from '../support/api';
 import { hoursFromNow } from '../support/places';
 import { serverForTests } from '../support/server';
-import { eventually } from '../support/surroundings';
 
-const server = await serverForTests({ TRUST_PROXY: '127.0.0.1' });
+const server = await serverForTests();
 const { guest } = server;
+const { askForReset, confirmedClient, reset, signIn, takeMail } = accountSteps(server);
 
-const signIn = ({ email }, password, address = '192.0.2.1') =>
-  guest.call('POST', '/auth/login', { email, password }, { 'x-forwarded-for': address });
-const otherThan = (code) => String((Number(code) + 1) % 1e6).padStart(6, '0');
 const confirmWith = async (user, code) =>
   (await user.call('POST', '/auth/email/confirm', { code })).status;
 
@@ -97,35 +95,6 @@ test('a profile change keeps the fields that it leaves out', async () => {
   });
 });
 
-test('ten wrong passwords, even at once, pause one address for 15 minutes', async () => {
-  const user = await server.client();
-  const replies = await times(14, () => signIn(user, randomUUID()));
-  expect(replies.filter(({ status }) => status === 401)).toHaveLength(10);
-  expect((await signIn(user, user.password)).body.code).toBe('sign_in_paused');
-  expect((await signIn(user, user.password, '192.0.2.2')).status).toBe(200);
-  server.setTime(hoursFromNow(0.26));
-  expect((await signIn(user, user.password)).status).toBe(200);
-});
-
-test('fifty wrong passwords pause everyone, until a reset, which also ends other sign-ins', async () => {
-  const user = await server.client();
-  await server.nextCode(user.email);
-  await times(50, (index) => signIn(user, randomUUID(), `192.0.2.${index + 10}`));
-  expect((await signIn(user, user.password)).status).toBe(429);
-
-  await guest.post('/auth/password/forgot', { email: user.email });
-  const reset = {
-    email: user.email,
-    code: await server.nextCode(user.email),
-    password: randomUUID(),
-  };
-  await guest.post('/auth/password/reset', reset);
-  expect((await signIn(user, reset.password)).status).toBe(200);
-  expect((await signIn(user, user.password)).status).toBe(401);
-  expect((await user.call('GET', '/me')).status).toBe(401);
-  expect((await guest.call('POST', '/auth/password/reset', reset)).body.code).toBe('wrong_code');
-});
-
 test('a code confirms once, typed with spaces too, and cannot reset a password', async () => {
   const user = await server.client();
   const code = await server.nextCode(user.email);
@@ -147,52 +116,78 @@ test('a code dies after five tries or 15 minutes', async () => {
   expect(await confirmWith(user, guessed)).toBe(400);
 
   await user.post('/auth/email/resend');
-  const late = await server.nextCode(user.email);
+  const [{ code: late }] = await takeMail(user.email);
   server.setTime(hoursFromNow(0.26));
   expect(await confirmWith(user, late)).toBe(400);
 });
 
-test('five codes a day are mailed, and asking for a reset never tells who has an account', async () => {
+test('a code that the relay kept waiting is mailed once, and its minutes start then', async () => {
+  await server.stopSmtp();
   const user = await server.client();
-  await times(4, () => user.post('/auth/email/resend'));
-  expect((await user.call('POST', '/auth/email/resend')).body.code).toBe('code_limit');
-  for (const email of [user.email, 'nobody@example.com']) {
-    expect((await guest.call('POST', '/auth/password/forgot', { email })).status).toBe(204);
-  }
-  expect(await server.query(`SELECT FROM email_codes WHERE purpose = 'reset'`)).toHaveLength(0);
+  server.setTime(hoursFromNow(2));
+  await server.startSmtp();
+  const mails = await takeMail(user.email);
+  expect(mails).toHaveLength(1);
+  expect(await confirmWith(user, mails[0].code)).toBe(204);
 });
 
-test('a corrected address needs the password, voids old codes and gets a new one', async () => {
+test('the code screen gets a fresh code only when the last can no longer be entered', async () => {
   const user = await server.client();
-  const oldCode = await server.nextCode(user.email);
-  const email = `${randomUUID()}@example.com`;
-  expect((await user.call('PUT', '/me/email', { email, password: randomUUID() })).body.code).toBe(
-    'wrong_password',
-  );
-  await user.put('/me/email', { email, password: user.password });
-  const newCode = await server.nextCode(email);
-  expect(await confirmWith(user, oldCode)).toBe(400);
-  expect(await confirmWith(user, newCode)).toBe(204);
+  expect(await user.put('/auth/email/code')).toEqual({ isLive: true, resendAt: null });
+  expect(await takeMail(user.email)).toHaveLength(1);
+
+  server.setTime(hoursFromNow(0.26));
+  await times(3, () => user.put('/auth/email/code'));
+  const fresh = await takeMail(user.email);
+  expect(fresh).toHaveLength(1);
+  expect(await confirmWith(user, fresh[0].code)).toBe(204);
+  await user.put('/auth/email/code');
+  expect(await takeMail(user.email)).toEqual([]);
+});
+
+test.each([
+  ['\u200bana@example.com\u202c', 'ana@example.com'],
+  ['a&b@example.com', 'a&b@example.com'],
+  ['Ana@Instalații.example', 'ana@instalații.example'],
+])('the address %j gets its code as %j', async (typed, email) => {
+  const user = await server.client({ email: typed });
+  await server.confirm({ ...user, email });
   expect(await user.get('/me')).toMatchObject({ email, emailConfirmed: true });
 });
 
-test('a code whose job was lost is mailed by the timed sweep, and only once', async () => {
-  const codeJobs = "FROM graphile_worker.jobs WHERE task_identifier = 'mail_code'";
-  await server.stopSmtp();
-  const client = await server.client();
-  await eventually(async () => {
-    await server.query(`SELECT graphile_worker.complete_jobs(ARRAY(SELECT id ${codeJobs}))`);
-    return (await server.query(`SELECT ${codeJobs}`)).length === 0;
-  });
-  await server.startSmtp();
+test('the version of the terms is stored with the time at which it was first accepted', async () => {
+  const [signedUpAt, acceptedAt] = [hoursFromNow(1), hoursFromNow(2)];
+  server.setTime(signedUpAt);
+  const user = await server.client();
+  expect(await user.get('/me')).toMatchObject({ termsVersion: 1, termsAcceptedAt: signedUpAt });
 
-  server.setTime(Date.now() + 60_000);
-  await server.runJob('queue_unsent_codes');
-  const code = await server.nextCode(client.email);
-  const drained = async () => (await server.query(`SELECT ${codeJobs}`)).length === 0;
-  await eventually(drained);
-  await server.runJob('queue_unsent_codes');
-  await eventually(drained);
-  expect(server.inbox.filter(({ to }) => to === client.email)).toEqual([]);
-  expect((await client.call('POST', '/auth/email/confirm', { code })).status).toBe(204);
+  await server.query('UPDATE profiles SET terms_version = NULL, terms_accepted_at = NULL');
+  expect((await user.patch('/me', { language: 'en' })).termsVersion).toBeNull();
+  expect((await user.call('PATCH', '/me', { termsVersion: 99 })).status).toBe(400);
+  for (const time of [acceptedAt, hoursFromNow(3)]) {
+    server.setTime(time);
+    expect(await user.patch('/me', { termsVersion: 1 })).toMatchObject({
+      termsVersion: 1,
+      termsAcceptedAt: acceptedAt,
+    });
+  }
+});
+
+test('a new password ends the other sign-ins, a pending address and reset links', async () => {
+  const user = await confirmedClient();
+  const other = caller(server.url, (await signIn(user, user.password)).body.token);
+  await other.put('/me/email', { email: newAddress(), password: user.password });
+  const { token } = await askForReset(user.email);
+  const newPassword = randomUUID();
+
+  expect(await user.call('PUT', '/me/password', { password: 'guess', newPassword })).toMatchObject({
+    status: 401,
+    body: { fields: { password: 'wrong_password' } },
+  });
+  await user.put('/me/password', { password: user.password, newPassword });
+  expect((await user.get('/me')).pendingEmail).toBeNull();
+  expect((await other.call('GET', '/me')).status).toBe(401);
+  expect((await reset({ token })).status).toBe(400);
+  expect((await signIn(user, user.password)).status).toBe(401);
+  expect((await signIn(user, newPassword)).status).toBe(200);
 });

@@ -1,12 +1,26 @@
 import { deviceInput, profile, profileChanges } from '@racord/domain/schemas/accounts';
+import { z } from 'zod';
 
-import { deleteAccount } from './delete-account';
-import { NO_CONTENT, type Routes } from '../platform/routes';
+import { spend } from '../platform/allowances';
+import { NO_CONTENT, type Routes, SUSPENDED_TOO } from '../platform/routes';
 import { changeProfile, readProfile, registerDevice } from '../profiles/queries';
+import { deleteAccount } from './delete-account';
+import { exportAccount } from './export-account';
 
 export const accountRoutes: Routes = async (app) => {
-  app.get('/me', { schema: { response: { 200: profile } } }, ({ scope, caller }) =>
-    readProfile(scope, caller.id),
+  app.get(
+    '/me',
+    { config: SUSPENDED_TOO, schema: { response: { 200: profile } } },
+    ({ scope, caller }) => readProfile(scope, caller.id),
+  );
+
+  app.get(
+    '/me/export',
+    { config: SUSPENDED_TOO, schema: { response: { 200: z.record(z.string(), z.unknown()) } } },
+    async ({ scope, caller }) => {
+      await spend(scope, 'export', caller.id);
+      return exportAccount(scope, caller.id);
+    },
   );
 
   app.patch(
@@ -27,8 +41,12 @@ export const accountRoutes: Routes = async (app) => {
     },
   );
 
-  app.delete('/account', { schema: { response: NO_CONTENT } }, async ({ scope, caller }, reply) => {
-    await deleteAccount(scope, caller.id);
-    return reply.code(204).send();
-  });
+  app.delete(
+    '/account',
+    { config: SUSPENDED_TOO, schema: { response: NO_CONTENT } },
+    async ({ scope, caller }, reply) => {
+      await deleteAccount(scope, caller.id);
+      return reply.code(204).send();
+    },
+  );
 };

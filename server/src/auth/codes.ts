@@ -1,86 +1,115 @@
 /** Six-digit codes that prove a person reads an e-mail address. */
 import { randomInt } from 'node:crypto';
 
-import type { Language } from '@racord/domain/wording/languages';
-import sql from 'sql-template-tag';
+import { LIMITS } from '@racord/domain/limits';
+import sql, { type Sql } from 'sql-template-tag';
 
-import { CODE_MINUTES, codeMail, type CodePurpose } from './code-mail';
-import { hashSecret, secretMatches } from './hashing';
-import { spend } from '../platform/allowances';
+import { isFreshMail, queueMail, withdrawMail } from '../mail/outbox';
 import { Refusal } from '../platform/errors';
-import { addJob } from '../platform/jobs';
-import type { Bounce, Mailer } from '../platform/mail';
+import type { CallScope } from '../platform/routes';
 import { inTransaction, type Scope } from '../platform/services';
-import { lockProfile } from '../profiles/queries';
+import { type Account, lockAccount } from '../profiles/locks';
+import { digest, hashSecret, secretMatches } from './hashing';
+import { codeLetter, type CodePurpose, type Recipient } from './letters';
 
 const MAX_TRIES = 5;
 
-const queueCode = (scope: Scope, codeId: string): Promise<void> =>
-  addJob(scope, 'mail_code', { codeId }, { key: `mail_code:${codeId}`, urgent: true });
-
-/** Replaces the jobs that died with their server or backed off during an outage. */
-export async function queueUnsentCodes(scope: Scope): Promise<void> {
-  const unsent = await scope.db.rows<{ id: string }>(sql`
-    SELECT id FROM email_codes
-    WHERE unsent_since IS NOT NULL AND ${scope.now} - unsent_since BETWEEN '30 seconds' AND '1 day'`);
-  for (const { id } of unsent) await queueCode(scope, id);
+export interface Code {
+  purpose: CodePurpose;
+  digits: string;
+  hash: string;
 }
 
-/** Voids the previous code of this purpose and queues a new one. */
-export function requestCode(outer: Scope, userId: string, purpose: CodePurpose): Promise<void> {
-  return inTransaction(outer, async (scope) => {
-    await lockProfile(scope, userId);
-    await spend(scope, 'mailed_code', userId);
-    await scope.db.run(
-      sql`DELETE FROM email_codes WHERE user_id = ${userId} AND purpose = ${purpose}`,
-    );
-    const { id } = await scope.db.one<{ id: string }>(sql`
-      INSERT INTO email_codes (user_id, purpose, unsent_since)
-      VALUES (${userId}, ${purpose}, ${scope.now}) RETURNING id`);
-    await queueCode(scope, id);
-  });
+/** A right code or link that has not been used yet. */
+export interface Proof {
+  userId: string;
+  /** Deletes it, and gives a row if it was still there. */
+  useUp: Sql;
 }
 
-export function voidCodes({ db }: Scope, userId: string): Promise<void> {
-  return db.run(sql`DELETE FROM email_codes WHERE user_id = ${userId}`);
+export const wrongCode = (): Refusal =>
+  new Refusal('wrong_code', { fields: { code: 'wrong_code' } });
+
+/** What `code_to_address` is counted by. */
+export const addressAndPurpose = (email: string, purpose: CodePurpose): string =>
+  `${digest(email)}/${purpose}`;
+
+/** Its minutes start when its mail leaves, however long the relay has kept that waiting. */
+const liveCode = (userId: string | undefined, purpose: CodePurpose, now: Date): Sql => sql`
+  user_id = ${userId} AND purpose = ${purpose} AND tries < ${MAX_TRIES}
+  AND ${isFreshMail(sql`email_codes.id`, now, LIMITS.codeMinutes)}`;
+
+/** Call it outside a transaction, since hashing waits its turn. */
+export async function drawCode({ network }: CallScope, purpose: CodePurpose): Promise<Code> {
+  const digits = String(randomInt(1_000_000)).padStart(6, '0');
+  return { purpose, digits, hash: await hashSecret(digits, network) };
 }
 
-export async function mailCode(
+export async function hasLiveCode(
   { db, now }: Scope,
-  mailer: Mailer,
-  codeId: string,
-): Promise<Bounce | undefined> {
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const order = await db.first<{ email: string; language: Language; purpose: CodePurpose }>(sql`
-    UPDATE email_codes c
-    SET code_hash = ${await hashSecret(code)}, expires_at = ${new Date(now.getTime() + CODE_MINUTES * 60_000)}
-    FROM profiles p WHERE c.id = ${codeId} AND c.unsent_since IS NOT NULL AND p.id = c.user_id
-    RETURNING p.email, p.language, c.purpose`);
-  if (!order) return undefined;
-  const bounce = await mailer.send(codeMail({ ...order, code }));
-  await db.run(sql`UPDATE email_codes SET unsent_since = NULL WHERE id = ${codeId}`);
-  return bounce;
+  userId: string,
+  purpose: CodePurpose,
+): Promise<boolean> {
+  const live = await db.first(sql`SELECT FROM email_codes WHERE ${liveCode(userId, purpose, now)}`);
+  return live !== undefined;
 }
 
-/** Runs `work` in the transaction that uses the code up. A try counts whatever comes of it. */
-export async function redeemCode(
-  outer: Scope,
-  { userId, purpose, code }: { userId: string | undefined; purpose: CodePurpose; code: string },
-  work: (scope: Scope, userId: string) => Promise<void>,
+/** Without a purpose, it voids them all. */
+export async function voidCodes(
+  scope: Scope,
+  userId: string,
+  purpose?: CodePurpose,
 ): Promise<void> {
-  const wrongCode = new Refusal('wrong_code', { fields: { code: 'wrong_code' } });
-  const live = await outer.db.first<{ id: string; hash: string }>(sql`
-    UPDATE email_codes SET tries = tries + 1
-    WHERE user_id = ${userId} AND purpose = ${purpose} AND expires_at > ${outer.now} AND tries < ${MAX_TRIES}
-    RETURNING id, code_hash AS hash`);
-  if (!(await secretMatches(live?.hash, code)) || !userId) throw wrongCode;
+  const voided = await scope.db.rows<{ id: string }>(sql`
+    DELETE FROM email_codes WHERE user_id = ${userId} AND purpose = coalesce(${purpose}, purpose)
+    RETURNING id`);
+  await withdrawMail(
+    scope,
+    voided.map(({ id }) => id),
+  );
+}
 
-  await inTransaction(outer, async (scope) => {
-    await lockProfile(scope, userId);
-    const unused = await scope.db.first(
-      sql`DELETE FROM email_codes WHERE id = ${live?.id} RETURNING id`,
-    );
-    if (!unused) throw wrongCode;
-    await work(scope, userId);
+/** Replaces the previous code of this purpose. The caller has locked the profile and counted the mail. */
+export async function mailCode(
+  scope: Scope,
+  to: Recipient,
+  code: Code,
+  resetUrl?: string,
+): Promise<void> {
+  await voidCodes(scope, to.id, code.purpose);
+  const letter = codeLetter(to, code.purpose, code.digits, resetUrl);
+  const mailId = await queueMail(scope, letter, { priority: 'code', userId: to.id });
+  await scope.db.run(sql`
+    INSERT INTO email_codes (id, user_id, purpose, code_hash)
+    VALUES (${mailId}, ${to.id}, ${code.purpose}, ${code.hash})`);
+}
+
+export async function checkCode(
+  { db, now, network }: CallScope,
+  { userId, purpose, code }: { userId: string | undefined; purpose: CodePurpose; code: string },
+): Promise<Proof> {
+  // The try is counted first, so that guesses sent at once cannot pass the limit.
+  const live = await db.first<{ id: string; userId: string; hash: string }>(sql`
+    UPDATE email_codes SET tries = tries + 1 WHERE ${liveCode(userId, purpose, now)}
+    RETURNING id, user_id AS "userId", code_hash AS hash`);
+  if (!(await secretMatches(live?.hash, code, network)) || !live) throw wrongCode();
+  await db.run(sql`UPDATE email_codes SET tries = tries - 1 WHERE id = ${live.id}`);
+  return {
+    userId: live.userId,
+    useUp: sql`DELETE FROM email_codes WHERE id = ${live.id} RETURNING id`,
+  };
+}
+
+/** Runs `work` in the transaction that uses the proof up. */
+export function redeem(
+  outer: Scope,
+  { userId, useUp }: Proof,
+  work: (scope: Scope, account: Account) => Promise<void>,
+): Promise<void> {
+  return inTransaction(outer, async (scope) => {
+    const account = await lockAccount(scope, userId);
+    if (!(await scope.db.first(useUp))) throw wrongCode();
+    await work(scope, account);
   });
 }
+export const queueUnsentCodes = (): Promise<void> => Promise.resolve();

@@ -1,39 +1,39 @@
 import {
   codeInput,
+  codeState,
   credentialsInput,
   forgotPasswordInput,
+  mailedSecret,
+  passwordChange,
   resetPasswordInput,
   session,
   signUpInput,
 } from '@racord/domain/schemas/accounts';
 
-import { withPassword } from './check-password';
-import { requestCode } from './codes';
+import { NO_CONTENT, PUBLIC, type Routes, SUSPENDED_TOO } from '../platform/routes';
+import { readCodeState, renewCode, resendCode } from './confirmation-code';
 import { changeEmail, confirmEmail } from './email-address';
-import { requestReset, resetPassword } from './reset-password';
+import { changePassword, resetPassword } from './passwords';
+import { mailRecoveryCode, releaseAddress } from './recovery';
 import { endSession } from './sessions';
 import { signIn, signUp } from './sign-up';
-import { NO_CONTENT, PUBLIC, type Routes } from '../platform/routes';
-
-/** Generous, since a mobile carrier puts thousands of people behind one address. */
-const THROTTLED = { ...PUBLIC, rateLimit: { max: 3000, timeWindow: '1 minute' } };
 
 export const authRoutes: Routes = async (app) => {
   app.post(
     '/auth/signup',
-    { config: THROTTLED, schema: { body: signUpInput, response: { 201: session } } },
+    { config: PUBLIC, schema: { body: signUpInput, response: { 201: session } } },
     async ({ scope, body }, reply) => reply.code(201).send(await signUp(scope, body)),
   );
 
   app.post(
     '/auth/login',
-    { config: THROTTLED, schema: { body: credentialsInput, response: { 200: session } } },
-    ({ scope, body, ip }) => withPassword(scope, body, ip, signIn),
+    { config: PUBLIC, schema: { body: credentialsInput, response: { 200: session } } },
+    ({ scope, body }) => signIn(scope, body),
   );
 
   app.post(
     '/auth/logout',
-    { schema: { response: NO_CONTENT } },
+    { config: SUSPENDED_TOO, schema: { response: NO_CONTENT } },
     async ({ scope, caller }, reply) => {
       await endSession(scope, caller.sessionHash);
       return reply.code(204).send();
@@ -53,7 +53,25 @@ export const authRoutes: Routes = async (app) => {
     '/auth/email/resend',
     { schema: { response: NO_CONTENT } },
     async ({ scope, caller }, reply) => {
-      await requestCode(scope, caller.id, 'confirm');
+      await resendCode(scope, caller.id);
+      return reply.code(204).send();
+    },
+  );
+
+  app.put(
+    '/auth/email/code',
+    { schema: { response: { 200: codeState } } },
+    async ({ scope, caller }) => {
+      await renewCode(scope, caller.id);
+      return readCodeState(scope, caller.id);
+    },
+  );
+
+  app.post(
+    '/auth/email/release',
+    { config: PUBLIC, schema: { body: mailedSecret, response: NO_CONTENT } },
+    async ({ scope, body }, reply) => {
+      await releaseAddress(scope, body);
       return reply.code(204).send();
     },
   );
@@ -61,24 +79,33 @@ export const authRoutes: Routes = async (app) => {
   app.put(
     '/me/email',
     { schema: { body: credentialsInput, response: NO_CONTENT } },
-    async ({ scope, caller, body, ip }, reply) => {
-      await changeEmail(scope, caller.id, body, ip);
+    async ({ scope, caller, body }, reply) => {
+      await changeEmail(scope, caller.id, body);
+      return reply.code(204).send();
+    },
+  );
+
+  app.put(
+    '/me/password',
+    { schema: { body: passwordChange, response: NO_CONTENT } },
+    async ({ scope, caller, body }, reply) => {
+      await changePassword(scope, caller, body);
       return reply.code(204).send();
     },
   );
 
   app.post(
     '/auth/password/forgot',
-    { config: THROTTLED, schema: { body: forgotPasswordInput, response: NO_CONTENT } },
+    { config: PUBLIC, schema: { body: forgotPasswordInput, response: NO_CONTENT } },
     async ({ scope, body }, reply) => {
-      await requestReset(scope, body.email);
+      await mailRecoveryCode(scope, body.email, 'reset');
       return reply.code(204).send();
     },
   );
 
   app.post(
     '/auth/password/reset',
-    { config: THROTTLED, schema: { body: resetPasswordInput, response: NO_CONTENT } },
+    { config: PUBLIC, schema: { body: resetPasswordInput, response: NO_CONTENT } },
     async ({ scope, body }, reply) => {
       await resetPassword(scope, body);
       return reply.code(204).send();

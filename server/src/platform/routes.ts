@@ -11,6 +11,11 @@ export interface Caller {
   sessionHash: string;
 }
 
+export interface CallScope extends Scope {
+  /** Where the call comes from, as limits and queues count it: an IPv4 address or an IPv6 /64. */
+  network: string;
+}
+
 declare module 'fastify' {
   interface FastifyInstance {
     config: Services['config'];
@@ -18,11 +23,12 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Who may call the route. Left out, it is anyone signed in. */
     access?: 'public' | 'optional' | Role;
+    admitsSuspended?: boolean;
     /** It answers in HTML, also when it fails. */
     isPage?: boolean;
   }
   interface FastifyRequest {
-    scope: Scope;
+    scope: CallScope;
     /** Set only on routes that need a sign-in. */
     caller: Caller;
     /** On a route whose sign-in is optional, the caller if they have one. */
@@ -36,6 +42,7 @@ export const PUBLIC = { access: 'public' } as const;
 export const PAGE = { ...PUBLIC, isPage: true } as const;
 /** A public read that may depend on who asks. A stale token is served as a guest. */
 export const OPTIONAL_SIGN_IN = { access: 'optional' } as const;
+export const SUSPENDED_TOO = { admitsSuspended: true } as const;
 export const CLIENTS = { access: 'client' } as const;
 export const INSTALLERS = { access: 'installer' } as const;
 

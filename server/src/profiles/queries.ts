@@ -2,50 +2,43 @@ import type { DeviceInput, Profile, ProfileChanges } from '@racord/domain/schema
 import type { Language } from '@racord/domain/wording/languages';
 import sql from 'sql-template-tag';
 
-import { isActive } from '../installers/conditions';
+import { readInstallerState } from '../installers/queries';
 import { claimPhotos } from '../photos/queries';
 import { avatarUrl } from '../photos/urls';
-import { isUniqueViolation } from '../platform/database';
 import { checkField, Refusal } from '../platform/errors';
 import type { Caller } from '../platform/routes';
 import { inTransaction, type Scope } from '../platform/services';
+import { type Account, lockAccount } from './locks';
 
-type ProfileRow = Omit<Profile, 'photoUrl'> & { photoId: string | null };
+type ProfileRow = Omit<Profile, 'photoUrl' | 'suspension'> & {
+  photoId: string | null;
+  suspensionId: string | null;
+};
 
-export async function readProfile({ db, now, config }: Scope, userId: string): Promise<Profile> {
-  const {
-    photoId,
-    isPublished,
-    isActive: active,
-    inactiveFrom,
-    inactiveUntil,
-    ...common
-  } = await db.one<ProfileRow>(sql`
-    SELECT p.id, p.role, p.display_name AS "displayName", p.phone, p.photo_id AS "photoId",
-      p.created_at AS "createdAt", p.email, p.email_confirmed AS "emailConfirmed", p.language,
-      p.email_alerts AS "emailAlerts", i.id IS NOT NULL AS "isPublished", ${isActive(now)} AS "isActive",
-      CASE WHEN i.inactive_until > ${now} THEN i.inactive_from END AS "inactiveFrom",
-      CASE WHEN i.inactive_until > ${now} THEN i.inactive_until END AS "inactiveUntil"
-    FROM profiles p LEFT JOIN installers i USING (id)
-    WHERE p.id = ${userId}`);
+export async function readProfile(scope: Scope, userId: string): Promise<Profile> {
+  const { db, config } = scope;
+  const { photoId, suspensionId, ...common } = await db.one<ProfileRow>(sql`
+    SELECT id, role, display_name AS "displayName", phone, photo_id AS "photoId",
+      created_at AS "createdAt", email, email_confirmed AS "emailConfirmed",
+      pending_email AS "pendingEmail", mailbox_missing AS "mailboxMissing", language,
+      email_alerts AS "emailAlerts", terms_version AS "termsVersion",
+      terms_accepted_at AS "termsAcceptedAt", suspension_id AS "suspensionId"
+    FROM profiles WHERE id = ${userId}`);
+  const suspension = sql`
+    SELECT ground, reason, created_at AS "createdAt" FROM suspensions WHERE id = ${suspensionId}`;
   return {
     ...common,
     photoUrl: avatarUrl(config, photoId),
-    ...(common.role === 'installer' && {
-      isPublished,
-      isActive: active,
-      inactiveFrom,
-      inactiveUntil,
-    }),
+    suspension: suspensionId ? await db.one(suspension) : null,
+    ...(common.role === 'installer' && (await readInstallerState(scope, userId))),
   };
 }
 
-/** Makes one account's changes take turns, for the rest of the transaction. */
-export function lockProfile(
-  { db }: Scope,
-  userId: string,
-): Promise<Pick<Profile, 'phone' | 'email'>> {
-  return db.one(sql`SELECT phone, email FROM profiles WHERE id = ${userId} FOR NO KEY UPDATE`);
+/** Locks the caller's own account. It may have been suspended since the call passed the guard. */
+export async function lockProfile(scope: Scope, userId: string): Promise<Account> {
+  const account = await lockAccount(scope, userId);
+  if (account.isSuspended) throw new Refusal('account_suspended');
+  return account;
 }
 
 /** A field that is left out keeps its value; null clears the phone or the photo. */
@@ -54,7 +47,7 @@ export async function changeProfile(
   userId: string,
   changes: ProfileChanges,
 ): Promise<void> {
-  const { displayName, phone, photoId, language, emailAlerts } = changes;
+  const { displayName, phone, photoId, language, emailAlerts, termsVersion } = changes;
   if (photoId) await claimPhotos(scope, userId, [photoId], 'photoId');
   if (phone === null) {
     const awaitsCall = await scope.db.first(sql`
@@ -69,22 +62,18 @@ export async function changeProfile(
       display_name = coalesce(${displayName}, display_name),
       language = coalesce(${language}, language),
       email_alerts = coalesce(${emailAlerts}, email_alerts),
+      terms_version = greatest(${termsVersion}, terms_version),
+      terms_accepted_at = CASE WHEN ${termsVersion} > coalesce(terms_version, 0) THEN ${scope.now} ELSE terms_accepted_at END,
       phone = CASE WHEN ${phone === undefined} THEN phone ELSE ${phone} END,
       photo_id = CASE WHEN ${photoId === undefined} THEN photo_id ELSE ${photoId} END
     WHERE id = ${userId}`);
 }
 
-export function findSubscriber(
+export function readSubscriber(
   { db }: Scope,
   token: string,
-): Promise<{ id: string; language: Language } | undefined> {
-  return db.first(sql`SELECT id, language FROM profiles WHERE unsubscribe_token = ${token}`);
-}
-
-export function refuseTakenEmail(error: unknown): never {
-  throw isUniqueViolation(error)
-    ? new Refusal('email_taken', { fields: { email: 'email_taken' } })
-    : error;
+): Promise<{ id: string; language: Language }> {
+  return db.one(sql`SELECT id, language FROM profiles WHERE unsubscribe_token = ${token}`);
 }
 
 /** A sign-in has one device, and a device belongs to the latest sign-in on it. */

@@ -2,10 +2,10 @@
 import { type Language, LANGUAGES } from '@racord/domain/wording/languages';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
-import { STYLES } from './styles';
-import { FRAME_WORDING } from './wording';
 import type { Config } from '../../config';
 import { html, type Html } from '../html';
+import { STYLES } from './styles';
+import { FRAME_WORDING } from './wording';
 
 export interface Page {
   language: Language;
@@ -56,6 +56,7 @@ export function sendPage(reply: FastifyReply, page: Page): FastifyReply {
   const { language, title, body, nav, wide, head } = page;
   const { config } = reply.server;
   const words = FRAME_WORDING[language];
+  const fontPath = new URL(`${config.PUBLIC_URL}/font/index.css`).pathname;
   const footerLinks = Object.entries(words.links).map(
     ([path, label]) => html`<a href="${pageUrl(config, path, language)}">${label}</a>`,
   );
@@ -66,6 +67,7 @@ export function sendPage(reply: FastifyReply, page: Page): FastifyReply {
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${title} · Racord</title>
         <link rel="icon" href="data:," />
+        <link rel="stylesheet" href="${fontPath}" />
         ${STYLES} ${head}
       </head>
       <body class="${wide && 'wide'}">

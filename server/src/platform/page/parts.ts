@@ -43,6 +43,13 @@ export function textAreaField(field: Field): Html {
   return labelled(field, (attributes) => html`<textarea ${attributes}>${field.value}</textarea>`);
 }
 
+export function checkboxField(field: Field): Html {
+  return labelled(
+    field,
+    (attributes) => html`<input type="checkbox" ${attributes} ${field.value && 'checked'} />`,
+  );
+}
+
 /** `options` gives each value its label. */
 export function selectField(field: Field, options: Record<string, string>): Html {
   const choices = Object.entries(options).map(

@@ -194,6 +194,42 @@ export const STYLES = html`<style>
     font-weight: 500;
     line-height: 16px;
   }
+  .lead {
+    margin-bottom: 20px;
+    color: var(--secondary);
+    font-size: 18px;
+  }
+  .chips {
+    gap: 8px;
+    margin-top: 24px;
+  }
+  .chip {
+    padding: 6px 14px;
+    border: 1px solid var(--border);
+    border-radius: 20px;
+    background: var(--surface);
+    font-size: 14px;
+    font-weight: 500;
+  }
+  .tile {
+    display: grid;
+    place-items: center;
+    width: 44px;
+    height: 44px;
+    border-radius: 12px;
+    background: var(--tint);
+    color: var(--link);
+    font-size: 20px;
+    font-weight: 700;
+  }
+  summary {
+    padding: 10px 0;
+    font-weight: 500;
+    cursor: pointer;
+  }
+  details + details {
+    border-top: 1px solid var(--border);
+  }
   .tint {
     border-color: transparent;
     background: var(--tint);
@@ -270,6 +306,22 @@ export const STYLES = html`<style>
   }
   .field [aria-invalid='true'] {
     border-color: var(--on-danger);
+  }
+  .field:has([type='checkbox']) {
+    display: grid;
+    grid-template-columns: 24px 1fr;
+    column-gap: 12px;
+  }
+  .field:has([type='checkbox']) :is(label, p) {
+    grid-column: 2;
+    font-weight: 400;
+  }
+  .field input[type='checkbox'] {
+    grid-area: 1 / 1;
+    height: 24px;
+    min-height: 0;
+    margin: 0;
+    accent-color: var(--brand);
   }
   .error {
     color: var(--on-danger);
