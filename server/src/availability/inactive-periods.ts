@@ -89,5 +89,3 @@ export async function welcomeBack(outer: Scope): Promise<void> {
     });
   }
 }
-
-export { setNextPeriod as setInactivePeriod };

@@ -7,6 +7,13 @@ import sql, { raw, type Sql } from 'sql-template-tag';
 /** A subquery, so that a prepared plan works the point out once and not for each row. */
 export const positionOf = ({ lat, lng }: Point): Sql => sql`(SELECT earth_point(${lat}, ${lng}))`;
 
+/**
+ * The same condition, in a form that the planner cannot look into and expects nearly every row to
+ * pass. It has no index chosen for it, and cannot make a page seem so hard to fill that PostgreSQL
+ * sorts a whole area, or plans every call afresh.
+ */
+export const opaque = (condition: Sql): Sql => sql`(nullif(${condition}, false) IS NOT NULL)`;
+
 /** Their profile can be opened: they are neither suspended nor being deleted. */
 export const IS_VISIBLE = sql`NOT i.suspended AND NOT i.deleted`;
 
@@ -16,7 +23,7 @@ export const isActive = (now: Date): Sql => sql`NOT i.inactive @> ${now}::timest
 
 /** They are in search and Top Rated, and may be alerted and apply. */
 export const isListed = (now: Date): Sql =>
-  sql`(${isPublished(now)} AND ${isActive(now)} AND ${IS_VISIBLE})`;
+  opaque(sql`${isPublished(now)} AND ${isActive(now)} AND ${IS_VISIBLE}`);
 
 /** Listed now, and not inactive for all of a window. */
 export function isFreeFor(now: Date, windowStart: Sql | string, windowEnd: Sql | string): Sql {

@@ -3,15 +3,16 @@ import { MINUTES_PER_DAY } from '@racord/domain/schedule';
 import { wallClock, ZONE } from '@racord/domain/time';
 import sql, { raw, type Sql } from 'sql-template-tag';
 
-import { isListed } from './conditions';
+import { isListed, opaque } from './conditions';
 
 const IN_BUCHAREST = raw(`AT TIME ZONE '${ZONE}'`);
 
-/** The day's span is what an index can test; the hours decide. */
+/** An index tests the day's span, and the hours decide. */
 export function isOnDuty(now: Date): Sql {
   const { weekday, minute } = wallClock(now);
   const span = raw({ 0: 'i.sunday_span', 6: 'i.saturday_span' }[weekday] ?? 'i.weekday_span');
-  return sql`${span} @> ${minute}::int AND i.hours @> ${weekday * MINUTES_PER_DAY + minute}::int`;
+  return sql`${span} @> ${minute}::int
+    AND ${opaque(sql`i.hours @> ${weekday * MINUTES_PER_DAY + minute}::int`)}`;
 }
 
 /**

@@ -1,4 +1,4 @@
-import { boundsAround } from '@racord/domain/geo';
+import { boundsAround, type Point, roundPin } from '@racord/domain/geo';
 import { LIMITS } from '@racord/domain/limits';
 import type { SearchQuery, TopRatedQuery } from '@racord/domain/schemas/search';
 import sql, { raw, type Sql } from 'sql-template-tag';
@@ -16,22 +16,39 @@ function placeFilters({ countyCode, city, based }: SearchQuery): Sql[] {
     : [sql`i.county_code || i.city <> ${city.countyCode + city.name}`, covers(city)];
 }
 
+/**
+ * For the order by rating. The planner has statistics for degrees and none for cubes. With them it
+ * can tell a city, where it should walk down the ratings, from a village, where it should sort the
+ * few nearby.
+ */
+function isInDegrees(centre: Point, km: number): Sql {
+  const { south, north, west, east } = boundsAround(centre, km);
+  return sql`i.lat BETWEEN ${south} AND ${north} AND i.lng BETWEEN ${west} AND ${east}`;
+}
+
 function distanceFilters({ origin, radiusKm, sort }: SearchQuery): Sql[] {
   if (!origin || radiusKm === undefined) return [];
   if (sort === 'distance') return [isWithin(sql`i.position`, positionOf(origin), radiusKm)];
-  // The planner has statistics for degrees and none for cubes. With them it can tell a city,
-  // where it should walk down the ratings, from a village, where it should sort the few nearby.
-  const { south, north, west, east } = boundsAround(origin, radiusKm);
   return [
     isNoFurther(sql`i.position`, positionOf(origin), radiusKm),
-    sql`i.lat BETWEEN ${south} AND ${north} AND i.lng BETWEEN ${west} AND ${east}`,
+    isInDegrees(origin, radiusKm),
   ];
+}
+
+function coverFilters({ origin, coversOrigin, radiusKm, sort }: SearchQuery): Sql[] {
+  if (!origin || !coversOrigin) return [];
+  if (sort === 'distance') return [covers(origin)];
+
+  const widest = radiusKm === undefined ? [isInDegrees(roundPin(origin), LIMITS.radiusKm.max)] : [];
+  return [isNoFurther(sql`i.position`, positionOf(roundPin(origin)), sql`i.radius_km`), ...widest];
 }
 
 function categoryFilters({ categories, based }: SearchQuery): Sql[] {
   if (categories.length === 0) return [];
   const offered = hasAnyOf(categories);
-  // IS TRUE hides the category's index, which could not skip a large city's own installers.
+  // Those from elsewhere come after all of the town's own, who in Bucharest are thousands. The
+  // category's index would fetch each of those only to drop it, so IS TRUE hides that index from
+  // the planner. It then takes `installers_near_elsewhere`, which passes over them unread.
   return [based === 'elsewhere' ? sql`(${offered}) IS TRUE` : offered];
 }
 
@@ -41,7 +58,7 @@ export function searchFilters(now: Date, query: SearchQuery): Sql[] {
     ...placeFilters(query),
     ...distanceFilters(query),
     ...(query.availableNow ? [isOnDuty(now)] : []),
-    ...(query.coversOrigin && query.origin ? [covers(query.origin)] : []),
+    ...coverFilters(query),
   ];
 }
 

@@ -43,7 +43,7 @@ export interface Key {
   isTiedWith: (place: Place) => Sql;
 }
 
-const RANK: Key = {
+export const RANK: Key = {
   columns: [sql`i.rating_rank`],
   valuesAt: ({ rank }) => [rank],
   isTiedWith: ({ rank }) => sql`i.rating_rank = ${rank}`,

@@ -8,7 +8,7 @@ import type { CardsQuery, SearchQuery, Sort, TopRatedQuery } from '@racord/domai
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 
 import { CARD_SOURCE, cardColumns, type CardRow, toCard } from '../installers/cards';
-import { isListed, isNotBlocked } from '../installers/conditions';
+import { isListed, isNotBlocked, opaque } from '../installers/conditions';
 import { readCursor, toPage } from '../platform/paging';
 import type { Scope } from '../platform/services';
 import { searchFilters, topRatedFilters } from './filters';
@@ -19,6 +19,7 @@ import {
   ID,
   type Key,
   keysOf,
+  RANK,
   type Place,
   toCursor,
 } from './order';
@@ -29,7 +30,8 @@ const CROWD = 40;
 interface Search extends CardsQuery {
   scope: Scope;
   sort: Sort;
-  filter: Sql;
+  /** The filters, in the form that suits the indexes for an order. */
+  filterFor: (sort: Sort) => Sql;
   /** The best index depends on the values, so a prepared plan will not do. */
   replan: boolean;
 }
@@ -38,7 +40,7 @@ type Found = CardRow & Place;
 
 /** One page's worth in the order of `key`. `isCut` says that its last rows are a few of a crowd. */
 function fetchBy(
-  { scope, origin, limit, sort, filter, replan }: Search,
+  { scope, origin, limit, sort, filterFor, replan }: Search,
   key: Key,
   ties: Sql[],
   start: Sql[],
@@ -46,8 +48,9 @@ function fetchBy(
   // Literals, so that a prepared plan knows how few rows it needs; of two sizes, so plans stay few.
   const rows = (limit > LIMITS.page.standard ? LIMITS.page.max : LIMITS.page.standard) + 1;
   const [page, most] = [raw(String(rows)), raw(String(rows + CROWD))];
-  // On one pin, IS TRUE hides the filters' own indexes, which would read the whole crowd.
-  const conditions = [key === ID && origin ? sql`(${filter}) IS TRUE` : filter, ...ties, ...start];
+  const filter = filterFor(key === RANK ? 'rating' : 'distance');
+  // On one pin, the filters' own indexes would read the whole crowd.
+  const conditions = [key === ID && origin ? opaque(filter) : filter, ...ties, ...start];
   const order = origin ? sql`rank, chord, lat, lng, id` : sql`rank, id`;
   return scope.db.rows(
     sql`
@@ -116,8 +119,11 @@ export function searchInstallers(
   return findPage({
     ...query,
     scope,
-    filter: shownTo(viewerId, scope.now, searchFilters(scope.now, query)),
-    replan: query.sort === 'rating' || query.based === 'elsewhere' || query.availableNow,
+    filterFor: (sort) => shownTo(viewerId, scope.now, searchFilters(scope.now, { ...query, sort })),
+    replan:
+      query.sort === 'rating' ||
+      query.based === 'elsewhere' ||
+      (query.availableNow && query.countyCode !== undefined),
   });
 }
 
@@ -126,6 +132,6 @@ export function topRated(
   query: TopRatedQuery,
   viewerId?: string,
 ): Promise<Page<InstallerCard>> {
-  const filter = shownTo(viewerId, scope.now, topRatedFilters(query));
-  return findPage({ ...query, scope, sort: 'rating', filter, replan: false });
+  const filterFor = (): Sql => shownTo(viewerId, scope.now, topRatedFilters(query));
+  return findPage({ ...query, scope, sort: 'rating', filterFor, replan: false });
 }
