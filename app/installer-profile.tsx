@@ -8,20 +8,24 @@ import { HeartButton } from '@/components/installers/heart-button';
 import { InstallerSummary } from '@/components/installers/installer-item';
 import { ProfileAbout, ProfileHead } from '@/components/installers/profile-parts';
 import { ReviewItem } from '@/components/reviews/review-item';
+import { ReportButton } from '@/components/trust/report-button';
 import { BackHeader } from '@/components/ui/header';
 import { Column, Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { Scroller } from '@/components/ui/scroller';
 import { Segments } from '@/components/ui/segments';
 import { EmptyState } from '@/components/ui/states';
+import { useIsListed } from '@/hooks/use-is-listed';
 import { useNow } from '@/hooks/use-now';
 import { useWords } from '@/hooks/use-words';
 import { codeOf } from '@/lib/api/failure';
 import { useInstaller, useReviews } from '@/lib/api/installers';
 import { stillThere } from '@/lib/api/queries';
 import type { ScreenProps } from '@/lib/routes';
-import { seenFrom, useLastResults } from '@/lib/search/last-results';
+import { seenFrom } from '@/lib/search/listings';
+import { replaceSavedCard, useSavedCard } from '@/lib/search/saved-cards';
 import { useOrigin } from '@/lib/search/state';
+import { useAccount } from '@/lib/session';
 
 const PARTS = ['about', 'reviews'] as const;
 
@@ -72,23 +76,37 @@ function ProfileBody({
   );
 }
 
-export default function InstallerProfileScreen({ route }: ScreenProps<'Installer'>): ReactNode {
+export default function InstallerProfileScreen({
+  route,
+  navigation,
+}: ScreenProps<'Installer'>): ReactNode {
   const { t } = useWords();
   const { id, saveOnArrival, atReviews } = route.params;
   const origin = useOrigin();
   const query = useInstaller(id, origin);
   const installer = stillThere(query);
-  // With a voice signal but no data, the card from the last search is enough to call.
-  const saved = useLastResults(({ cards }) => cards.find((card) => card.id === id));
+  // With a voice signal but no data, a saved card is enough to call.
+  const saved = useSavedCard(id);
   const card = installer ?? (codeOf(query.error) === 'not_found' ? undefined : saved);
+  const isListed = useIsListed(card);
+  const isOwn = useAccount()?.id === id;
+
+  function leaveBlocked(): void {
+    replaceSavedCard(id);
+    navigation.goBack();
+  }
+
+  const report = card && !isOwn && (
+    <ReportButton subject="installer" id={id} onBlocked={leaveBlocked} />
+  );
   const footer = card && (
     <Row gap="md">
       <HeartButton id={id} saveOnArrival={saveOnArrival} />
-      <CallButton phone={card.phone} disabled={card.inactiveUntil !== null} />
+      <CallButton phone={card.phone} disabled={!isListed} />
     </Row>
   );
   return (
-    <Screen header={<BackHeader title={t('installer.title')} />} footer={footer}>
+    <Screen header={<BackHeader title={t('installer.title')} action={report} />} footer={footer}>
       {installer ? (
         <ProfileBody installer={installer} atReviews={atReviews} />
       ) : (

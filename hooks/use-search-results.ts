@@ -1,12 +1,13 @@
 import type { InstallerCard } from '@racord/domain/schemas/installers';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import { useInstallerSearch, useVisitingInstallers } from '@/lib/api/installers';
-import { rememberResults, searchAmong, useLastResults } from '@/lib/search/last-results';
-import type { Search } from '@/lib/search/state';
+import { isAvailableAt } from '@/lib/search/availability';
+import type { Search } from '@/lib/search/filters';
+import { localListing, visitorListing } from '@/lib/search/listings';
 
-import { useOnline } from './use-online';
+import { useListing } from './use-listing';
+import { useNow } from './use-now';
 
 export interface SearchResults {
   /** The list that is being paged: the locals, and after their last page the visitors. */
@@ -14,32 +15,36 @@ export interface SearchResults {
   locals: InstallerCard[] | undefined;
   /** Based elsewhere, with a radius that covers the filter's city. */
   visitors: InstallerCard[];
-  /** These are the last search's results, because this one cannot be made. */
-  saved: boolean;
+  /** The server has said that there are no locals. */
+  isEmpty: boolean;
+  /** These are saved cards, and the search cannot be made. */
+  isUnanswered: boolean;
+  visitorsFailed: boolean;
 }
 
 export function useSearchResults(search: Search): SearchResults {
-  const online = useOnline();
-  const { cards } = useLastResults();
+  const now = useNow();
+  const { place, availableNow } = search.filters;
   const localQuery = useInstallerSearch(search);
   const visitorQuery = useVisitingInstallers(search);
-  const visitorsFollow =
-    search.filters.place !== undefined && localQuery.isSuccess && !localQuery.hasNextPage;
-  const locals = localQuery.data;
-  const visitors = visitorsFollow ? visitorQuery.data : undefined;
+  const local = useListing(localQuery, localListing(search));
+  const visiting = useListing(visitorQuery, visitorListing(search));
 
-  useEffect(() => {
-    if (locals) rememberResults([...locals, ...(visitors ?? [])]);
-  }, [locals, visitors]);
+  // Hours end while the list is on screen, also with no network to say so.
+  const stillFitting = (cards: InstallerCard[] | undefined): InstallerCard[] | undefined =>
+    availableNow ? cards?.filter((card) => isAvailableAt(card, now)) : cards;
+  const locals = stillFitting(local.cards);
+  const visitors = localQuery.hasNextPage ? undefined : stillFitting(visiting.cards);
 
-  const fallback = !locals && (!online || localQuery.isError) ? searchAmong(cards, search) : [];
-  const saved = fallback.length > 0;
-  const refetch: UseInfiniteQueryResult<InstallerCard[]>['refetch'] = () =>
+  const visitorsFollow = place && localQuery.data && !localQuery.hasNextPage;
+  const refetch: SearchResults['query']['refetch'] = () =>
     localQuery.refetch().then(() => visitorQuery.refetch());
   return {
     query: visitorsFollow ? { ...visitorQuery, refetch } : localQuery,
-    locals: saved ? fallback : locals,
+    locals: locals ?? (local.isUnanswered && visitors?.length ? [] : undefined),
     visitors: visitors ?? [],
-    saved,
+    isEmpty: localQuery.data !== undefined && locals?.length === 0,
+    isUnanswered: local.isUnanswered,
+    visitorsFailed: Boolean(visitorsFollow) && visiting.isUnanswered,
   };
 }

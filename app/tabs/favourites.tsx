@@ -10,16 +10,21 @@ import { EmptyState } from '@/components/ui/states';
 import { useWords } from '@/hooks/use-words';
 import { useFavourites } from '@/lib/api/favourites';
 import type { TabRoutes } from '@/lib/routes';
+import { seenFrom } from '@/lib/search/listings';
+import { useSavedFavourites } from '@/lib/search/saved-cards';
 import { useOrigin } from '@/lib/search/state';
 import { useAccount } from '@/lib/session';
 
 function SavedInstallers({ onSearch }: { onSearch: () => void }): ReactNode {
   const { t } = useWords();
-  const query = useFavourites(useOrigin());
+  const origin = useOrigin();
+  const query = useFavourites();
+  const { cards } = useSavedFavourites();
+  const isKnown = cards.length > 0 || query.data?.length === 0;
   return (
     <PagedList
       query={query}
-      items={query.data}
+      items={isKnown ? cards.map((card) => seenFrom(origin, card)) : undefined}
       renderItem={(installer) => <InstallerItem installer={installer} />}
       empty={
         <EmptyState

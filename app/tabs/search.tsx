@@ -4,12 +4,11 @@ import { StyleSheet } from 'react-native';
 
 import { TabHeader } from '@/components/navigation/tab-header';
 import { PlacePicker } from '@/components/places/place-picker';
+import { PositionOffer } from '@/components/search/position-offer';
 import { SearchBody } from '@/components/search/search-body';
-import { Button } from '@/components/ui/button';
 import { BAR_TEXT_SCALE } from '@/components/ui/header';
 import { Icon } from '@/components/ui/icon';
-import { Column, Row } from '@/components/ui/layout';
-import { Notice } from '@/components/ui/notice';
+import { Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { Scroller } from '@/components/ui/scroller';
 import { EmptyState } from '@/components/ui/states';
@@ -18,7 +17,9 @@ import { Text } from '@/components/ui/text';
 import { useOriginChoice } from '@/hooks/use-origin-choice';
 import { useWords } from '@/hooks/use-words';
 import { useProfile } from '@/lib/api/account';
-import { type Origin, useSearch } from '@/lib/search/state';
+import { useFavourites } from '@/lib/api/favourites';
+import type { Origin } from '@/lib/search/filters';
+import { choosePlace, useOrigin, useSearch } from '@/lib/search/state';
 import { space } from '@/lib/theme';
 
 function OriginButton({
@@ -43,7 +44,7 @@ function OriginButton({
             ? t(origin.fromDevice ? 'search.fromDevice' : 'search.fromPlace', {
                 place: origin.name,
               })
-            : t('search.noOrigin')}
+            : t('places.title')}
         </Text>
         <Icon name="chevron-down" size={18} />
       </Row>
@@ -54,34 +55,18 @@ function OriginButton({
 export default function SearchTab(): ReactNode {
   const { t } = useWords();
   const name = useProfile().data?.displayName;
-  const { origin, filters } = useSearch();
-  const { locator, asking, ask, stopAsking, choose } = useOriginChoice();
+  const origin = useOrigin();
+  const filters = useSearch((search) => search.filters);
+  const { locating, problem, asking, setAsking } = useOriginChoice();
+  const ask = (): void => setAsking(true);
+  const stopAsking = (): void => setAsking(false);
+  // Fetched here too, so that they are saved even if their tab is first opened with no network.
+  useFavourites();
 
   const header = (
     <TabHeader title={name ? t('search.greeting', { name: firstName(name) }) : t('search.title')}>
       <OriginButton origin={origin} onPress={ask} />
     </TabHeader>
-  );
-  const positionOffer = (
-    <Column gap="sm">
-      {locator.problem && (
-        <Notice
-          tone="warning"
-          icon="crosshairs-off"
-          text={t(`places.problem.${locator.problem}`)}
-        />
-      )}
-      <Button
-        kind="secondary"
-        icon="crosshairs-gps"
-        label={t('places.usePosition')}
-        busy={locator.locating}
-        onPress={() => {
-          ask();
-          locator.start();
-        }}
-      />
-    </Column>
   );
   return (
     <Screen header={header}>
@@ -91,13 +76,19 @@ export default function SearchTab(): ReactNode {
         <Scroller>
           <EmptyState
             drawing="search"
-            title={t(locator.locating ? 'search.locating' : 'search.whereAreYou')}
+            title={t(locating ? 'search.locating' : 'search.whereAreYou')}
             hint={t('search.whereAreYouHint')}
             action={{ label: t('places.title'), onPress: ask }}
           />
         </Scroller>
       )}
-      {asking && <PlacePicker lead={positionOffer} onPick={choose} onClose={stopAsking} />}
+      {asking && (
+        <PlacePicker
+          lead={<PositionOffer earlierProblem={problem} onChosen={stopAsking} />}
+          onPick={choosePlace}
+          onClose={stopAsking}
+        />
+      )}
     </Screen>
   );
 }

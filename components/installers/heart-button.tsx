@@ -5,6 +5,7 @@ import { useGo } from '@/hooks/use-go';
 import { useSubmit } from '@/hooks/use-submit';
 import { useWords } from '@/hooks/use-words';
 import { useFavourite, useSetFavourite } from '@/lib/api/favourites';
+import { useSavedFavourites } from '@/lib/search/saved-cards';
 import { useAccount } from '@/lib/session';
 
 /** `saveOnArrival` finishes the tap of a guest who has just signed in. */
@@ -18,7 +19,8 @@ export function HeartButton({
   const { t } = useWords();
   const go = useGo();
   const role = useAccount()?.role;
-  const stored = useFavourite(id).data?.saved;
+  const lastKnown = useSavedFavourites(({ cards }) => cards.some((card) => card.id === id));
+  const stored = useFavourite(id).data?.saved ?? lastKnown;
   const mutation = useSetFavourite(id);
   const save = useSubmit(mutation, (wanted: boolean) => wanted);
   const saved = mutation.isPending ? mutation.variables : stored;

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Badge, Fact } from '@/components/ui/labels';
 import { useNow } from '@/hooks/use-now';
 import { useWords } from '@/hooks/use-words';
+import { isAvailableAt, isInactiveAt } from '@/lib/search/availability';
 
 interface Props {
   installer: InstallerCard;
@@ -14,29 +15,25 @@ export function Rating({ installer: { ratingAvg, ratingCount } }: Props): ReactN
   if (ratingAvg === null) return <Fact icon="star-outline">{t('installer.unrated')}</Fact>;
   return (
     <Fact icon="star" iconColor="star">
-      {format.decimal(ratingAvg)} · {t('installer.reviews', { count: ratingCount })}
+      {`${format.decimal(ratingAvg)} · ${t('installer.reviews', { count: ratingCount })}`}
     </Fact>
   );
 }
 
-function UnavailableBadge({ until }: { until: string }): ReactNode {
+export function AvailabilityBadges({ installer }: Props): ReactNode {
   const { t, format } = useWords();
-  return (
-    <Badge
-      tone="warning"
-      label={t('installer.unavailableUntil', { day: format.day(until, useNow()) })}
-    />
-  );
-}
-
-export function AvailabilityBadges({
-  installer: { inactiveUntil, availableNow, coversOrigin },
-}: Props): ReactNode {
-  const { t } = useWords();
+  const now = useNow();
+  const { isPublished, inactiveUntil, coversOrigin } = installer;
+  if (!isPublished) return <Badge tone="warning" label={t('installer.unpublished')} />;
   return (
     <>
-      {inactiveUntil && <UnavailableBadge until={inactiveUntil} />}
-      {availableNow && <Badge tone="good" label={t('installer.availableNow')} />}
+      {inactiveUntil && isInactiveAt(installer, now) && (
+        <Badge
+          tone="warning"
+          label={t('installer.unavailableUntil', { day: format.day(inactiveUntil, now) })}
+        />
+      )}
+      {isAvailableAt(installer, now) && <Badge tone="good" label={t('installer.availableNow')} />}
       {coversOrigin === true && <Badge tone="brand" label={t('installer.covers')} />}
       {coversOrigin === false && <Badge tone="neutral" label={t('installer.doesNotCover')} />}
     </>

@@ -7,6 +7,7 @@ import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
 import { SectionTitle } from '@/components/ui/labels';
 import { Column, Row } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useWords } from '@/hooks/use-words';
 import { cityLabel } from '@/lib/places';
@@ -48,6 +49,9 @@ export function ProfileHead({ installer }: Props): ReactNode {
           <AvailabilityBadges installer={installer} />
         </Row>
       </Column>
+      {!installer.isPublished && (
+        <Notice tone="neutral" icon="information-outline" text={t('installer.unpublishedHint')} />
+      )}
       <Row wrap>
         <Figure
           label={t('installer.rating')}
@@ -64,7 +68,7 @@ export function ProfileHead({ installer }: Props): ReactNode {
 }
 
 export function ProfileAbout({ installer }: Props): ReactNode {
-  const { t } = useWords();
+  const { t, format } = useWords();
   const area = t('installer.area', { km: installer.radiusKm, city: installer.city });
   return (
     <>
@@ -78,7 +82,7 @@ export function ProfileAbout({ installer }: Props): ReactNode {
         {installer.categories.map((category) => (
           <Row key={category} gap="md">
             <CategoryTile category={category} size={32} />
-            <Text variant="medium">{t(`category.${category}`)}</Text>
+            <Text variant="medium">{format.category(category)}</Text>
           </Row>
         ))}
       </Card>

@@ -1,3 +1,4 @@
+import { countyName } from '@racord/domain/places/register';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -10,20 +11,32 @@ import { Text } from '@/components/ui/text';
 import { useGo } from '@/hooks/use-go';
 import { useWords } from '@/hooks/use-words';
 import { useTopRated } from '@/lib/api/installers';
-import { useOrigin } from '@/lib/search/state';
+import { useOrigin, useOwnCountyCode } from '@/lib/search/state';
 import { space } from '@/lib/theme';
 
 import { Rating } from './installer-facts';
 
 const SHOWN = 8;
 
-/** Under filters only the link shows, since these cards do not obey them. */
+/**
+ * The best of the person's own county, or of the country if it has none.
+ * Under filters only the link shows, since these cards do not obey them.
+ */
 export function TopRatedRow({ withCards }: { withCards: boolean }): ReactNode {
   const { t } = useWords();
   const go = useGo();
-  const { data = [] } = useTopRated(useOrigin());
+  const origin = useOrigin();
+  const countyCode = useOwnCountyCode();
+  const inCounty = useTopRated(origin, countyCode, withCards).data;
+  const hasNone = inCounty?.length === 0;
+  const nationwide = useTopRated(origin, undefined, withCards && hasNone).data;
+  const best = (hasNone ? nationwide : inCounty) ?? [];
+  const title =
+    countyCode && !hasNone
+      ? t('topRated.inCounty', { county: countyName(countyCode) })
+      : t('topRated.inCountry');
   const seeAll = { label: t('topRated.seeAll'), onPress: () => go.navigate('TopRated') };
-  if (!withCards || data.length === 0) {
+  if (!withCards || best.length === 0) {
     return (
       <RowGroup>
         <ActionRow
@@ -37,14 +50,14 @@ export function TopRatedRow({ withCards }: { withCards: boolean }): ReactNode {
   }
   return (
     <Column>
-      <SectionTitle title={t('topRated.title')} action={seeAll} />
+      <SectionTitle title={title} action={seeAll} />
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         style={styles.bleed}
         contentContainerStyle={styles.row}
       >
-        {data.slice(0, SHOWN).map((installer) => (
+        {best.slice(0, SHOWN).map((installer) => (
           <Card
             key={installer.id}
             style={styles.card}

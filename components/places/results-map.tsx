@@ -1,4 +1,4 @@
-import type { Point } from '@racord/domain/geo';
+import { type Bounds, haversineKm, type Point } from '@racord/domain/geo';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +10,8 @@ import { Segments } from '@/components/ui/segments';
 import { useDevice } from '@/context/DeviceContext';
 import { useTheme } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
-import { boundsOf, groupByPoint } from '@/lib/map-points';
+import { type MapMarker, zoomAt } from '@/lib/device/map';
+import { boundsOf, type Cluster, clusterAt, distinctPoints, frameResults } from '@/lib/map-points';
 import { space } from '@/lib/theme';
 
 const VIEWS = ['list', 'map'] as const;
@@ -30,40 +31,63 @@ export function ViewSwitch(props: {
   );
 }
 
+export type MarkerFace = Pick<MapMarker, 'text' | 'label' | 'hollow'>;
+
+/** A marker lists this many results. With more it zooms in, unless they lie too close to part. */
+const MOST_LISTED = 5;
+const SAME_SPOT_KM = 0.5;
+
+/** About a phone's width, for clustering until the map has said how far it is zoomed. */
+const USUAL_WIDTH = 360;
+
 interface Props<Item> {
   header: ReactNode;
   query: UseInfiniteQueryResult<Item[]>;
   items: Item[];
-  /** Where distances are measured from. It is always in view. */
+  /** Where distances are measured from. */
   home: Point;
   pointOf: (item: Item) => Point | null;
   /** Draws each point as an area. */
   areaKm?: number;
-  /** How many of the first points are in view; all of them if left out. */
-  inView?: number;
-  describe: (group: [Item, ...Item[]]) => { text: string; label: string };
+  describe: (group: [Item, ...Item[]]) => MarkerFace;
   /** `leave` closes the sheet, before going to another screen. */
   renderItem: (item: Item, leave: () => void) => ReactNode;
 }
 
-/** Results that share a point share a marker, which opens them all. */
-export function ResultsMap<Item>({
+/** Results whose markers would overlap share one. */
+export function ResultsMap<Item extends { id: string }>({
   header,
   query,
   items,
   home,
   pointOf,
   areaKm,
-  inView,
   describe,
   renderItem,
 }: Props<Item>): ReactNode {
   const { colors } = useTheme();
   const { Map } = useDevice();
-  const [openId, setOpenId] = useState<string>();
-  const groups = groupByPoint(items, pointOf);
-  const opened = groups.find(({ id }) => id === openId);
-  const close = (): void => setOpenId(undefined);
+  const [zoom, setZoom] = useState<number>();
+  const [focus, setFocus] = useState<Bounds>();
+  const [openIds, setOpenIds] = useState<string[]>([]);
+  const pointsOf = (some: Item[]): Point[] => some.flatMap((item) => pointOf(item) ?? []);
+  const points = pointsOf(items);
+  const bounds = frameResults(home, points);
+  const clusters = clusterAt(
+    zoom ?? zoomAt(bounds.east - bounds.west, USUAL_WIDTH),
+    items,
+    pointOf,
+  );
+  const [opened, ...alsoOpened] = items.filter(({ id }) => openIds.includes(id));
+  const close = (): void => setOpenIds([]);
+
+  function open({ point, members }: Cluster<Item>): void {
+    const ids = members.map(({ id }) => id);
+    const isSpread = pointsOf(members).some((one) => haversineKm(point, one) > SAME_SPOT_KM);
+    if (ids.length > MOST_LISTED && isSpread) setFocus(boundsOf(pointsOf(members)));
+    else setOpenIds(ids);
+  }
+
   return (
     <>
       <Column gap="xs" style={styles.header}>
@@ -73,17 +97,19 @@ export function ResultsMap<Item>({
         {Map && (
           <Map
             colors={colors}
-            bounds={boundsOf([home, ...groups.slice(0, inView).map(({ point }) => point)])}
+            bounds={bounds}
+            focus={focus}
+            onSettled={(_, settledZoom) => setZoom(settledZoom)}
             circles={
               areaKm
-                ? groups.map(({ point }) => ({ centre: point, radiusKm: areaKm }))
+                ? distinctPoints(points).map((centre) => ({ centre, radiusKm: areaKm }))
                 : [{ centre: home, radiusKm: 0.15 }]
             }
-            markers={groups.map(({ id, point, members }) => ({
-              id,
-              point,
-              ...describe(members),
-              onPress: () => setOpenId(id),
+            markers={clusters.map((cluster) => ({
+              id: cluster.id,
+              point: cluster.point,
+              ...describe(cluster.members),
+              onPress: () => open(cluster),
             }))}
           />
         )}
@@ -92,8 +118,8 @@ export function ResultsMap<Item>({
         </View>
       </Column>
       {opened && (
-        <Sheet title={describe(opened.members).label} onClose={close}>
-          {opened.members.map((item) => renderItem(item, close))}
+        <Sheet title={describe([opened, ...alsoOpened]).label} onClose={close}>
+          {[opened, ...alsoOpened].map((item) => renderItem(item, close))}
         </Sheet>
       )}
     </>

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { CategoryChips } from '@/components/installers/category-chips';
 import { PlacePicker } from '@/components/places/place-picker';
-import { Button } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { Chip, Chips } from '@/components/ui/chip';
 import { Field, Select } from '@/components/ui/field';
 import { Row } from '@/components/ui/layout';
@@ -11,14 +11,15 @@ import { Sheet } from '@/components/ui/overlay';
 import { Segments } from '@/components/ui/segments';
 import { useWords } from '@/hooks/use-words';
 import {
-  applyFilters,
+  ANY_PLACE,
   DISTANCE_CAPS_KM,
   type Filters,
+  impliedRadiusKm,
   NO_FILTERS,
-  sortedBy,
-} from '@/lib/search/state';
+} from '@/lib/search/filters';
+import { applyFilters } from '@/lib/search/state';
 
-import { placeFilterLabel } from './active-filters';
+import { placeFilterLabel } from './filter-chips';
 
 /** Choices are staged until Apply. */
 export function FilterSheet({
@@ -32,6 +33,9 @@ export function FilterSheet({
   const [staged, setStaged] = useState(filters);
   const [picking, setPicking] = useState(false);
   const stage = (changes: Partial<Filters>): void => setStaged({ ...staged, ...changes });
+  const place = placeFilterLabel(t, staged);
+  const impliedKm = impliedRadiusKm(staged);
+  const noCap = impliedKm ? t('filters.nearby', { km: impliedKm }) : t('filters.anyDistance');
 
   function apply(): void {
     applyFilters(staged);
@@ -43,7 +47,7 @@ export function FilterSheet({
       <PlacePicker
         countyCode={staged.countyCode}
         onPick={(place) => stage({ countyCode: place.countyCode, place })}
-        onPickCounty={({ code }) => stage({ countyCode: code, place: undefined })}
+        onPickCounty={(countyCode) => stage({ countyCode, place: undefined })}
         onClose={() => setPicking(false)}
       />
     );
@@ -69,7 +73,7 @@ export function FilterSheet({
         options={SORTS}
         value={staged.sort}
         labelOf={(sort) => t(`filters.sort.${sort}`)}
-        onChange={(sort) => setStaged(sortedBy(staged, sort))}
+        onChange={(sort) => stage({ sort })}
       />
       <Field label={t('filters.distance')}>
         <Chips>
@@ -77,7 +81,7 @@ export function FilterSheet({
             <Chip
               key={km ?? 0}
               role="radio"
-              label={km ? t('common.km', { km }) : t('filters.anyDistance')}
+              label={km ? t('common.km', { km }) : noCap}
               selected={staged.radiusKm === km}
               onPress={() => stage({ radiusKm: km })}
             />
@@ -95,10 +99,18 @@ export function FilterSheet({
           <Select
             icon="map-marker-outline"
             label={t('filters.basedIn')}
-            value={placeFilterLabel(t, staged)}
+            value={place}
             placeholder={t('filters.anywhere')}
             onPress={() => setPicking(true)}
           />
+          {place && (
+            <IconButton
+              filled
+              icon="close"
+              label={t('filters.remove', { filter: place })}
+              onPress={() => stage(ANY_PLACE)}
+            />
+          )}
         </Row>
       </Field>
     </Sheet>

@@ -8,7 +8,8 @@ import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useWords } from '@/hooks/use-words';
 import { useNearestOfEach } from '@/lib/api/installers';
-import { type Search, useSearch } from '@/lib/search/state';
+import { radiusOf, type Search } from '@/lib/search/filters';
+import { useSearch } from '@/lib/search/state';
 import { waysOut, worthOffering } from '@/lib/search/ways-out';
 
 /** Names the filter in the way, and offers only steps that are known to have results. */
@@ -27,9 +28,9 @@ export function NoResults({ search }: { search: Search }): ReactNode {
   if (!gentlest)
     return <EmptyState drawing="search" title={t('search.nobody')} hint={t('search.nobodyHint')} />;
 
-  const { radiusKm, place, countyCode = '', categories } = search.filters;
+  const { place, countyCode = '', categories } = search.filters;
   const names = {
-    km: radiusKm,
+    km: radiusOf(search.filters),
     origin: search.origin.name,
     city: place?.city,
     place: place?.name,
@@ -51,7 +52,7 @@ export function NoResults({ search }: { search: Search }): ReactNode {
               ? t('search.widerTo', { km: filters.radiusKm })
               : t(`search.wayOut.${step}`, names)
           }
-          onPress={() => useSearch.setState({ origin, filters })}
+          onPress={() => useSearch.setState(step === 'fromCity' ? { origin } : { filters })}
         />
       ))}
     </Card>

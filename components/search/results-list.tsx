@@ -7,26 +7,23 @@ import { TopRatedRow } from '@/components/installers/top-rated-row';
 import { SectionTitle } from '@/components/ui/labels';
 import type { SearchResults } from '@/hooks/use-search-results';
 import { useWords } from '@/hooks/use-words';
-import { isFiltered, type Search } from '@/lib/search/state';
+import { countFilters, type Search } from '@/lib/search/filters';
 
 import { NoResults } from './no-results';
+import { VisitorsFailure } from './visitors-failure';
 
 /** The nearest few come before anything else. */
 const CARDS_BEFORE_TOP_RATED = 3;
 
-interface ListRow {
-  id: string;
-  element: ReactElement;
-}
+type ListRow = InstallerCard | { id: string; element: ReactElement };
 
-const cardRow = (installer: InstallerCard): ListRow => ({
-  id: installer.id,
-  element: <InstallerItem installer={installer} />,
-});
 const titleRow = (title: string): ListRow => ({
   id: title,
   element: <SectionTitle title={title} />,
 });
+
+const renderRow = (row: ListRow): ReactElement =>
+  'element' in row ? row.element : <InstallerItem installer={row} />;
 
 interface Props {
   search: Search;
@@ -34,24 +31,24 @@ interface Props {
   header: ReactNode;
 }
 
-export function ResultsList({
-  search,
-  results: { query, locals, visitors, saved },
-  header,
-}: Props): ReactNode {
+export function ResultsList({ search, results, header }: Props): ReactNode {
   const { t } = useWords();
+  const { query, locals, visitors, isEmpty, isUnanswered, visitorsFailed } = results;
   const city = search.filters.place?.city;
-  const filtered = isFiltered(search.filters);
+  const isFiltered = countFilters(search.filters) > 0;
 
-  function arrange(cards: ListRow[]): ListRow[] {
-    if (saved) return [titleRow(t('search.saved')), ...cards];
-    const topRated = { id: 'top-rated', element: <TopRatedRow withCards={!filtered} /> };
-    const rows =
-      cards.length > 0 ? [...cards] : [{ id: 'none', element: <NoResults search={search} /> }];
+  function arrange(cards: InstallerCard[]): ListRow[] {
+    const rows: ListRow[] = [...cards];
+    if (isEmpty) rows.push({ id: 'none', element: <NoResults search={search} /> });
     if (city && cards.length > 0) rows.unshift(titleRow(t('search.basedIn', { city })));
-    if (visitors.length > 0)
-      rows.push(titleRow(t('search.alsoCome', { city })), ...visitors.map(cardRow));
-    if (filtered || rows.length <= CARDS_BEFORE_TOP_RATED) return [...rows, topRated];
+    if (visitors.length > 0 || visitorsFailed) rows.push(titleRow(t('search.alsoCome', { city })));
+    if (visitorsFailed)
+      rows.push({ id: 'failure', element: <VisitorsFailure city={city} query={query} /> });
+    rows.push(...visitors);
+    if (isUnanswered) return [titleRow(t('search.saved')), ...rows];
+
+    const topRated = { id: 'top-rated', element: <TopRatedRow withCards={!isFiltered} /> };
+    if (isFiltered || rows.length <= CARDS_BEFORE_TOP_RATED) return [...rows, topRated];
     rows.splice(CARDS_BEFORE_TOP_RATED, 0, topRated, titleRow(t('search.moreNearby')));
     return rows;
   }
@@ -59,8 +56,8 @@ export function ResultsList({
   return (
     <PagedList
       query={query}
-      items={locals && arrange(locals.map(cardRow))}
-      renderItem={({ element }) => element}
+      items={locals && arrange(locals)}
+      renderItem={renderRow}
       header={header}
       empty={null}
     />

@@ -1,22 +1,44 @@
-import { LIMITS } from '@racord/domain/limits';
-import { monogram } from '@racord/domain/names';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 
-import { InstallerItem } from '@/components/installers/installer-item';
-import { ResultsMap, type ResultsView, ViewSwitch } from '@/components/places/results-map';
+import { type ResultsView, ViewSwitch } from '@/components/places/results-map';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { useSearchResults } from '@/hooks/use-search-results';
 import { useWords } from '@/hooks/use-words';
-import { applyFilters, type Search } from '@/lib/search/state';
+import type { Search } from '@/lib/search/filters';
+import { applyFilters } from '@/lib/search/state';
 
-import { ActiveFilters } from './active-filters';
-import { CategoryStrip } from './category-strip';
+import { CategoryGrid } from './category-grid';
+import { FilterChips } from './filter-chips';
 import { FilterSheet } from './filter-sheet';
+import { InstallersMap } from './installers-map';
 import { ResultsList } from './results-list';
 
-/** Until more are asked for. Fitting a whole page piles the nearest onto one spot. */
-const FIRST_IN_VIEW = 8;
+interface ResultsProps {
+  search: Search;
+  view: ResultsView;
+  categories: ReactNode;
+  controls: ReactNode;
+}
+
+function Results({ search, view, categories, controls }: ResultsProps): ReactNode {
+  const results = useSearchResults(search);
+  const count = (results.locals?.length ?? 0) + results.visitors.length;
+  return view === 'map' && count > 0 ? (
+    <InstallersMap search={search} results={results} header={controls} />
+  ) : (
+    <ResultsList
+      search={search}
+      results={results}
+      header={
+        <>
+          {categories}
+          {controls}
+        </>
+      }
+    />
+  );
+}
 
 /** The Search tab once it knows where to measure from. */
 export function SearchBody({ search }: { search: Search }): ReactNode {
@@ -24,9 +46,16 @@ export function SearchBody({ search }: { search: Search }): ReactNode {
   const { filters } = search;
   const [view, setView] = useState<ResultsView>('list');
   const [filtering, setFiltering] = useState(false);
-  const results = useSearchResults(search);
-  const found = [...(results.locals ?? []), ...results.visitors];
+  // A control answers its tap first, and the cards or the map follow.
+  const shownSearch = useDeferredValue(search);
+  const shownView = useDeferredValue(view);
 
+  const categories = (
+    <CategoryGrid
+      chosen={filters.categories}
+      onChange={(chosen) => applyFilters({ ...filters, categories: chosen })}
+    />
+  );
   const controls = (
     <>
       <Row wrap>
@@ -39,44 +68,13 @@ export function SearchBody({ search }: { search: Search }): ReactNode {
           onPress={() => setFiltering(true)}
         />
       </Row>
-      <ActiveFilters filters={filters} />
+      <FilterChips filters={filters} />
     </>
   );
 
   return (
     <>
-      {view === 'map' && found.length > 0 ? (
-        <ResultsMap
-          header={controls}
-          query={results.query}
-          items={found}
-          home={search.origin}
-          inView={found.length > LIMITS.page.standard ? undefined : FIRST_IN_VIEW}
-          pointOf={(installer) => installer}
-          describe={({ 0: { displayName }, length: count }) =>
-            count > 1
-              ? { text: String(count), label: t('search.atOnePoint', { count }) }
-              : { text: monogram(displayName), label: displayName }
-          }
-          renderItem={(installer, leave) => (
-            <InstallerItem key={installer.id} installer={installer} onOpen={leave} />
-          )}
-        />
-      ) : (
-        <ResultsList
-          search={search}
-          results={results}
-          header={
-            <>
-              <CategoryStrip
-                chosen={filters.categories}
-                onChange={(categories) => applyFilters({ ...filters, categories })}
-              />
-              {controls}
-            </>
-          }
-        />
-      )}
+      <Results search={shownSearch} view={shownView} categories={categories} controls={controls} />
       {filtering && <FilterSheet filters={filters} onClose={() => setFiltering(false)} />}
     </>
   );

@@ -1,6 +1,7 @@
 /** A stand-in map drawn from bundled data alone: county outlines and place names, with no tiles. */
 import 'leaflet/dist/leaflet.css';
 
+import type { Bounds } from '@racord/domain/geo';
 import { allPlaces } from '@racord/domain/places/register';
 import type { FeatureCollection } from 'geojson';
 import {
@@ -16,7 +17,7 @@ import {
 } from 'leaflet';
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 
-import type { MapProps } from '@/lib/device/map';
+import { type MapProps, markerColors } from '@/lib/device/map';
 import { sizes } from '@/lib/theme';
 
 import outlines from './county-outlines.json';
@@ -51,6 +52,7 @@ function namePlaces(map: LeafletMap, names: LayerGroup): void {
 
 export function OutlineMap({
   bounds,
+  focus,
   colors,
   markers,
   circles,
@@ -61,15 +63,15 @@ export function OutlineMap({
   const leaflet = useRef<LeafletMap>(undefined);
   const { south, north, west, east } = bounds;
   const report = useEffectEvent((map: LeafletMap) =>
-    onSettled?.({ lat: map.getCenter().lat, lng: map.getCenter().lng }),
+    onSettled?.({ lat: map.getCenter().lat, lng: map.getCenter().lng }, map.getZoom()),
   );
-  const fit = useEffectEvent(() => {
+  const fit = useEffectEvent((box: Bounds = bounds) => {
     // A screen that is under another has no size.
     if (frame.current?.clientWidth)
       leaflet.current?.invalidateSize().fitBounds(
         [
-          [south, west],
-          [north, east],
+          [box.south, box.west],
+          [box.north, box.east],
         ],
         { animate: false },
       );
@@ -86,7 +88,13 @@ export function OutlineMap({
     });
     geoJSON(outlines as FeatureCollection, {
       interactive: false,
-      style: { color: '#b9b9cc', weight: 1, fillColor: '#eef2ec', fillOpacity: 1 },
+      style: {
+        color: colors.icon,
+        opacity: 0.5,
+        weight: 1,
+        fillColor: colors.sunken,
+        fillOpacity: 1,
+      },
     }).addTo(map);
     const names = layerGroup().addTo(map);
     map.on('moveend', () => {
@@ -100,9 +108,13 @@ export function OutlineMap({
       resizes.disconnect();
       map.remove();
     };
-  }, [still]);
+  }, [still, colors]);
 
   useEffect(() => fit(), [south, north, west, east]);
+
+  useEffect(() => {
+    if (focus) fit(focus);
+  }, [focus]);
 
   useEffect(() => {
     if (!leaflet.current) return;
@@ -117,14 +129,19 @@ export function OutlineMap({
         interactive: false,
       }).addTo(drawn);
     }
-    for (const { point, text, label, onPress } of markers ?? []) {
+    for (const { point, text, label, hollow, onPress } of markers ?? []) {
+      const { fill, ink } = markerColors(colors, hollow);
       const pin = marker(point, {
         icon: textIcon(text, 'map-marker', [sizes.target, sizes.target]),
         zIndexOffset: 1000,
       });
       pin
         .on('click', onPress)
-        .on('add', () => pin.getElement()?.setAttribute('aria-label', label))
+        .on('add', () => {
+          const element = pin.getElement();
+          element?.setAttribute('aria-label', label);
+          Object.assign(element?.style ?? {}, { background: fill, color: ink, borderColor: ink });
+        })
         .addTo(drawn);
     }
     return () => void drawn.remove();
@@ -134,7 +151,13 @@ export function OutlineMap({
     <div
       ref={frame}
       inert={still}
-      style={{ position: 'absolute', inset: 0, zIndex: 0, background: '#e3e6ee' }}
+      style={{
+        position: 'absolute',
+        inset: 0,
+        zIndex: 0,
+        background: colors.border,
+        color: colors.secondary,
+      }}
     />
   );
 }

@@ -3,8 +3,8 @@
 import type { Point } from '../geo';
 import packedCounties from './counties.json';
 import { PLACE_KINDS, STEPS_PER_DEGREE, type PackedCounty, type PlaceKind } from './packed';
-import { readings } from './readings';
 import { spellings } from './spelling';
+import { type Phrase, phrasesOf, readWords } from './typed-text';
 
 export interface Place extends Point {
   name: string;
@@ -26,6 +26,8 @@ export interface County {
   cities: Place[];
   /** Villages and sectors. */
   aliases: Place[];
+  /** Only Bucharest has any. */
+  sectors: Place[];
 }
 
 const unpacked = new Map<string, County>();
@@ -54,7 +56,8 @@ function unpack(packed: PackedCounty): County {
   });
   const seat = cities.find(({ name }) => name === packed.seat);
   if (!seat) throw new Error(`counties.json lacks the seat of ${packed.name}`);
-  return { code: packed.code, name: packed.name, seat, cities, aliases };
+  const sectors = aliases.filter(({ kind }) => kind === 'sector');
+  return { code: packed.code, name: packed.name, seat, cities, aliases, sectors };
 }
 
 function countyOf(packed: PackedCounty): County {
@@ -95,13 +98,21 @@ export function countyName(code: string): string {
   return findPacked(code)?.name ?? code;
 }
 
-/** The town or commune of that county with this whole name, however it is spelt. */
+/** The town or commune with this whole name, however it is spelt. Its county may stand beside it. */
 export function findCity(countyCode: string, typed: string): Place | undefined {
   const county = findCounty(countyCode);
   if (!county) return undefined;
   const cities = spelledCities(county);
-  const reading = readings(typed).find(
-    ({ name, countyCodes }) => cities.has(name) && (countyCodes?.includes(countyCode) ?? true),
+  const words = readWords(typed);
+  const leavesOnlyCounty = ({ from, to }: Phrase): boolean => {
+    const others = words.filter(({ isFiller }, at) => !isFiller && (at < from || at >= to));
+    const rest = others.map((word) => word.plain).join('');
+    if (rest === '' || rest.toUpperCase() === countyCode) return true;
+    return spellings(county.name).some((name) => name.startsWith(rest));
+  };
+  const name = phrasesOf(words).findLast(
+    (phrase) =>
+      cities.has(phrase.spelling) && phrase.label !== 'county' && leavesOnlyCounty(phrase),
   );
-  return reading && cities.get(reading.name);
+  return name && cities.get(name.spelling);
 }

@@ -10,18 +10,25 @@ const OTHER_FORMS = new Map([
   ['Câmpulung', ['clung']],
   ['Drobeta', ['dr']],
   ['Râmnicu', ['rm', 'ramnicul', 'rimnicul']],
-  ['Sectorul', ['sector', 'sect']],
+  ['Sectorul', ['sector', 'sect', 'sec', 's']],
   ['Sfânta', ['sf']],
   ['Sfântu', ['sf', 'sfantul', 'sfintul']],
   ['Târgu', ['tg', 'targul', 'tirgul']],
   ['Turnu', ['tr']],
 ]);
 
-const plain = (text: string): string => text.normalize('NFD').replace(ACCENTS, '').toLowerCase();
+/** What older keyboards give for Romanian letters. */
+const LOOK_ALIKES = { ş: 'ș', Ş: 'Ș', ţ: 'ț', Ţ: 'Ț', ã: 'ă' };
 
-/** The words of a text, without case or accents. */
-export function plainWords(text: string): string[] {
-  return plain(text).match(WORD) ?? [];
+/** Without case or accents. */
+export const plain = (text: string): string =>
+  text.normalize('NFD').replace(ACCENTS, '').toLowerCase();
+
+/** Gives a name its proper letters, and its linking words their small initials. */
+export function mendSpelling(name: string): string {
+  return Object.entries(LOOK_ALIKES)
+    .reduce((text, [wrong, right]) => text.replaceAll(wrong, right), name)
+    .replace(/ (De|Din|Cel|Cu|La|Lui|Pe|Sub)(?= )/g, (word) => word.toLowerCase());
 }
 
 /**

@@ -1,20 +1,32 @@
-import type { Point } from '@racord/domain/geo';
+import { LIMITS } from '@racord/domain/limits';
 import type { FavouriteState, InstallerCard } from '@racord/domain/schemas/installers';
 import type {
   UseInfiniteQueryResult,
   UseMutationResult,
   UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
+import { useSavedFavourites } from '../search/saved-cards';
 import { useAccount } from '../session';
 import { setQueryData } from './cache';
 import { call } from './client';
-import { originQuery } from './installers';
 import { useApiMutation } from './mutations';
 import { useApiInfiniteQuery, useApiQuery } from './queries';
 
-export function useFavourites(origin: Point | undefined): UseInfiniteQueryResult<InstallerCard[]> {
-  return useApiInfiniteQuery('favourites', '/favourites', originQuery(origin));
+/** The cards come without distances, and are saved for a start with no network. */
+export function useFavourites(): UseInfiniteQueryResult<InstallerCard[]> {
+  const query = useApiInfiniteQuery<InstallerCard>(
+    'favourites',
+    '/favourites',
+    { limit: LIMITS.page.max },
+    useAccount()?.role === 'client',
+  );
+  const { data: cards } = query;
+  useEffect(() => {
+    if (cards) useSavedFavourites.setState({ cards });
+  }, [cards]);
+  return query;
 }
 
 export function useFavourite(installerId: string): UseQueryResult<FavouriteState> {

@@ -4,28 +4,13 @@ import type { InstallerCard, InstallerProfile } from '@racord/domain/schemas/ins
 import type { Review } from '@racord/domain/schemas/reviews';
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import { useQueries } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
-import type { Search } from '../search/state';
+import { originQuery, type Search, searchQuery } from '../search/filters';
+import { replaceSavedCard } from '../search/saved-cards';
 import { useAccount } from '../session';
-import type { Query } from './client';
+import { codeOf } from './failure';
 import { apiQueryOptions, useApiInfiniteQuery, useApiQuery } from './queries';
-
-export const originQuery = (origin: Point | undefined): Query => ({
-  lat: origin?.lat,
-  lng: origin?.lng,
-});
-
-function searchQuery({ origin, filters }: Search): Query {
-  const { radiusKm, categories, countyCode, place, sort } = filters;
-  return {
-    ...originQuery(origin),
-    radiusKm,
-    category: categories,
-    countyCode,
-    city: place?.city,
-    sort,
-  };
-}
 
 export function useInstallerSearch(search: Search): UseInfiniteQueryResult<InstallerCard[]> {
   return useApiInfiniteQuery('installers', '/installers', searchQuery(search));
@@ -53,12 +38,30 @@ export function useNearestOfEach(searches: Search[]): UseQueryResult<Page<Instal
   });
 }
 
-export function useTopRated(origin: Point | undefined): UseInfiniteQueryResult<InstallerCard[]> {
-  return useApiInfiniteQuery('installers', '/installers/top', originQuery(origin));
+export function useTopRated(
+  origin: Point | undefined,
+  countyCode: string | undefined,
+  enabled = true,
+): UseInfiniteQueryResult<InstallerCard[]> {
+  return useApiInfiniteQuery(
+    'installers',
+    '/installers/top',
+    { ...originQuery(origin), countyCode },
+    enabled,
+  );
 }
 
 export function useInstaller(id: string, origin?: Point): UseQueryResult<InstallerProfile> {
-  return useApiQuery('installers', `/installers/${id}`, { query: originQuery(origin) });
+  const query = useApiQuery<InstallerProfile>('installers', `/installers/${id}`, {
+    query: originQuery(origin),
+  });
+  const { data } = query;
+  const isGone = codeOf(query.error) === 'not_found';
+  useEffect(() => {
+    if (isGone) replaceSavedCard(id);
+    else if (data) replaceSavedCard(id, data);
+  }, [id, data, isGone]);
+  return query;
 }
 
 export function useOwnInstaller(): UseQueryResult<InstallerProfile> {

@@ -1,10 +1,13 @@
 import type { Bounds, Point } from '@racord/domain/geo';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import MapView, { Circle, type LatLng, Marker, type Region } from 'react-native-maps';
 
 import { radii, sizes, typography } from '../theme';
-import type { MapProps } from './map';
+import { themes } from '../theme/colors';
+import { type MapProps, markerColors, zoomAt } from './map';
+
+const MOVE_MS = 250;
 
 const toLatLng = ({ lat, lng }: Point): LatLng => ({ latitude: lat, longitude: lng });
 
@@ -17,6 +20,7 @@ const toRegion = ({ south, north, west, east }: Bounds): Region => ({
 
 export function PhoneMap({
   bounds,
+  focus,
   colors,
   markers = [],
   circles = [],
@@ -24,28 +28,37 @@ export function PhoneMap({
   onSettled,
 }: MapProps): ReactNode {
   const map = useRef<MapView>(null);
+  const { width } = useWindowDimensions();
+  const scheme = colors === themes.dark.colors ? 'dark' : 'light';
   const [initialRegion] = useState(() => toRegion(bounds));
-  const [ready, setReady] = useState(false);
+  const [readyScheme, setReadyScheme] = useState<string>();
+  const ready = readyScheme === scheme;
   const { south, north, west, east } = bounds;
 
   useEffect(() => {
-    if (ready) map.current?.animateToRegion(toRegion({ south, north, west, east }), 250);
+    if (ready) map.current?.animateToRegion(toRegion({ south, north, west, east }), MOVE_MS);
   }, [ready, south, north, west, east]);
+
+  useEffect(() => {
+    if (focus) map.current?.animateToRegion(toRegion(focus), MOVE_MS);
+  }, [focus]);
 
   return (
     <View style={[StyleSheet.absoluteFill, still && styles.still]}>
       <MapView
+        // Android reads `userInterfaceStyle` only when it creates the map.
+        key={scheme}
         ref={map}
         style={StyleSheet.absoluteFill}
         initialRegion={initialRegion}
-        userInterfaceStyle="light"
+        userInterfaceStyle={scheme}
         rotateEnabled={false}
         pitchEnabled={false}
         toolbarEnabled={false}
         moveOnMarkerPress={false}
-        onMapReady={() => setReady(true)}
-        onRegionChangeComplete={({ latitude, longitude }) =>
-          onSettled?.({ lat: latitude, lng: longitude })
+        onMapReady={() => setReadyScheme(scheme)}
+        onRegionChangeComplete={({ latitude, longitude, longitudeDelta }) =>
+          onSettled?.({ lat: latitude, lng: longitude }, zoomAt(longitudeDelta, width))
         }
       >
         {circles.map(({ centre, radiusKm }, index) => (
@@ -58,27 +71,25 @@ export function PhoneMap({
             fillColor={colors.mapArea}
           />
         ))}
-        {markers.map(({ id, point, text, label, onPress }) => (
-          <Marker
-            // Android draws a marker into a bitmap, and does not redraw it for a new text.
-            key={`${id} ${text}`}
-            coordinate={toLatLng(point)}
-            anchor={{ x: 0.5, y: 0.5 }}
-            accessibilityLabel={label}
-            onPress={onPress}
-          >
-            <View
-              style={[
-                styles.marker,
-                { borderColor: colors.onBrand, backgroundColor: colors.brand },
-              ]}
+        {markers.map(({ id, point, text, label, hollow, onPress }) => {
+          const { fill, ink } = markerColors(colors, hollow);
+          return (
+            <Marker
+              // Android draws a marker into a bitmap, and does not redraw it for a new look.
+              key={`${id} ${text} ${fill}`}
+              coordinate={toLatLng(point)}
+              anchor={{ x: 0.5, y: 0.5 }}
+              accessibilityLabel={label}
+              onPress={onPress}
             >
-              <Text allowFontScaling={false} style={[typography.meta, { color: colors.onBrand }]}>
-                {text}
-              </Text>
-            </View>
-          </Marker>
-        ))}
+              <View style={[styles.marker, { borderColor: ink, backgroundColor: fill }]}>
+                <Text allowFontScaling={false} style={[typography.meta, { color: ink }]}>
+                  {text}
+                </Text>
+              </View>
+            </Marker>
+          );
+        })}
       </MapView>
     </View>
   );
@@ -87,7 +98,7 @@ export function PhoneMap({
 const styles = StyleSheet.create({
   still: { pointerEvents: 'none' },
   marker: {
-    width: sizes.target,
+    minWidth: sizes.target,
     height: sizes.target,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,39 +1,24 @@
-/** Where distances are measured from, and the filters. Both are remembered. */
-import { type Point, roundPin } from '@racord/domain/geo';
+/** The person's own place, and the filters. Both are remembered. */
+import type { Category } from '@racord/domain/categories';
+import { haversineKm, type Point, roundPin } from '@racord/domain/geo';
 import { suggestPlace } from '@racord/domain/places/nearest';
-import { PLACE_KINDS } from '@racord/domain/places/packed';
 import type { Place } from '@racord/domain/places/register';
-import { category } from '@racord/domain/schemas/fields';
-import { point } from '@racord/domain/schemas/location';
-import { type Sort, SORTS } from '@racord/domain/schemas/search';
 import { z } from 'zod';
 
-import { savedPin } from '../places';
 import { createSavedStore } from '../saved-state';
+import {
+  ANY_PLACE,
+  type Filters,
+  NO_FILTERS,
+  type Origin,
+  originAt,
+  originOf,
+  savedFilters,
+  savedOrigin,
+} from './filters';
 
-const savedOrigin = point.extend({ name: z.string(), fromDevice: z.boolean() });
-export type Origin = z.output<typeof savedOrigin>;
-
-const savedFilters = z.object({
-  radiusKm: z.number().optional(),
-  categories: z.array(category),
-  countyCode: z.string().optional(),
-  /** A town, commune or village of that county. */
-  place: savedPin
-    .extend({ name: z.string(), kind: z.enum(PLACE_KINDS), population: z.number() })
-    .optional(),
-  sort: z.enum(SORTS),
-});
-export type Filters = z.output<typeof savedFilters>;
-
-export interface Search {
-  origin: Origin;
-  filters: Filters;
-}
-
-export const DISTANCE_CAPS_KM = [5, 10, 25, 50, 100];
-
-export const NO_FILTERS: Filters = { categories: [], sort: 'distance' };
+/** A phone that lies still reports positions this far apart, which is no reason to search again. */
+const DRIFT_KM = 0.15;
 
 export const useSearch = createSavedStore(
   {
@@ -45,40 +30,66 @@ export const useSearch = createSavedStore(
   { filters: NO_FILTERS },
 );
 
-export const useOrigin = (): Origin | undefined => useSearch(({ origin }) => origin);
-
-export const originAt = ({ lat, lng, name }: Place): Origin => ({
-  lat,
-  lng,
-  name,
-  fromDevice: false,
-});
-
-export function measureFromPlace(place: Place): void {
-  useSearch.setState({ origin: originAt(place) });
+/** Where distances are measured from. */
+export function useOrigin(): Origin | undefined {
+  const own = useSearch(({ origin }) => origin);
+  const place = useSearch(({ filters }) => filters.place);
+  return originOf(own, place);
 }
 
-/** Rounded, so that the exact position never leaves the phone for a search. */
-export function measureFromDevice(position: Point): void {
-  useSearch.setState({
-    origin: { ...roundPin(position), name: suggestPlace(position).name, fromDevice: true },
-  });
+/** The county of the person's own place, whatever town they filter by. */
+export function useOwnCountyCode(): string | undefined {
+  const own = useSearch(({ origin }) => origin);
+  const place = own && suggestPlace(own);
+  return place?.countyCode;
 }
 
-/** Without a device position, a newly chosen city also becomes the origin. */
 export function applyFilters(filters: Filters): void {
-  const { origin, filters: before } = useSearch.getState();
-  if (filters.place && filters.place !== before.place && !origin?.fromDevice)
-    measureFromPlace(filters.place);
   useSearch.setState({ filters });
 }
 
-export function isFiltered({ radiusKm, categories, countyCode }: Filters): boolean {
-  return radiusKm !== undefined || categories.length > 0 || countyCode !== undefined;
+/** A place that the person chooses ends the filter by another town or county. */
+function chooseOrigin(origin: Origin, countyCode: string): void {
+  const { filters } = useSearch.getState();
+  const stillFits = !filters.place && filters.countyCode === countyCode;
+  useSearch.setState({ origin, filters: stillFits ? filters : { ...filters, ...ANY_PLACE } });
 }
 
-/** "Best rated" with no bound would list the whole country, so it brings a distance cap along. */
-export function sortedBy(filters: Filters, sort: Sort): Filters {
-  const unbounded = filters.radiusKm === undefined && filters.countyCode === undefined;
-  return { ...filters, sort, ...(sort === 'rating' && unbounded && { radiusKm: 50 }) };
+/** Rounded, so that the exact position never leaves the phone for a search. */
+const deviceOrigin = (position: Point, { name }: Place): Origin => ({
+  ...roundPin(position),
+  name,
+  fromDevice: true,
+});
+
+export function choosePlace(place: Place): void {
+  chooseOrigin(originAt(place), place.countyCode);
+}
+
+export function choosePosition(position: Point): void {
+  const place = suggestPlace(position);
+  chooseOrigin(deviceOrigin(position, place), place.countyCode);
+}
+
+/** For a position that nobody asked for. It never replaces a chosen place. */
+export function followPosition(position: Point): void {
+  const { origin } = useSearch.getState();
+  if (origin && (!origin.fromDevice || haversineKm(origin, position) < DRIFT_KM)) return;
+  useSearch.setState({ origin: deviceOrigin(position, suggestPlace(position)) });
+}
+
+/** The last position stays, as a place that no longer claims to be where the phone is. */
+export function stopFollowingPosition(): void {
+  useSearch.setState(({ origin }) => ({ origin: origin && { ...origin, fromDevice: false } }));
+}
+
+/** What a new request can start from. A device position is not a chosen place. */
+export function chosenInSearch(): { category?: Category; place?: Place } {
+  const { origin, filters } = useSearch.getState();
+  const [only, another] = filters.categories;
+  const own = origin?.fromDevice === false ? suggestPlace(origin) : undefined;
+  return {
+    category: another ? undefined : only,
+    place: filters.place ?? (own && { ...own, locality: origin?.locality ?? own.locality }),
+  };
 }

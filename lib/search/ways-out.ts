@@ -2,28 +2,49 @@
 import { haversineKm } from '@racord/domain/geo';
 import type { InstallerCard } from '@racord/domain/schemas/installers';
 
-import { DISTANCE_CAPS_KM, NO_FILTERS, originAt, type Search } from './state';
+import {
+  ANY_PLACE,
+  countFilters,
+  DISTANCE_CAPS_KM,
+  type Filters,
+  impliedRadiusKm,
+  NO_FILTERS,
+  originAt,
+  radiusOf,
+  type Search,
+} from './filters';
 
 export interface WayOut extends Search {
-  step: 'fromCity' | 'wider' | 'wholeCounty' | 'anyPlace' | 'anyCategory' | 'noFilters';
+  step:
+    | 'fromCity'
+    | 'wider'
+    | 'wholeCounty'
+    | 'anyTime'
+    | 'anyArea'
+    | 'anyPlace'
+    | 'anyCategory'
+    | 'noFilters';
+}
+
+/** "Best rated" would bring a cap of its own, so it gives way to the nearest. */
+function atAnyDistance(filters: Filters): Partial<Filters> {
+  return { radiusKm: undefined, sort: impliedRadiusKm(filters) ? 'distance' : filters.sort };
 }
 
 export function waysOut({ origin, filters }: Search): WayOut[] {
-  const { radiusKm, place, countyCode, categories } = filters;
+  const { radiusKm, place, countyCode, categories, availableNow, coversOrigin } = filters;
   const ways: WayOut[] = [];
-  if (radiusKm && place) ways.push({ step: 'fromCity', origin: originAt(place), filters });
-  if (radiusKm) ways.push({ step: 'wider', origin, filters: { ...filters, radiusKm: undefined } });
-  if (place) ways.push({ step: 'wholeCounty', origin, filters: { ...filters, place: undefined } });
-  if (countyCode)
-    ways.push({
-      step: 'anyPlace',
-      origin,
-      filters: { ...filters, place: undefined, countyCode: undefined },
-    });
-  if (categories.length > 0)
-    ways.push({ step: 'anyCategory', origin, filters: { ...filters, categories: [] } });
-  if ([radiusKm, countyCode, categories[0]].filter(Boolean).length > 1)
-    ways.push({ step: 'noFilters', origin, filters: NO_FILTERS });
+  const offer = (step: WayOut['step'], changes: Partial<Filters>, from = origin): unknown =>
+    ways.push({ step, origin: from, filters: { ...filters, ...changes } });
+  if (place && origin.fromDevice && (radiusKm ?? coversOrigin))
+    offer('fromCity', {}, originAt(place));
+  if (radiusOf(filters)) offer('wider', atAnyDistance(filters));
+  if (place) offer('wholeCounty', { place: undefined });
+  if (availableNow) offer('anyTime', { availableNow: undefined });
+  if (coversOrigin) offer('anyArea', { coversOrigin: undefined });
+  if (countyCode) offer('anyPlace', ANY_PLACE);
+  if (categories.length > 0) offer('anyCategory', { categories: [] });
+  if (countFilters(filters) > 1) ways.push({ step: 'noFilters', origin, filters: NO_FILTERS });
   return ways;
 }
 

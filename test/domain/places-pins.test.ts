@@ -1,8 +1,11 @@
 import { haversineKm } from '@racord/domain/geo';
 import { isInRomania } from '@racord/domain/places/border';
+import { movePin } from '@racord/domain/places/moved-pin';
 import { suggestPlace } from '@racord/domain/places/nearest';
 import { allCounties, allPlaces, findCity } from '@racord/domain/places/register';
 import { describe, expect, it } from 'vitest';
+
+import { BRASOV, FLORESTI, northOf } from '../support/places';
 
 describe('a pin on a bundled place', () => {
   it('is in Romania', () => {
@@ -33,6 +36,34 @@ describe('suggestPlace', () => {
     ['Vama Veche', 43.753, 28.573, 'Limanu'],
   ])('places %s', (_, lat, lng, city) => {
     expect(suggestPlace({ lat, lng }).city).toBe(city);
+  });
+});
+
+describe('movePin', () => {
+  const dudu = allPlaces().find(({ name, city }) => name === 'Dudu' && city === 'Chiajna');
+
+  it('keeps the chosen village for a nudge that a guess would give to Bucharest', () => {
+    const nudged = { lat: dudu.lat, lng: dudu.lng + 0.025 };
+    expect(suggestPlace(nudged).city).toBe('București');
+    expect(movePin(dudu, nudged)).toEqual({
+      ...nudged,
+      countyCode: 'IF',
+      city: 'Chiajna',
+      locality: 'Dudu',
+    });
+  });
+
+  it('lets a typed village be found anywhere in its commune', () => {
+    const typed = { ...findCity('CJ', 'Ciurila'), locality: 'Sălicea' };
+    expect(movePin(typed, northOf(typed, 9))).toMatchObject({
+      city: 'Ciurila',
+      locality: 'Sălicea',
+    });
+  });
+
+  it('guesses afresh after a long move, and for a first pin', () => {
+    expect(movePin(dudu, BRASOV)).toEqual(BRASOV);
+    expect(movePin(undefined, FLORESTI)).toEqual(FLORESTI);
   });
 });
 

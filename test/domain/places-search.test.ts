@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 const cities = allCounties().flatMap((county) => county.cities);
-const label = ({ name, countyCode }: Place): string => `${name} ${countyCode}`;
+const label = ({ name, countyCode }) => `${name} ${countyCode}`;
 const unaccented = (text: string): string => text.normalize('NFD').replace(/\p{Mark}/gu, '');
 
 const CITY_BY_TYPED = {
@@ -107,9 +107,14 @@ describe('searchPlaces', () => {
     expect(searchPlaces('comuna baia')[0]).toMatchObject({ name: 'Baia', kind: 'commune' });
   });
 
-  it('keeps to a county before it cuts at the limit', () => {
+  it('puts the chosen county first before it cuts at the limit', () => {
     const found = searchPlaces('c', { countyCode: 'CJ', limit: 5 });
     expect(found.map(({ countyCode }) => countyCode)).toEqual(Array(5).fill('CJ'));
+  });
+
+  it('finds a place outside the chosen county', () => {
+    expect(label(searchPlaces('brasov', { countyCode: 'CJ' })[0])).toBe('Brașov BV');
+    expect(label(searchPlaces('floresti', { countyCode: 'MH' })[0])).toBe('Florești MH');
   });
 
   it('gives 30 different places by default', () => {
