@@ -4,9 +4,10 @@ import { once } from 'node:events';
 import type { FastifyBaseLogger } from 'fastify';
 import { Logger, run, type TaskList } from 'graphile-worker';
 
+import { eraseClosedAccounts } from './account/delete-account';
 import { queueAlertMail } from './alert-mail/queue-alert-mail';
 import { removeOldAlerts } from './alerts/changes';
-import { mailCode, queueUnsentCodes } from './auth/codes';
+import { removeExpiredResetLinks } from './auth/reset-links';
 import { removeIdleSessions } from './auth/sessions';
 import { welcomeBack } from './availability/inactive-periods';
 import { removeSettledMail } from './mail/outbox';
@@ -15,7 +16,6 @@ import { removeOldDecisions } from './moderation/reports';
 import { sweepPhotos } from './photos/sweep-photos';
 import { removeOldUses } from './platform/allowances';
 import { type JobPayloads, removeDeadJobs } from './platform/jobs';
-import type { Bounce } from './platform/mail';
 import { scopeOf, type Services } from './platform/services';
 import { remindBeforeLapse } from './publishing/reminders';
 import { expireRequests, followUpRequests } from './requests/timed-actions';
@@ -23,7 +23,7 @@ import { expireRequests, followUpRequests } from './requests/timed-actions';
 /** The priority keeps these ahead of the jobs that a burst of posts adds. */
 const CRONTAB = `
   * * * * * queue_alert_mail ?jobKey=queue_alert_mail&priority=-2
-  * * * * * queue_unsent_codes ?jobKey=queue_unsent_codes&priority=-2
+  * * * * * erase_closed_accounts ?jobKey=erase_closed_accounts
   * * * * * expire_requests ?jobKey=expire_requests&priority=-2
   * * * * * follow_up_requests ?jobKey=follow_up_requests&priority=-2
   * * * * * welcome_back ?jobKey=welcome_back&priority=-2
@@ -35,13 +35,8 @@ const CRONTAB = `
 type Tasks = { [Name in keyof JobPayloads]: (payload: JobPayloads[Name]) => Promise<void> };
 
 export function createTasks(services: Services, log: FastifyBaseLogger): Tasks {
-  const { mailer } = services;
-  const report = (bounce?: Bounce): void => {
-    if (bounce) log.warn(bounce, 'mail was refused for good');
-  };
   const tasks: Tasks = {
-    mail_code: ({ codeId }) => mailCode(scopeOf(services), mailer, codeId).then(report),
-    queue_unsent_codes: () => queueUnsentCodes(scopeOf(services)),
+    erase_closed_accounts: () => eraseClosedAccounts(scopeOf(services)),
     queue_alert_mail: ({ batch }) => queueAlertMail(scopeOf(services), batch),
     expire_requests: () => expireRequests(scopeOf(services)),
     follow_up_requests: () => followUpRequests(scopeOf(services)),
@@ -53,6 +48,7 @@ export function createTasks(services: Services, log: FastifyBaseLogger): Tasks {
       const scope = scopeOf(services);
       await removeIdleSessions(scope);
       await removeOldUses(scope);
+      await removeExpiredResetLinks(scope);
       await removeOldAlerts(scope);
       await removeSettledMail(scope);
       await removeOldDecisions(scope);

@@ -10,8 +10,7 @@ export interface AlertBatch {
 }
 
 export interface JobPayloads {
-  mail_code: { codeId: string };
-  queue_unsent_codes: object;
+  erase_closed_accounts: object;
   queue_alert_mail: { batch?: AlertBatch };
   expire_requests: object;
   follow_up_requests: object;

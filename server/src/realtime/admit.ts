@@ -2,11 +2,11 @@ import type { WebSocket } from '@fastify/websocket';
 import { CLOSE_NOT_SIGNED_IN } from '@racord/domain/connection';
 import { authFrame } from '@racord/domain/schemas/socket';
 
-import { type OpenSockets, sendFrame } from './sockets';
 import { digest } from '../auth/hashing';
 import { findCaller } from '../auth/sessions';
 import { Refusal } from '../platform/errors';
 import type { Scope } from '../platform/services';
+import { type OpenSockets, sendFrame } from './sockets';
 
 const SIGN_IN_DEADLINE_MS = 5000;
 const CLOSE_POLICY_VIOLATION = 1008;
@@ -26,6 +26,8 @@ export function admit(scope: Scope, sockets: OpenSockets, socket: WebSocket): vo
     const caller = await findCaller(scope, sessionHash);
     if (!caller) {
       socket.close(CLOSE_NOT_SIGNED_IN);
+    } else if (caller.isSuspended) {
+      socket.close(CLOSE_POLICY_VIOLATION);
     } else if (socket.readyState === socket.OPEN) {
       sockets.byUser.add(caller.id, socket);
       sendFrame([socket], { type: 'ready' });
