@@ -39,8 +39,8 @@ export function keepSamplesPublished({ db }: Scope): Promise<void> {
 }
 
 export class SamplePeople {
-  private readonly knownHash = hashSecret(SAMPLE_PASSWORD);
-  private readonly unknownHash = hashSecret(randomUUID());
+  private readonly knownHash = hashSecret(SAMPLE_PASSWORD, 'samples');
+  private readonly unknownHash = hashSecret(randomUUID(), 'samples');
   private count = 0;
 
   constructor(
