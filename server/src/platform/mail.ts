@@ -6,7 +6,7 @@ import { readFailure, type SmtpError } from './smtp-failures';
 
 export interface Mail {
   /** The same on every try, so that a mail program can drop a repeat. */
-  id?: string;
+  id: string;
   to: string;
   subject: string;
   text: string;
@@ -20,8 +20,6 @@ export interface Failure {
   kind: 'no_connection' | 'deferred' | 'no_mailbox' | 'undeliverable';
   reason: string;
 }
-
-export type Bounce = Failure;
 
 export interface Mailer {
   /** Gives nothing once the relay has taken the mail. */
@@ -57,7 +55,7 @@ export function smtpMailer({ SMTP_URL, SMTP_CONNECTIONS, MAIL_FROM, PUBLIC_URL }
       };
       try {
         await transport.sendMail({
-          messageId: id && `<${id}@${new URL(PUBLIC_URL).hostname}>`,
+          messageId: `<${id}@${new URL(PUBLIC_URL).hostname}>`,
           from: MAIL_FROM,
           to: { name: '', address: to },
           ...content,

@@ -16,5 +16,13 @@ export const statusRoutes: Routes = async (app, { db, config }) => {
     contact: config.OPERATOR_CONTACT,
   }));
 
+  // Where "Update Racord" leads, so that an old app needs to know no store's address.
+  const stores = { ios: config.APP_STORE_URL, android: config.PLAY_STORE_URL };
+  app.get(
+    '/store/:platform',
+    { config: PUBLIC, schema: { params: z.object({ platform: z.enum(['ios', 'android']) }) } },
+    ({ params }, reply) => reply.redirect(stores[params.platform] ?? `${config.PUBLIC_URL}/`),
+  );
+
   app.get('/openapi.json', { config: PUBLIC }, () => app.swagger());
 };
