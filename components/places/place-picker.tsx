@@ -11,6 +11,7 @@ import {
 import { type ReactNode, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 
+import { PlaceRow } from '@/components/search/place-row';
 import { Chip, Chips } from '@/components/ui/chip';
 import { Column } from '@/components/ui/layout';
 import { FullOverlay } from '@/components/ui/overlay';
@@ -21,8 +22,6 @@ import { makeStyles } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
 import { useSearch } from '@/lib/search/state';
 import { space } from '@/lib/theme';
-
-import { PlaceRow } from './place-row';
 
 const MOST_RESULTS = 20;
 const COUNTIES_INDEXED_AT_ONCE = 2;
