@@ -1,8 +1,8 @@
 import { LIMITS } from '@racord/domain/limits';
 import { formatPhone } from '@racord/domain/phone';
-import { profileChanges } from '@racord/domain/schemas/accounts';
-import { type ReactNode, useState } from 'react';
-import { useFormState } from 'react-hook-form';
+import { profile, profileChanges } from '@racord/domain/schemas/accounts';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { AvatarField } from '@/components/photos/avatar-field';
 import { FormField, FormRefusal } from '@/components/ui/form';
@@ -10,26 +10,28 @@ import { FormScreen } from '@/components/ui/form-screen';
 import { LeaveGuard } from '@/components/ui/leave-guard';
 import { useAvatarUpload } from '@/hooks/use-avatar-upload';
 import { useFormSubmit } from '@/hooks/use-form-submit';
-import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useSavedForm } from '@/hooks/use-saved-form';
 import { useWords } from '@/hooks/use-words';
 import { useChangeProfile } from '@/lib/api/account';
 import type { ScreenProps } from '@/lib/routes';
+
+/** The picture's address is in the form only so that it is saved with the rest. */
+const fields = profileChanges.extend({ photoUrl: profile.shape.photoUrl });
 
 export default function AccountEditScreen({ route }: ScreenProps<'AccountEdit'>): ReactNode {
   const { t } = useWords();
   const { displayName, phone } = route.params;
   const save = useChangeProfile();
-  const [photoUrl, setPhotoUrl] = useState(route.params.photoUrl);
-  const form = useSchemaForm(profileChanges, {
-    displayName,
+  const form = useSavedForm('account-edit', fields, {
+    ...route.params,
     phone: formatPhone(phone ?? ''),
   });
   const { control, setValue } = form;
   const submit = useFormSubmit(form, save);
-  const { isDirty } = useFormState({ control });
+  const photoUrl = useWatch({ control, name: 'photoUrl' });
   const avatar = useAvatarUpload((choice) => {
-    setPhotoUrl(choice.photoUrl);
-    setValue('photoId', choice.photoId, { shouldDirty: true });
+    setValue('photoId', choice.photoId);
+    setValue('photoUrl', choice.photoUrl);
   });
   return (
     <FormScreen
@@ -40,7 +42,7 @@ export default function AccountEditScreen({ route }: ScreenProps<'AccountEdit'>)
         onPress: submit,
       }}
     >
-      <LeaveGuard when={isDirty} done={save.isSuccess} />
+      <LeaveGuard when={form.hasInput} done={save.isSuccess} onLeave={form.forget} />
       <FormRefusal control={control} />
       <AvatarField person={{ displayName, photoUrl }} avatar={avatar} />
       <FormField

@@ -1,7 +1,8 @@
 import { forgotPasswordInput } from '@racord/domain/schemas/accounts';
 import type { ReactNode } from 'react';
 
-import { FormField, FormRefusal } from '@/components/ui/form';
+import { EmailField } from '@/components/account/email-field';
+import { FormRefusal } from '@/components/ui/form';
 import { FormScreen } from '@/components/ui/form-screen';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 import { useSchemaForm } from '@/hooks/use-schema-form';
@@ -27,13 +28,7 @@ export default function PasswordForgotScreen({
       submit={{ label: t('password.sendCode'), busy: requestReset.isPending, onPress: submit }}
     >
       <FormRefusal control={control} />
-      <FormField
-        control={control}
-        name="email"
-        kind="email"
-        label={t('auth.email')}
-        onSubmitEditing={submit}
-      />
+      <EmailField control={control} onSubmitEditing={submit} />
     </FormScreen>
   );
 }

@@ -1,11 +1,10 @@
 import { credentialsInput } from '@racord/domain/schemas/accounts';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { FormField, FormRefusal } from '@/components/ui/form';
+import { SignInFields } from '@/components/account/credential-fields';
+import { FormRefusal } from '@/components/ui/form';
 import { FormScreen } from '@/components/ui/form-screen';
 import { PageIntro } from '@/components/ui/labels';
-import { Row } from '@/components/ui/layout';
 import { useDevice } from '@/context/DeviceContext';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 import { useSchemaForm } from '@/hooks/use-schema-form';
@@ -24,7 +23,7 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): Rea
     email: '',
     password: '',
   });
-  const { control, getValues } = form;
+  const { control } = form;
   const submit = useFormSubmit(form, signIn);
   return (
     <FormScreen
@@ -37,21 +36,7 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): Rea
         hint={t(expired ? 'auth.expired' : 'auth.signInHint')}
       />
       <FormRefusal control={control} />
-      <FormField control={control} name="email" kind="email" label={t('auth.email')} />
-      <FormField
-        control={control}
-        name="password"
-        kind="password"
-        label={t('auth.password')}
-        onSubmitEditing={submit}
-      />
-      <Row style={{ justifyContent: 'flex-end' }}>
-        <Button
-          kind="link"
-          label={t('password.forgot')}
-          onPress={() => navigation.navigate('PasswordForgot', { email: getValues('email') })}
-        />
-      </Row>
+      <SignInFields control={control} onSubmitEditing={submit} />
     </FormScreen>
   );
 }

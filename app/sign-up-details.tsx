@@ -1,30 +1,33 @@
-import { LIMITS } from '@racord/domain/limits';
-import { signUpInput } from '@racord/domain/schemas/accounts';
+import { type SignUpInput, signUpInput } from '@racord/domain/schemas/accounts';
 import type { ReactNode } from 'react';
+import type { z } from 'zod';
 
-import { Button } from '@/components/ui/button';
+import { SignUpFields, TermsLine } from '@/components/account/credential-fields';
 import { FormField, FormRefusal } from '@/components/ui/form';
 import { FormScreen } from '@/components/ui/form-screen';
 import { PageIntro } from '@/components/ui/labels';
 import { useDevice } from '@/context/DeviceContext';
 import { useFormSubmit } from '@/hooks/use-form-submit';
-import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useSavedForm } from '@/hooks/use-saved-form';
 import { useWords } from '@/hooks/use-words';
 import { useSignUp } from '@/lib/api/auth';
 import { beginSession } from '@/lib/auth/lifecycle';
 import type { ScreenProps } from '@/lib/routes';
 
-export default function SignUpDetailsScreen({
-  navigation,
-  route,
-}: ScreenProps<'SignUpDetails'>): ReactNode {
+export const SIGN_UP_FORM = 'sign-up';
+
+const typedFields = signUpInput.omit({ role: true, language: true });
+
+export default function SignUpDetailsScreen({ route }: ScreenProps<'SignUpDetails'>): ReactNode {
   const { t, language } = useWords();
   const { role } = route.params;
   const device = useDevice();
   const signUp = useSignUp((session) => beginSession(device, session));
-  const form = useSchemaForm(signUpInput, {
-    role,
-    language,
+  const asksPhone = role === 'client';
+  const schema = (asksPhone ? typedFields : typedFields.omit({ phone: true })).transform(
+    (typed) => ({ ...typed, role, language }),
+  );
+  const form = useSavedForm<z.input<typeof typedFields>, SignUpInput>(SIGN_UP_FORM, schema, {
     displayName: '',
     email: '',
     password: '',
@@ -39,36 +42,18 @@ export default function SignUpDetailsScreen({
     >
       <PageIntro title={t(`auth.role.${role}.title`)} />
       <FormRefusal control={control} />
-      <FormField
-        control={control}
-        name="displayName"
-        kind="name"
-        limit={LIMITS.name}
-        label={t('account.name')}
-      />
-      <FormField control={control} name="email" kind="email" label={t('auth.email')} />
-      <FormField
-        control={control}
-        name="password"
-        kind="newPassword"
-        label={t('auth.password')}
-        hint={t('password.rule')}
-      />
-      {role === 'client' && (
+      <SignUpFields control={control} onSubmitEditing={asksPhone ? undefined : submit} />
+      {asksPhone && (
         <FormField
           control={control}
           name="phone"
           kind="phone"
           label={t('account.optionalPhone')}
           hint={t('account.phoneIsPrivate')}
+          onSubmitEditing={submit}
         />
       )}
-      <Button
-        kind="link"
-        icon="shield-lock-outline"
-        label={t('auth.privacy')}
-        onPress={() => navigation.navigate('Privacy')}
-      />
+      <TermsLine />
     </FormScreen>
   );
 }

@@ -1,19 +1,24 @@
 import { formatPhone } from '@racord/domain/phone';
+import { hasAcceptedTerms } from '@racord/domain/wording/terms';
 import type { ReactNode } from 'react';
 
+import { DownloadRow } from '@/components/account/download-row';
+import { EmailNotice } from '@/components/account/email-notice';
 import { LanguageSwitch } from '@/components/account/language-switch';
 import { LeavingRows } from '@/components/account/leaving-rows';
-import { EmailReminder } from '@/components/alerts/alert-obstacles';
 import { Awaiting } from '@/components/data/awaiting';
 import { TabHeader } from '@/components/navigation/tab-header';
+import { TrustRows } from '@/components/trust/trust-rows';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
 import { ActionRow, GroupCaption, RowGroup } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
 import { Scroller } from '@/components/ui/scroller';
 import { Text } from '@/components/ui/text';
+import { ThemeSwitch } from '@/components/ui/theme-switch';
 import { useGo } from '@/hooks/use-go';
 import { useNotificationPermission } from '@/hooks/use-notification-permission';
 import { useSubmit } from '@/hooks/use-submit';
@@ -21,6 +26,13 @@ import { useWords } from '@/hooks/use-words';
 import { useChangeProfile, useProfile } from '@/lib/api/account';
 import { useOwnInstaller } from '@/lib/api/installers';
 import { useAccount } from '@/lib/session';
+
+const ABOUT_ROWS = [
+  { screen: 'Help', icon: 'help-circle-outline', label: 'help.title' },
+  { screen: 'Terms', icon: 'file-document-outline', label: 'account.terms' },
+  { screen: 'Privacy', icon: 'shield-lock-outline', label: 'account.privacy' },
+  { screen: 'About', icon: 'information-outline', label: 'about.title' },
+] as const;
 
 function GuestCard(): ReactNode {
   const { t } = useWords();
@@ -56,7 +68,15 @@ function OwnProfile(): ReactNode {
           </Column>
         </Row>
       </Card>
-      <EmailReminder />
+      <EmailNotice />
+      {!hasAcceptedTerms(query.data) && (
+        <Notice
+          tone="info"
+          icon="file-document-outline"
+          text={t('account.newTerms')}
+          action={{ label: t('account.readTerms'), onPress: () => go.navigate('Terms') }}
+        />
+      )}
       <RowGroup caption={t('account.profile')}>
         {role === 'client' && (
           <ActionRow
@@ -86,6 +106,13 @@ function OwnProfile(): ReactNode {
           label={t('email.change')}
           onPress={() => go.navigate('EmailChange')}
         />
+        <ActionRow
+          icon="lock-outline"
+          tone="warning"
+          label={t('password.change')}
+          onPress={() => go.navigate('PasswordChange')}
+        />
+        <DownloadRow />
       </RowGroup>
       <RowGroup caption={t('alerts.title')}>
         <ActionRow
@@ -116,23 +143,25 @@ export default function AccountTab(): ReactNode {
     <Screen header={<TabHeader title={t('tabs.account')} />}>
       <Scroller>
         {account ? <OwnProfile /> : <GuestCard />}
+        {account && <TrustRows />}
         <Column gap="sm">
           <GroupCaption text={t('account.language')} />
           <LanguageSwitch />
         </Column>
+        <Column gap="sm">
+          <GroupCaption text={t('theme.title')} />
+          <ThemeSwitch />
+        </Column>
         <RowGroup caption={t('common.appName')}>
-          <ActionRow
-            icon="shield-lock-outline"
-            tone="info"
-            label={t('account.privacy')}
-            onPress={() => go.navigate('Privacy')}
-          />
-          <ActionRow
-            icon="information-outline"
-            tone="info"
-            label={t('about.title')}
-            onPress={() => go.navigate('About')}
-          />
+          {ABOUT_ROWS.map(({ screen, icon, label }) => (
+            <ActionRow
+              key={screen}
+              icon={icon}
+              tone="info"
+              label={t(label)}
+              onPress={() => go.navigate(screen)}
+            />
+          ))}
         </RowGroup>
         {account && <LeavingRows />}
       </Scroller>

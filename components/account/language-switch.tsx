@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Segments } from '@/components/ui/segments';
 import { useWords } from '@/hooks/use-words';
-import { shareLanguage } from '@/lib/auth/mail-language';
+import { chooseMailLanguage } from '@/lib/auth/mail-language';
 import { chooseLanguage } from '@/lib/i18n';
 
 export function LanguageSwitch(): ReactNode {
@@ -13,7 +13,7 @@ export function LanguageSwitch(): ReactNode {
       options={LANGUAGES}
       value={language}
       labelOf={(option) => t(`account.languageName.${option}`)}
-      onChange={(option) => void chooseLanguage(option).then(shareLanguage)}
+      onChange={(option) => void Promise.all([chooseLanguage(option), chooseMailLanguage(option)])}
     />
   );
 }

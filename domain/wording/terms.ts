@@ -3,6 +3,9 @@ import type { InEachLanguage, LegalDocument } from './document';
 
 export const TERMS_VERSION = 1;
 
+export const hasAcceptedTerms = ({ termsVersion }: { termsVersion: number | null }): boolean =>
+  (termsVersion ?? 0) >= TERMS_VERSION;
+
 export const TERMS: InEachLanguage<LegalDocument> = {
   ro: {
     title: 'Termeni de utilizare',

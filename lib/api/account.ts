@@ -12,6 +12,9 @@ import { call } from './client';
 import { useApiMutation } from './mutations';
 import { useApiQuery } from './queries';
 
+/** A busy installer's export runs to megabytes. */
+const EXPORT_TIMEOUT_MS = 120_000;
+
 export function useProfile(): UseQueryResult<Profile> {
   return useApiQuery('account', '/me', { enabled: useAccount() !== undefined });
 }
@@ -22,6 +25,10 @@ export async function changeProfile(body: ProfileChanges): Promise<void> {
 
 export function useChangeProfile(): UseMutationResult<unknown, Error, ProfileChanges> {
   return useApiMutation({ mutationFn: changeProfile });
+}
+
+export function fetchExport(): Promise<object> {
+  return call('GET', '/me/export', { timeoutMs: EXPORT_TIMEOUT_MS });
 }
 
 export function registerDevice(body: DeviceInput): Promise<void> {

@@ -1,26 +1,36 @@
+/** Getting into an account, and out of it. */
 import type {
   Credentials,
-  ResetPasswordInput,
+  MailedSecret,
+  PasswordChange,
+  ResetByCodeInput,
   Session,
   SignUpInput,
 } from '@racord/domain/schemas/accounts';
 import type { UseMutationResult } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { call } from './client';
+import { codeOf, isWorthRetrying } from './failure';
 import { useApiMutation } from './mutations';
 
 type OnSession = (session: Session) => Promise<void>;
 
-const signIn = (body: Credentials): Promise<Session> => call('POST', '/auth/login', { body });
+const signIn = ({ email, password }: Credentials): Promise<Session> =>
+  call('POST', '/auth/login', { body: { email, password } });
 
 export function useSignIn(onSuccess: OnSession): UseMutationResult<Session, Error, Credentials> {
   return useApiMutation({ onSuccess, mutationFn: signIn });
 }
 
 export function useSignUp(onSuccess: OnSession): UseMutationResult<Session, Error, SignUpInput> {
-  return useApiMutation({
+  return useApiMutation<Session, SignUpInput>({
     onSuccess,
     mutationFn: (body) => call('POST', '/auth/signup', { body }),
+    async recover(input) {
+      const session = await signIn(input);
+      return session.profile.role === input.role ? session : undefined;
+    },
   });
 }
 
@@ -31,31 +41,37 @@ export function useRequestReset(): UseMutationResult<unknown, Error, { email: st
 /** Signs in with the new password straight away. */
 export function useResetPassword(
   onSuccess: OnSession,
-): UseMutationResult<Session, Error, ResetPasswordInput> {
-  return useApiMutation({
+): UseMutationResult<Session, Error, ResetByCodeInput> {
+  return useApiMutation<Session, ResetByCodeInput>({
     onSuccess,
-    mutationFn: async (body) => {
+    async mutationFn(body) {
       await call('POST', '/auth/password/reset', { body });
-      return signIn({ email: body.email, password: body.password });
+      return signIn(body);
+    },
+    recover: signIn,
+  });
+}
+
+export function useReleaseAddress(): UseMutationResult<unknown, Error, MailedSecret> {
+  const wentUnanswered = useRef(false);
+  return useApiMutation<unknown, MailedSecret>({
+    mutationFn: (body) => call('POST', '/auth/email/release', { body }),
+    // No call tells whether an address is free. A code that is used up after a lost reply does.
+    async recover(_secret, failure) {
+      wentUnanswered.current ||= isWorthRetrying(failure);
+      return wentUnanswered.current && codeOf(failure) === 'wrong_code' ? true : undefined;
     },
   });
 }
 
-export function useConfirmEmail(): UseMutationResult<unknown, Error, { code: string }> {
-  return useApiMutation({
-    mutationFn: (body) => call('POST', '/auth/email/confirm', { body }),
-    invalidates: ['account'],
-  });
-}
+const changePassword = (body: PasswordChange): Promise<boolean> =>
+  call('PUT', '/me/password', { body }).then(() => true);
 
-export function useResendCode(): UseMutationResult<unknown, Error, void> {
-  return useApiMutation({ mutationFn: () => call('POST', '/auth/email/resend') });
-}
-
-export function useChangeEmail(): UseMutationResult<unknown, Error, Credentials> {
-  return useApiMutation({
-    mutationFn: (body) => call('PUT', '/me/email', { body }),
-    invalidates: ['account'],
+export function useChangePassword(): UseMutationResult<unknown, Error, PasswordChange> {
+  return useApiMutation<unknown, PasswordChange>({
+    mutationFn: changePassword,
+    // This goes through only if the new password is the account's already.
+    recover: ({ newPassword }) => changePassword({ password: newPassword, newPassword }),
   });
 }
 

@@ -15,7 +15,9 @@ export const accounts: Translated<typeof romanian> = {
     noAccount: 'No account? Create one',
     signUp: 'Create account',
     signUpTitle: 'New account',
-    privacy: 'How we use your data',
+    didYouMean: 'Did you mean {{domain}}?',
+    useSuggestion: 'Yes, correct it',
+    acceptsTerms: 'By creating an account you accept the terms of use.',
     roleQuestion: 'What brings you to Racord?',
     role: {
       client: {
@@ -33,25 +35,69 @@ export const accounts: Translated<typeof romanian> = {
     forgot: 'Forgot your password?',
     forgotHint: 'We will e-mail you a code with which you choose a new password.',
     sendCode: 'Send the code',
-    resetHint: 'If an account has the address {{email}}, we have sent a code there.',
+    resetHint:
+      'If {{email}} has an account, look there for our latest e-mail, also in Spam. If its code does not work, use its link.',
+    askAgain: 'Ask for another code',
+    askedAgain:
+      'We send at most {{LIMITS.codesPerDay}} codes a day. If no new one comes, use the link in the latest e-mail.',
     new: 'New password',
+    present: 'Current password',
     rule: 'At least {{LIMITS.password.min}} characters.',
-    reset: 'Change the password',
+    change: 'Change the password',
+    changeHint: 'You stay signed in on this phone, and are signed out of all others.',
+    changed: 'Your password is changed.',
+    whyPhone:
+      'The account holds a request, but its e-mail was never confirmed. To show that it is yours, enter the phone number of the request.',
+    phone: 'The request’s phone number',
+    release: {
+      title: 'Not your account?',
+      text: 'Someone has probably typed your address by mistake. You can take it for a new account.',
+      action: 'Free my address',
+      done: 'Your address is free. You can create an account.',
+    },
   },
   email: {
     confirm: 'Confirm your e-mail',
-    confirmHint:
-      'We have e-mailed you a code. Once you confirm, alerts reach you when the app is closed too.',
+    confirmHint: 'Once you confirm, alerts reach you when the app is closed too.',
+    pendingHint: 'Until you confirm the new address, the account keeps {{email}}.',
+    whyConfirm: 'Confirm your e-mail, to hear of offers when the app is closed too.',
+    sendingTo: 'We are sending a code to {{email}}.',
+    sentTo: 'We have sent a code to {{email}}.',
+    expired: 'The code sent to {{email}} is no longer valid.',
     code: 'Six-digit code',
-    codeHint: 'It is valid for 15 minutes. Look in Spam too.',
+    codeHint: 'It is valid for {{LIMITS.codeMinutes}} minutes. Look in Spam too.',
     submitCode: 'Confirm',
     confirmed: 'Your e-mail address is confirmed.',
     later: 'Later',
+    ifLater: 'If you put it off',
+    costOfLater:
+      'You hear of no request while the app is closed, and after {{LIMITS.unusedDays.withoutMail}} days without opening it your profile leaves search.',
     resend: 'Send another code',
     resent: 'A new code is on its way.',
+    resendAt: 'You have reached the limit of codes. You can ask for another from {{time}}.',
     wrongAddress: 'Correct the address',
     change: 'Change e-mail',
     changeHint: 'We will send a confirmation code to the new address.',
+    howToCancel: 'Changed your mind? Enter {{email}} again to cancel the change.',
+    unchanged: 'Your e-mail address stays the same.',
+    trouble: {
+      none: {
+        text: 'The e-mail in your account was someone else’s, and has been removed. Add your own, or you cannot sign in again after signing out.',
+        action: 'Add your e-mail',
+      },
+      pending: {
+        text: 'Your new address, {{email}}, is not confirmed yet.',
+        action: 'Enter the code',
+      },
+      missing: {
+        text: 'The address {{email}} does not exist, so we no longer send you e-mail.',
+        action: 'Enter another address',
+      },
+      unconfirmed: {
+        text: 'Until you confirm your e-mail, you get no alerts while the app is closed.',
+        action: 'Confirm your e-mail',
+      },
+    },
   },
   account: {
     profile: 'Profile',
@@ -66,6 +112,16 @@ export const accounts: Translated<typeof romanian> = {
     language: 'Language',
     languageName: { ro: 'Română', en: 'English' },
     privacy: 'Privacy',
+    terms: 'Terms of use',
+    newTerms: 'Racord has new terms of use.',
+    readTerms: 'Read the terms',
+    acceptTerms: 'I accept the terms',
+    download: {
+      title: 'Download my data',
+      hint: 'A file with all that we keep about you',
+      busy: 'Preparing the file…',
+      file: 'racord-my-data.json',
+    },
     signOut: {
       title: 'Sign out?',
       text: 'Drafts are removed from this phone, and it will get no more alerts.',
@@ -76,6 +132,15 @@ export const accounts: Translated<typeof romanian> = {
       text: 'Your profile, favourites, open requests, applications and photos are removed. Jobs under way are cancelled. Reviews you wrote stay, without your name.',
       yes: 'Delete account',
     },
+  },
+  help: {
+    title: 'Help',
+    contact: 'Contact',
+    write: 'Write to us',
+    reachUs: 'You can reach us at {{contact}}.',
+    report: 'Report content',
+    reportHint: 'The form opens in your browser',
+    questions: 'Common questions',
   },
   about: {
     title: 'About',

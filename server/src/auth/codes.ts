@@ -112,4 +112,3 @@ export function redeem(
     await work(scope, account);
   });
 }
-export const queueUnsentCodes = (): Promise<void> => Promise.resolve();

@@ -58,6 +58,10 @@ export const authRoutes: Routes = async (app) => {
     },
   );
 
+  app.get('/auth/email/code', { schema: { response: { 200: codeState } } }, ({ scope, caller }) =>
+    readCodeState(scope, caller.id),
+  );
+
   app.put(
     '/auth/email/code',
     { schema: { response: { 200: codeState } } },
