@@ -75,7 +75,7 @@ test('every try carries the same code, which is good for 15 minutes from the las
 });
 
 test.each(['552 5.2.2 Mailbox full', '552 Mailbox full'])(
-  'after "%s" the waits double, whatever else happens, and later alerts join that mail',
+  'after "%s" the waits double, the minute job leaves them alone, and a later alert joins that mail',
   async (reply) => {
     const installer = await confirmed(server.installer());
     const client = await confirmed(server.client());
@@ -83,18 +83,19 @@ test.each(['552 5.2.2 Mailbox full', '552 Mailbox full'])(
     await client.postRequest();
     for (const [index, seconds] of [30, 60, 120].entries()) {
       await waitsAfter(index + 1);
-      await client.postRequest();
-      await allHandedOver();
       await server.runJob('queue_alert_mail');
       const [wait, ...others] = await waitsAfter(index + 1);
       expect([wait > seconds / 2, wait <= seconds, others]).toEqual([true, true, []]);
       // One more for the code that confirmed the address.
       expect(relay.triesFor(installer.email)).toBe(index + 2);
-      if (seconds === 120) relay.follow();
       await server.endWaits();
     }
+    await waitsAfter(4);
+    relay.follow();
+    await client.postRequest();
+    await eventually(() => server.alertMails(installer).length);
     await server.letMailGoOut();
-    expect(server.alertMails(installer)).toMatchObject([{ subject: 'Ai 4 notificări noi' }]);
+    expect(server.alertMails(installer)).toMatchObject([{ subject: 'Ai 2 notificări noi' }]);
   },
 );
 

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 
+import { lockedInOrder } from '../alerts/changes';
 import { PRIORITIES } from '../mail/outbox';
 import type { AlertBatch } from '../platform/jobs';
 import type { Scope } from '../platform/services';
@@ -10,8 +11,8 @@ import { WANTS_ALERT_MAIL } from './write-alert-mail';
  * overdue: that run, each minute, stands in for jobs that died with their server.
  *
  * A person's younger alerts go along, since their phone is evidently not listening. If a mail of
- * theirs is still waiting, the alerts join it and its backoff stays as it is. It is one statement,
- * so each alert ends up in exactly one mail.
+ * theirs is waiting, the alerts join it and earn it one try, unless it is so old that they would soon
+ * be given up with it. It is all one statement, so each alert ends up in exactly one mail.
  */
 export function queueAlertMail({ db, now, config }: Scope, batch?: AlertBatch): Promise<void> {
   const due = batch
@@ -21,8 +22,7 @@ export function queueAlertMail({ db, now, config }: Scope, batch?: AlertBatch): 
     SELECT user_id FROM notifications WHERE awaits_mail AND ${due}))`;
   return db.run(sql`
     WITH handed AS (
-      UPDATE notifications SET mail_settled = true
-      WHERE id = ANY (ARRAY(SELECT id FROM notifications n WHERE ${unshown} ORDER BY id FOR UPDATE))
+      UPDATE notifications SET mail_settled = true WHERE ${lockedInOrder(unshown)}
       RETURNING id, user_id, (SELECT urgent FROM requests WHERE id = request_id)
     ), mails AS (
       SELECT p.id AS user_id, array_agg(handed.id) AS alert_ids,
@@ -33,7 +33,7 @@ export function queueAlertMail({ db, now, config }: Scope, batch?: AlertBatch): 
       GROUP BY p.id
     ), joined AS (
       UPDATE outbox
-      SET alert_ids = outbox.alert_ids || mails.alert_ids,
+      SET alert_ids = outbox.alert_ids || mails.alert_ids, due_at = least(outbox.due_at, now()),
         priority = least(outbox.priority, mails.priority)
       FROM mails
       WHERE NOT outbox.in_flight AND outbox.due_at IS NOT NULL AND outbox.id = (
