@@ -23,6 +23,7 @@ const device = {
   photoFiles: phonePhotoFiles,
   realtime: localRealtime(),
   push: scriptedPush(),
+  setColorScheme: () => undefined,
 };
 const request = newRequest();
 const alert = alertAbout(request);
