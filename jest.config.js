@@ -5,6 +5,8 @@ const UNCOMPILED = [
   '@react-navigation',
   'standard-navigation',
   'color',
+  'supercluster',
+  'kdbush',
 ];
 
 module.exports = {

@@ -8,17 +8,14 @@ div.map-marker {
   display: grid;
   place-items: center;
   box-sizing: border-box;
-  border: 3px solid #ffffff;
+  border: 3px solid;
   border-radius: 50%;
-  background: #6c3bff;
-  color: #ffffff;
   font: 13px Geist_500Medium;
 }
 
 div.map-place {
   display: flex;
   justify-content: center;
-  color: #4a4a60;
   font: 11px Geist_500Medium;
   white-space: nowrap;
 }
