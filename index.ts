@@ -12,6 +12,7 @@ import { PhoneMap } from '@/lib/device/phone-map';
 import { phoneNotifications } from '@/lib/device/phone-notifications';
 import { phonePhotoFiles } from '@/lib/device/phone-photo-files';
 import { phoneSecrets } from '@/lib/device/phone-secrets';
+import { phoneSharedFiles } from '@/lib/device/phone-shared-files';
 import type { DeviceServices } from '@/lib/device/types';
 
 const { apiUrl, hasAndroidMaps } = Constants.expoConfig?.extra as {
@@ -28,6 +29,7 @@ const device: DeviceServices = {
   storage: AsyncStorage,
   notifications: phoneNotifications,
   photoFiles: phonePhotoFiles,
+  sharedFiles: phoneSharedFiles,
   realtime,
   push: socketPushGateway(realtime),
   setColorScheme: Appearance.setColorScheme,

@@ -9,6 +9,7 @@ import { socketRealtime } from '@/lib/alerts/socket';
 import { socketPushGateway } from '@/lib/alerts/socket-push';
 import type { DeviceServices } from '@/lib/device/types';
 
+import { downloads } from './downloads';
 import { browserNotifications } from './notifications';
 import { OutlineMap } from './outline-map';
 import { tabPhotoFiles } from './photo-files';
@@ -25,6 +26,7 @@ const device: DeviceServices = {
   storage: tabStorage,
   notifications: browserNotifications,
   photoFiles: tabPhotoFiles,
+  sharedFiles: downloads,
   realtime,
   push: socketPushGateway(realtime),
   setColorScheme(scheme) {

@@ -34,6 +34,13 @@ export interface PhotoFiles {
   removeAll: (spared?: string[]) => Promise<void>;
 }
 
+/** Files that the person keeps or sends on, through the system's share sheet. */
+export interface SharedFiles {
+  shareJson: (name: string, json: string) => Promise<void>;
+  /** Removes the app's own copies. */
+  removeAll: () => Promise<void>;
+}
+
 export interface DeviceServices {
   apiUrl: string;
   /** Absent in a build that cannot show maps. */
@@ -42,6 +49,7 @@ export interface DeviceServices {
   storage: KeyValueStorage;
   notifications: SystemNotifications;
   photoFiles: PhotoFiles;
+  sharedFiles: SharedFiles;
   realtime: Realtime;
   push: PushGateway;
   /** Makes the keyboard and the system's dialogs light or dark. */

@@ -2,6 +2,7 @@
 import 'intl-pluralrules';
 
 import { LIMITS } from '@racord/domain/limits';
+import { isolated } from '@racord/domain/visible-text';
 import type { Language } from '@racord/domain/wording/languages';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
@@ -27,8 +28,8 @@ export async function startTranslations(): Promise<void> {
   await i18n.use(initReactI18next).init({
     lng: usePreferences.getState().language ?? asLanguage(getLocales()[0].languageCode),
     resources: { ro: { translation: ro }, en: { translation: en } },
-    // React Native draws text as text, so nothing needs escaping.
-    interpolation: { escapeValue: false, defaultVariables: { LIMITS } },
+    // React Native draws text as text, so only a value's direction can harm its sentence.
+    interpolation: { escape: isolated, defaultVariables: { LIMITS } },
   });
 }
 
