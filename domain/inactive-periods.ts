@@ -4,6 +4,7 @@ import type { DateTime } from 'luxon';
 import type { FieldCode } from './errors';
 import { LIMITS } from './limits';
 import { inBucharest, toInstant } from './time';
+import type { TimeWindow } from './window';
 
 /** A null `from` means "from now". `until` is the period's last millisecond. */
 export interface InactivePeriod {
@@ -32,6 +33,15 @@ export const periodsLeft = (periods: InactivePeriod[], now: Date): InactivePerio
 
 export const presentPeriod = (periods: InactivePeriod[], now: Date): InactivePeriod | undefined =>
   periodsLeft(periods, now).find((period) => hasBegun(period, now));
+
+export const withoutPeriod = (periods: InactivePeriod[], gone?: InactivePeriod): InactivePeriod[] =>
+  periods.filter(({ from, until }) => from !== gone?.from || until !== gone.until);
+
+/** Some of what is left of the window falls in the period. */
+export function fallsIn(window: TimeWindow, period: InactivePeriod, now: Date): boolean {
+  const start = Math.max(Date.parse(window.windowStart), startOf(period), now.getTime());
+  return start < Math.min(Date.parse(window.windowEnd), endOf(period));
+}
 
 /** Puts periods in order, and makes one of those that touch or overlap. */
 export function mergePeriods(periods: InactivePeriod[]): InactivePeriod[] {

@@ -30,11 +30,11 @@ const DESCRIPTIONS = [
   'Instalații noi și reparații, de la o garnitură până la o casă întreagă.',
 ];
 
-/** Nobody uses the sample installers' accounts, so their last use is put at the end of time. */
+/** Nobody uses the sample installers' accounts, so their last use is put far in the future. */
 export function keepSamplesPublished({ db }: Scope): Promise<void> {
   return db.run(sql`
-    UPDATE installers i SET last_used_at = 'infinity' FROM profiles p
-    WHERE p.id = i.id AND isfinite(last_used_at)
+    UPDATE installers i SET last_used_at = '3000-01-01' FROM profiles p
+    WHERE p.id = i.id
       AND (p.email LIKE 'exemplu-%@example.com' OR p.email = ANY (${Object.values(SAMPLE_LOGINS)}))`);
 }
 

@@ -1,18 +1,40 @@
 import { z } from 'zod';
 
 import { CATEGORIES } from '../categories';
+import { asFieldCode } from '../errors';
 import { LIMITS } from '../limits';
 import { slot } from './availability';
-import { category, displayName, id, orBlank, phone, publicText, timestamp } from './fields';
+import {
+  category,
+  displayName,
+  flag,
+  id,
+  phone,
+  publicText,
+  requiredPublicText,
+  timestamp,
+} from './fields';
 import { pinFields, settlePin } from './location';
 
 export const INSTALLER_KINDS = ['person', 'company'] as const;
+export type InstallerKind = (typeof INSTALLER_KINDS)[number];
+
+const typedCompanyName = z.string().nullish();
+
+/** A company must have a name. Whatever an individual has left in the field is dropped unread. */
+export function companyNameOf(
+  kind: InstallerKind,
+): z.ZodType<string | null, string | null | undefined> {
+  return typedCompanyName
+    .transform((typed) => (kind === 'company' ? (typed ?? '') : null))
+    .pipe(requiredPublicText(LIMITS.name).nullable());
+}
 
 export const installerFields = z.object({
   displayName,
   phone,
   kind: z.enum(INSTALLER_KINDS),
-  companyName: orBlank(publicText(LIMITS.name)).optional(),
+  companyName: typedCompanyName,
   photoId: id.nullish(),
   description: publicText(LIMITS.description),
   categories: z
@@ -23,7 +45,11 @@ export const installerFields = z.object({
   radiusKm: z.int().min(LIMITS.radiusKm.min).max(LIMITS.radiusKm.max),
 });
 
-export const installerInput = installerFields.transform(settlePin);
+export const installerInput = installerFields.transform((input, context) => {
+  const { data: companyName, error } = companyNameOf(input.kind).safeParse(input.companyName);
+  flag(context, 'companyName', error && asFieldCode(error.issues[0]?.message));
+  return settlePin({ ...input, companyName }, context);
+});
 export type InstallerInput = z.output<typeof installerInput>;
 
 export const installerCard = z.object({

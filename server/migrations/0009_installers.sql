@@ -74,6 +74,8 @@ DROP FUNCTION is_active;
 DROP INDEX installers_best, installers_top;
 
 ALTER TABLE installers
+  DROP inactive_from,
+  DROP inactive_until,
   -- The profile is published until then. It is compared with the time, so no job has to have run.
   ADD lapses_at timestamptz NOT NULL GENERATED ALWAYS AS
     (after_active_days(last_used_at, CASE WHEN mail_reaches THEN 60 ELSE 14 END, inactive)) STORED,

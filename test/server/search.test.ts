@@ -3,7 +3,7 @@ import { findCity } from '@racord/domain/places/register';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { idsOf, times, withQuery } from '../support/api';
+import { idsOf, installerBody, times, withQuery } from '../support/api';
 import { anyPin, storeCrowd, TOWNS } from '../support/crowd';
 import { BRASOV, CLUJ, greatCircleKm, hoursFromNow, northOf } from '../support/places';
 import { serverForTests } from '../support/server';
@@ -136,6 +136,38 @@ test('a block hides the installer from search and Top Rated, whoever of the two 
       everyone.filter((id) => id !== blocked.id && id !== blocker.id),
     );
   }
+  for (const { id } of [blocked, blocker]) await client.put(`/favourites/${id}`);
+  expect(idsOf((await client.get('/favourites')).items)).toEqual([blocker.id]);
+});
+
+test.each(['suspended', 'deleted'])(
+  'a %s installer has no profile, and is no favourite',
+  async (state) => {
+    const [client, { id }] = [await server.client(), await server.installer()];
+    await client.put(`/favourites/${id}`);
+    await server.query(`UPDATE installers SET ${state} = true`);
+    expect((await guest.call('GET', `/installers/${id}`)).status).toBe(404);
+    expect((await client.get('/favourites')).items).toEqual([]);
+  },
+);
+
+test('a company must have a name, and an individual keeps none', async () => {
+  const installer = await server.installer();
+  const save = (fields) =>
+    installer.call('PUT', `/installers/${installer.id}`, installerBody(fields));
+  const long = 'Termo '.repeat(20);
+  for (const [companyName, problem] of [
+    [undefined, 'required'],
+    [' ', 'required'],
+    [long, 'too_long'],
+  ])
+    expect((await save({ kind: 'company', companyName })).body.fields).toEqual({
+      companyName: problem,
+    });
+  expect((await save({ kind: 'company', companyName: ' Termo SRL ' })).body.companyName).toBe(
+    'Termo SRL',
+  );
+  expect((await save({ kind: 'person', companyName: long })).body.companyName).toBeNull();
 });
 
 test('Top Rated needs three reviews, and sorts by average and then by count', async () => {

@@ -9,6 +9,7 @@ import { requireInstaller } from '../installers/queries';
 import { bySequence, newestFirst, type Sequenced, toPage } from '../platform/paging';
 import type { Scope } from '../platform/services';
 
+/** Only the client's own blocks count here: a favourite that vanished would give the other's away. */
 export async function listFavourites(
   { db, now, config }: Scope,
   clientId: string,
@@ -17,7 +18,9 @@ export async function listFavourites(
   const rows = await db.rows<CardRow & Sequenced>(sql`
     SELECT ${cardColumns(now)}, f.seq
     FROM favourites f JOIN installers i ON i.id = f.installer_id JOIN profiles p USING (id)
-    WHERE f.client_id = ${clientId} AND ${IS_VISIBLE} ${newestFirst('f', query)}`);
+    WHERE f.client_id = ${clientId} AND ${IS_VISIBLE}
+      AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = f.client_id AND blocked_id = i.id)
+      ${newestFirst('f', query)}`);
   return toPage(rows, query.limit, bySequence, (row) => toCard(config, row, query.origin));
 }
 

@@ -7,11 +7,14 @@ import { isListed, opaque } from './conditions';
 
 const IN_BUCHAREST = raw(`AT TIME ZONE '${ZONE}'`);
 
-/** An index tests the day's span, and the hours decide. */
-export function isOnDuty(now: Date): Sql {
+/**
+ * An index tests the day's span, and the hours decide. The planner is shown the minute only in a
+ * query that is planned afresh anyway, since it would never settle on one plan for noon and night.
+ */
+export function isOnDuty(now: Date, { replan = false } = {}): Sql {
   const { weekday, minute } = wallClock(now);
   const span = raw({ 0: 'i.sunday_span', 6: 'i.saturday_span' }[weekday] ?? 'i.weekday_span');
-  return sql`${span} @> ${minute}::int
+  return sql`${span} @> ${replan ? sql`${minute}::int` : sql`(SELECT ${minute}::int)`}
     AND ${opaque(sql`i.hours @> ${weekday * MINUTES_PER_DAY + minute}::int`)}`;
 }
 

@@ -1,15 +1,15 @@
 /** The page behind the reminder's button. Mail scanners open links, so only the POST changes anything. */
 import formbody from '@fastify/formbody';
 import { id } from '@racord/domain/schemas/fields';
+import type { Language } from '@racord/domain/wording/languages';
+import sql from 'sql-template-tag';
 import { z } from 'zod';
 
-import { requireInstaller } from '../installers/queries';
-import { Refusal } from '../platform/errors';
+import { IS_VISIBLE } from '../installers/conditions';
 import { html } from '../platform/html';
 import { pageLanguage, sendPage } from '../platform/page/frame';
 import { notice } from '../platform/page/parts';
 import { PAGE, type Routes } from '../platform/routes';
-import { findSubscriber } from '../profiles/queries';
 import { recordUse } from './record-use';
 import { LAPSE_WORDING } from './wording';
 
@@ -23,9 +23,9 @@ export const keepPage: Routes = async (app) => {
     schema: { params: z.object({ token: id }) },
     async handler(request, reply) {
       const { scope, params, method } = request;
-      const installer = await findSubscriber(scope, params.token);
-      if (!installer) throw new Refusal('not_found');
-      await requireInstaller(scope, installer.id);
+      const installer = await scope.db.one<{ id: string; language: Language }>(sql`
+        SELECT id, p.language FROM profiles p JOIN installers i USING (id)
+        WHERE p.unsubscribe_token = ${params.token} AND ${IS_VISIBLE}`);
       const language = pageLanguage(request, installer.language);
       const words = LAPSE_WORDING[language];
       if (method === 'POST') {

@@ -11,7 +11,7 @@ import { earliestReminder } from './record-use';
 export function publishProfile(outer: Scope, id: string, input: InstallerInput): Promise<void> {
   const { displayName, phone, photoId, lat, lng, radiusKm } = input;
   const columns = sql`kind, company_name, description, categories, lat, lng, county_code, city, radius_km`;
-  const values = sql`${input.kind}, ${input.kind === 'company' ? input.companyName : null},
+  const values = sql`${input.kind}, ${input.companyName},
     ${input.description}, ${input.categories}, ${lat}, ${lng}, ${input.countyCode}, ${input.city}, ${radiusKm}`;
 
   return inTransaction(outer, async (scope) => {

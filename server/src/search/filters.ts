@@ -52,12 +52,17 @@ function categoryFilters({ categories, based }: SearchQuery): Sql[] {
   return [based === 'elsewhere' ? sql`(${offered}) IS TRUE` : offered];
 }
 
+/** For these the best index depends on how crowded the place is, or on the hour. */
+export function needsReplan({ sort, based, availableNow, countyCode }: SearchQuery): boolean {
+  return sort === 'rating' || based === 'elsewhere' || (availableNow && countyCode !== undefined);
+}
+
 export function searchFilters(now: Date, query: SearchQuery): Sql[] {
   return [
     ...categoryFilters(query),
     ...placeFilters(query),
     ...distanceFilters(query),
-    ...(query.availableNow ? [isOnDuty(now)] : []),
+    ...(query.availableNow ? [isOnDuty(now, { replan: needsReplan(query) })] : []),
     ...coverFilters(query),
   ];
 }

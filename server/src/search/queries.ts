@@ -11,7 +11,7 @@ import { CARD_SOURCE, cardColumns, type CardRow, toCard } from '../installers/ca
 import { isListed, isNotBlocked, opaque } from '../installers/conditions';
 import { readCursor, toPage } from '../platform/paging';
 import type { Scope } from '../platform/services';
-import { searchFilters, topRatedFilters } from './filters';
+import { needsReplan, searchFilters, topRatedFilters } from './filters';
 import {
   chordTo,
   comesAfter,
@@ -32,7 +32,6 @@ interface Search extends CardsQuery {
   sort: Sort;
   /** The filters, in the form that suits the indexes for an order. */
   filterFor: (sort: Sort) => Sql;
-  /** The best index depends on the values, so a prepared plan will not do. */
   replan: boolean;
 }
 
@@ -120,10 +119,7 @@ export function searchInstallers(
     ...query,
     scope,
     filterFor: (sort) => shownTo(viewerId, scope.now, searchFilters(scope.now, { ...query, sort })),
-    replan:
-      query.sort === 'rating' ||
-      query.based === 'elsewhere' ||
-      (query.availableNow && query.countyCode !== undefined),
+    replan: needsReplan(query),
   });
 }
 
