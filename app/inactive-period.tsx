@@ -1,122 +1,99 @@
-import { periodOfDays, periodProblem } from '@racord/domain/inactive-period';
-import { inBucharest, toInstant } from '@racord/domain/time';
+import {
+  endOf,
+  fallsIn,
+  type InactivePeriod,
+  mergePeriods,
+  periodsProblem,
+  withoutPeriod,
+} from '@racord/domain/inactive-periods';
 import { skipToken } from '@tanstack/react-query';
-import type { DateTime } from 'luxon';
 import { type ReactNode, useState } from 'react';
+import { z } from 'zod';
 
-import { Chip, Chips } from '@/components/ui/chip';
-import { DayPicker } from '@/components/ui/date-pickers';
-import { Field, Select } from '@/components/ui/field';
+import { Commitments } from '@/components/availability/commitments';
+import { PeriodFields } from '@/components/availability/period-fields';
 import { FormScreen } from '@/components/ui/form-screen';
-import { Row } from '@/components/ui/layout';
+import { LeaveGuard } from '@/components/ui/leave-guard';
 import { Notice } from '@/components/ui/notice';
+import { useInactivePeriods } from '@/hooks/use-inactive-periods';
 import { useNow } from '@/hooks/use-now';
 import { useSubmit } from '@/hooks/use-submit';
+import { useUnsent } from '@/hooks/use-unsent';
 import { useWords } from '@/hooks/use-words';
-import { useProfile } from '@/lib/api/account';
-import { useSetInactivePeriod } from '@/lib/api/availability';
+import { useChangePeriods, useCommitments } from '@/lib/api/availability';
 import type { ScreenProps } from '@/lib/routes';
 
-/** How far the last day is from the first. */
-const QUICK_CHOICES = [
-  ['tomorrow', { days: 1 }],
-  ['week', { days: 6 }],
-  ['fortnight', { days: 13 }],
-  ['month', { months: 1, days: -1 }],
-] as const;
+const savedPeriod = z.object({
+  from: z.iso.datetime().nullable(),
+  until: z.iso.datetime().optional(),
+});
 
-const dayOf = (instant: string | null | undefined): DateTime | undefined =>
-  instant ? inBucharest(instant) : undefined;
-
-export default function InactivePeriodScreen({
-  navigation,
-}: ScreenProps<'InactivePeriod'>): ReactNode {
+export default function InactivePeriodScreen({ route }: ScreenProps<'InactivePeriod'>): ReactNode {
   const { t, format } = useWords();
   const now = useNow();
-  const profile = useProfile().data;
-  const save = useSetInactivePeriod();
-  const [days, setDays] = useState({
-    first: dayOf(profile?.inactiveFrom),
-    last: dayOf(profile?.inactiveUntil),
-  });
-  const [picking, setPicking] = useState<'first' | 'last'>();
+  const { period: original } = route.params;
+  const { values, setValues, hasInput, forget } = useUnsent(
+    `period/${original?.until ?? 'new'}`,
+    savedPeriod,
+    original ?? { from: null },
+  );
+  const others = withoutPeriod(useInactivePeriods(), original);
+  const commitments = useCommitments();
+  const save = useChangePeriods(
+    (kept, added: InactivePeriod) => [...withoutPeriod(kept, original), added],
+    forget,
+  );
   const [tried, setTried] = useState(false);
 
-  const today = inBucharest(now);
-  const plannedStart = days.first && days.first > today.endOf('day') ? days.first : undefined;
-  const start = plannedStart ?? today;
-  const period = days.last && periodOfDays(plannedStart, days.last);
+  const period =
+    values.until === undefined ? undefined : { from: values.from, until: values.until };
   const missing = tried ? 'required' : undefined;
-  const problem = period ? periodProblem(period, now) : missing;
-  const written = (day: DateTime | undefined): string | undefined =>
-    day && format.day(toInstant(day), now);
+  const problem = period ? periodsProblem([...others, period], now) : missing;
+  const valid = problem ? undefined : period;
+  // Joined to a later period, it ends when that one does.
+  const kept = valid && mergePeriods([...others, valid]).find((one) => endOf(one) >= endOf(valid));
+  const affected =
+    commitments.data?.filter(({ request }) => valid && fallsIn(request, valid, now)) ?? [];
 
-  const submit = useSubmit(
-    save,
-    () => {
-      setTried(true);
-      return period && !problem ? period : skipToken;
-    },
-    { onSuccess: () => navigation.goBack() },
-  );
+  const submit = useSubmit(save, () => {
+    setTried(true);
+    return valid ?? skipToken;
+  });
 
   return (
     <FormScreen
       title={t('inactive.title')}
       hint={t('inactive.hint')}
-      submit={{ label: t('common.save'), busy: save.isPending, onPress: submit }}
+      submit={{
+        label: t(affected.length > 0 ? 'inactive.saveAnyway' : 'common.save'),
+        busy: save.isPending || commitments.isLoading,
+        onPress: submit,
+      }}
     >
-      <Field label={t('inactive.first')}>
-        <Row>
-          <Select
-            icon="calendar-start-outline"
-            label={t('inactive.first')}
-            value={written(plannedStart) ?? t('inactive.fromNow')}
-            onPress={() => setPicking('first')}
-          />
-        </Row>
-      </Field>
-      <Field label={t('inactive.last')} problem={problem}>
-        <Row>
-          <Select
-            icon="calendar-end-outline"
-            label={t('inactive.last')}
-            value={written(days.last)}
-            placeholder={t('inactive.chooseDay')}
-            invalid={problem !== undefined}
-            onPress={() => setPicking('last')}
-          />
-        </Row>
-      </Field>
-      <Chips>
-        {QUICK_CHOICES.filter(([name]) => !(plannedStart && name === 'tomorrow')).map(
-          ([name, length]) => (
-            <Chip
-              key={name}
-              role="radio"
-              label={t(`inactive.quick.${name}`)}
-              selected={days.last?.hasSame(start.plus(length), 'day') ?? false}
-              onPress={() => setDays({ ...days, last: start.plus(length) })}
-            />
-          ),
-        )}
-      </Chips>
-      {days.last && !problem && (
+      <LeaveGuard when={hasInput} done={save.isSuccess} onLeave={forget} />
+      <PeriodFields
+        {...values}
+        problem={problem}
+        onChange={(days) => setValues({ ...values, ...days })}
+      />
+      {kept && (
         <Notice
           tone="brand"
           icon="calendar-check-outline"
-          text={t('inactive.backOn', { day: written(days.last.plus({ days: 1 })) })}
+          text={t(kept.until === values.until ? 'inactive.backOn' : 'inactive.joinsNext', {
+            day: format.day(new Date(endOf(kept)).toISOString(), now),
+          })}
         />
       )}
-      {picking && (
-        <DayPicker
-          label={t(`inactive.${picking}`)}
-          value={days[picking] ?? start}
-          earliest={today}
-          onPick={(day) => setDays({ ...days, [picking]: day })}
-          onClose={() => setPicking(undefined)}
+      {commitments.isLoadingError && (
+        <Notice
+          tone="warning"
+          icon="alert-outline"
+          text={t('inactive.commitmentsUnknown')}
+          action={{ label: t('common.retry'), onPress: () => void commitments.refetch() }}
         />
       )}
+      {affected.length > 0 && <Commitments applications={affected} />}
     </FormScreen>
   );
 }

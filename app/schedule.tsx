@@ -1,30 +1,39 @@
 import { WEEK } from '@racord/domain/schedule';
 import { skipToken } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
+import { z } from 'zod';
 
 import { DayEditor } from '@/components/availability/day-editor';
 import { FormScreen } from '@/components/ui/form-screen';
 import { LeaveGuard } from '@/components/ui/leave-guard';
 import { useSubmit } from '@/hooks/use-submit';
+import { useUnsent } from '@/hooks/use-unsent';
 import { useWords } from '@/hooks/use-words';
 import { useSaveSchedule } from '@/lib/api/availability';
 import type { ScreenProps } from '@/lib/routes';
-import { showToast } from '@/lib/toasts';
-import { onAllWeekdays, readWeek, type TypedWeek, typedWeek } from '@/lib/typed-schedule';
+import { onAllWeekdays, readWeek, typedWeek } from '@/lib/typed-schedule';
+
+const savedWeek = z.record(
+  z.literal(WEEK),
+  z.array(z.object({ start: z.string(), end: z.string() })),
+);
 
 export default function ScheduleScreen({ route }: ScreenProps<'Schedule'>): ReactNode {
   const { t } = useWords();
-  const save = useSaveSchedule();
-  const [edited, setEdited] = useState<TypedWeek>();
+  const {
+    values: week,
+    setValues,
+    hasInput,
+    forget,
+  } = useUnsent('schedule', savedWeek, typedWeek(route.params.slots));
+  const save = useSaveSchedule(forget);
   const [tried, setTried] = useState(false);
-  const week = edited ?? typedWeek(route.params.slots);
+  const { slots, problems } = readWeek(week);
   const firstWorkingDay = WEEK.find((day) => week[day].length > 0);
 
   const submit = useSubmit(save, () => {
     setTried(true);
-    const slots = readWeek(week);
-    if (!slots) showToast(t('schedule.checkHours'));
-    return slots ?? skipToken;
+    return problems.size === 0 ? slots : skipToken;
   });
 
   return (
@@ -33,16 +42,16 @@ export default function ScheduleScreen({ route }: ScreenProps<'Schedule'>): Reac
       hint={t('schedule.typingHint')}
       submit={{ label: t('common.save'), busy: save.isPending, onPress: submit }}
     >
-      <LeaveGuard when={edited !== undefined} done={save.isSuccess} />
+      <LeaveGuard when={hasInput} done={save.isSuccess} onLeave={forget} />
       {WEEK.map((day) => (
         <DayEditor
           key={day}
           weekday={day}
           ranges={week[day]}
-          showProblem={tried}
-          onChange={(ranges) => setEdited({ ...week, [day]: ranges })}
+          problem={tried ? problems.get(day) : undefined}
+          onChange={(ranges) => setValues({ ...week, [day]: ranges })}
           onCopy={
-            day === firstWorkingDay ? () => setEdited(onAllWeekdays(week, week[day])) : undefined
+            day === firstWorkingDay ? () => setValues(onAllWeekdays(week, week[day])) : undefined
           }
         />
       ))}

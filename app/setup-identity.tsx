@@ -2,30 +2,27 @@ import { LIMITS } from '@racord/domain/limits';
 import { INSTALLER_KINDS } from '@racord/domain/schemas/installers';
 import type { ReactNode } from 'react';
 
-import { LeavingRows } from '@/components/account/leaving-rows';
 import { AvatarField } from '@/components/photos/avatar-field';
+import { SetupFrame } from '@/components/setup/setup-frame';
 import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form';
 import { LeaveGuard } from '@/components/ui/leave-guard';
 import { Segments } from '@/components/ui/segments';
-import { StepScreen } from '@/components/ui/step-screen';
 import { useAvatarUpload } from '@/hooks/use-avatar-upload';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useWords } from '@/hooks/use-words';
 import { changeSetup, clearSetup, hasEdits, identityFields, useSetup } from '@/lib/installer-setup';
-import { type ScreenProps, SETUP_STEPS } from '@/lib/routes';
-import { useAccount } from '@/lib/session';
+import type { ScreenProps } from '@/lib/routes';
 
 export default function SetupIdentityScreen({
   navigation,
 }: ScreenProps<'SetupIdentity'>): ReactNode {
   const { t } = useWords();
-  const isNew = !useAccount()?.isPublished;
   const setup = useSetup();
   const { displayName, companyName, phone, kind, photoUrl } = setup;
   const avatar = useAvatarUpload(changeSetup);
   const { control, whenValid } = useSchemaForm(
-    identityFields,
+    identityFields[kind],
     { displayName, companyName, phone },
     changeSetup,
   );
@@ -34,8 +31,7 @@ export default function SetupIdentityScreen({
     navigation.navigate('SetupServices');
   });
   return (
-    <StepScreen
-      steps={SETUP_STEPS}
+    <SetupFrame
       title={t('setup.identity')}
       hint={t('setup.identityHint')}
       footer={<Button label={t('common.next')} busy={avatar.busy} onPress={next} />}
@@ -68,8 +64,9 @@ export default function SetupIdentityScreen({
         kind="phone"
         label={t('account.phone')}
         hint={t('setup.phoneIsPublic')}
+        onSubmitEditing={next}
       />
-      {isNew ? <LeavingRows /> : <LeaveGuard when={hasEdits(setup)} onLeave={clearSetup} />}
-    </StepScreen>
+      <LeaveGuard when={hasEdits(setup)} onLeave={clearSetup} />
+    </SetupFrame>
   );
 }

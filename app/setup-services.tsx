@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import { CategoryChips } from '@/components/installers/category-chips';
+import { SetupFrame } from '@/components/setup/setup-frame';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { FormField } from '@/components/ui/form';
-import { StepScreen } from '@/components/ui/step-screen';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useWords } from '@/hooks/use-words';
 import { changeSetup, serviceFields, useSetup } from '@/lib/installer-setup';
-import { type ScreenProps, SETUP_STEPS } from '@/lib/routes';
+import type { ScreenProps } from '@/lib/routes';
 
 export default function SetupServicesScreen({
   navigation,
@@ -28,8 +28,7 @@ export default function SetupServicesScreen({
     navigation.navigate('SetupArea');
   });
   return (
-    <StepScreen
-      steps={SETUP_STEPS}
+    <SetupFrame
       title={t('setup.services')}
       hint={t('setup.servicesHint')}
       footer={<Button label={t('common.next')} onPress={next} />}
@@ -45,6 +44,6 @@ export default function SetupServicesScreen({
         label={t('setup.description')}
         placeholder={t('setup.descriptionExample')}
       />
-    </StepScreen>
+    </SetupFrame>
   );
 }

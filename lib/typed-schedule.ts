@@ -1,13 +1,17 @@
 /** A weekly schedule as it is typed, and its reading into slots. */
-import type { Reading } from '@racord/domain/errors';
+import type { FieldCode } from '@racord/domain/errors';
 import {
-  dayProblem,
   formatMinute,
+  joinAtMidnight,
   type MinuteRange,
   MINUTES_PER_DAY,
+  problemOn,
   readMinute,
+  splitAtMidnight,
   WEEK,
+  type Week,
   type Weekday,
+  weekOf,
 } from '@racord/domain/schedule';
 import type { Slot } from '@racord/domain/schemas/availability';
 
@@ -16,39 +20,40 @@ export interface TypedRange {
   end: string;
 }
 
-export type TypedWeek = Record<Weekday, TypedRange[]>;
+export type TypedWeek = Week<TypedRange>;
 
 export function typedWeek(slots: Slot[]): TypedWeek {
-  const rangesOn = (day: Weekday): TypedRange[] =>
-    slots
-      .filter(({ weekday }) => weekday === day)
-      .map((slot) => ({ start: formatMinute(slot.startMin), end: formatMinute(slot.endMin) }));
-  return Object.fromEntries(WEEK.map((day) => [day, rangesOn(day)])) as TypedWeek;
+  const week = joinAtMidnight(slots);
+  return weekOf((day) =>
+    week[day].map((range) => ({
+      start: formatMinute(range.startMin),
+      end: formatMinute(range.endMin),
+    })),
+  );
 }
 
-export function readDay(typed: TypedRange[]): Reading<MinuteRange[]> {
+/** Undefined if a time cannot be read. */
+export function readRanges(typed: TypedRange[]): MinuteRange[] | undefined {
   const ranges: MinuteRange[] = [];
   for (const range of typed) {
     const start = readMinute(range.start);
     const end = readMinute(range.end);
-    if ('problem' in start) return start;
-    if ('problem' in end) return end;
+    if ('problem' in start || 'problem' in end) return undefined;
     // People write the midnight that ends a day as 00:00 too.
     ranges.push({ startMin: start.value, endMin: end.value || MINUTES_PER_DAY });
   }
-  const problem = dayProblem(ranges);
-  return problem ? { problem } : { value: ranges };
+  return ranges;
 }
 
-/** Undefined while any day has a problem. */
-export function readWeek(week: TypedWeek): Slot[] | undefined {
-  const slots: Slot[] = [];
-  for (const weekday of WEEK) {
-    const day = readDay(week[weekday]);
-    if ('problem' in day) return undefined;
-    slots.push(...day.value.map((range) => ({ weekday, ...range })));
+/** The slots can be saved only when no day has a problem. */
+export function readWeek(typed: TypedWeek): { slots: Slot[]; problems: Map<Weekday, FieldCode> } {
+  const week = weekOf((day) => readRanges(typed[day]) ?? []);
+  const problems = new Map<Weekday, FieldCode>();
+  for (const day of WEEK) {
+    const problem = readRanges(typed[day]) ? problemOn(day, week) : 'invalid_time';
+    if (problem) problems.set(day, problem);
   }
-  return slots;
+  return { slots: splitAtMidnight(week), problems };
 }
 
 export function onAllWeekdays(week: TypedWeek, ranges: TypedRange[]): TypedWeek {

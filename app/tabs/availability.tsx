@@ -1,6 +1,8 @@
+import { LIMITS } from '@racord/domain/limits';
 import type { ReactNode } from 'react';
 
 import { InactiveNotice } from '@/components/availability/inactive-notice';
+import { PeriodRow } from '@/components/availability/period-row';
 import { Awaiting } from '@/components/data/awaiting';
 import { WeeklyHours } from '@/components/installers/weekly-hours';
 import { TabHeader } from '@/components/navigation/tab-header';
@@ -10,6 +12,7 @@ import { Screen } from '@/components/ui/screen';
 import { Scroller } from '@/components/ui/scroller';
 import { Text } from '@/components/ui/text';
 import { useGo } from '@/hooks/use-go';
+import { useInactivePeriods } from '@/hooks/use-inactive-periods';
 import { useWords } from '@/hooks/use-words';
 import { useProfile } from '@/lib/api/account';
 import { useOwnInstaller } from '@/lib/api/installers';
@@ -17,29 +20,34 @@ import { useOwnInstaller } from '@/lib/api/installers';
 export default function AvailabilityTab(): ReactNode {
   const { t } = useWords();
   const go = useGo();
-  const hasPeriod = Boolean(useProfile().data?.inactiveUntil);
+  const profile = useProfile();
+  const periods = useInactivePeriods();
   const installer = useOwnInstaller();
   const slots = installer.data?.schedule;
   return (
-    <Screen header={<TabHeader title={t('inactive.availability')} />}>
+    <Screen header={<TabHeader title={t('tabs.availability')} />}>
       <Scroller>
-        {slots ? (
+        {slots && profile.data ? (
           <>
+            <InactiveNotice />
             <Card>
               <Text role="heading" variant="cardTitle">
-                {t('inactive.title')}
+                {t('inactive.list')}
               </Text>
-              {hasPeriod ? (
-                <InactiveNotice withPlanned />
+              {periods.length === 0 && <Text color="secondary">{t('inactive.hint')}</Text>}
+              {periods.map((period) => (
+                <PeriodRow key={period.until} period={period} />
+              ))}
+              {periods.length < LIMITS.inactivePeriods ? (
+                <Button
+                  compact
+                  kind="secondary"
+                  label={t('inactive.plan')}
+                  onPress={() => go.navigate('InactivePeriod', {})}
+                />
               ) : (
-                <Text color="secondary">{t('inactive.hint')}</Text>
+                <Text color="secondary">{t('field.too_many_periods')}</Text>
               )}
-              <Button
-                compact
-                kind="secondary"
-                label={t(hasPeriod ? 'inactive.change' : 'inactive.plan')}
-                onPress={() => go.navigate('InactivePeriod')}
-              />
             </Card>
             <Card>
               <Text role="heading" variant="cardTitle">
@@ -56,7 +64,7 @@ export default function AvailabilityTab(): ReactNode {
             </Card>
           </>
         ) : (
-          <Awaiting query={installer} />
+          <Awaiting query={slots ? profile : installer} />
         )}
       </Scroller>
     </Screen>

@@ -1,5 +1,6 @@
+import type { FieldCode } from '@racord/domain/errors';
 import { LIMITS } from '@racord/domain/limits';
-import type { Weekday } from '@racord/domain/schedule';
+import { formatMinute, isOvernight, type Weekday } from '@racord/domain/schedule';
 import type { ReactNode } from 'react';
 
 import { Button, IconButton } from '@/components/ui/button';
@@ -10,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import { TextBox } from '@/components/ui/text-box';
 import { useWords } from '@/hooks/use-words';
 import { space } from '@/lib/theme';
-import { readDay, type TypedRange } from '@/lib/typed-schedule';
+import { readRanges, type TypedRange } from '@/lib/typed-schedule';
 
 const FIRST_RANGE = { start: '08:00', end: '17:00' };
 const SECOND_RANGE = { start: '18:00', end: '20:00' };
@@ -18,16 +19,15 @@ const SECOND_RANGE = { start: '18:00', end: '20:00' };
 interface Props {
   weekday: Weekday;
   ranges: TypedRange[];
-  showProblem: boolean;
+  problem: FieldCode | undefined;
   onChange: (ranges: TypedRange[]) => void;
   onCopy?: () => void;
 }
 
-export function DayEditor({ weekday, ranges, showProblem, onChange, onCopy }: Props): ReactNode {
+export function DayEditor({ weekday, ranges, problem, onChange, onCopy }: Props): ReactNode {
   const { t, format } = useWords();
   const day = format.weekday(weekday);
-  const reading = readDay(ranges);
-  const problem = showProblem && 'problem' in reading ? reading.problem : undefined;
+  const night = readRanges(ranges)?.find(isOvernight);
   const addButton = ranges.length < LIMITS.rangesPerDay && (
     <IconButton
       icon="plus-circle-outline"
@@ -42,6 +42,7 @@ export function DayEditor({ weekday, ranges, showProblem, onChange, onCopy }: Pr
       <Field
         label={day}
         problem={problem}
+        hint={night && t('schedule.endsNextDay', { hour: formatMinute(night.endMin) })}
         aside={
           <Row>
             {ranges.length === 0 && <Text color="secondary">{t('schedule.dayOff')}</Text>}

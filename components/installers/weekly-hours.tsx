@@ -1,4 +1,4 @@
-import { formatMinute, WEEK } from '@racord/domain/schedule';
+import { formatMinute, joinAtMidnight, WEEK } from '@racord/domain/schedule';
 import type { Slot } from '@racord/domain/schemas/availability';
 import type { ReactNode } from 'react';
 
@@ -9,9 +9,9 @@ import { useWords } from '@/hooks/use-words';
 export function WeeklyHours({ slots }: { slots: Slot[] }): ReactNode {
   const { t, format } = useWords();
   if (slots.length === 0) return <Text color="secondary">{t('schedule.none')}</Text>;
+  const week = joinAtMidnight(slots);
   return WEEK.map((day) => {
-    const hours = slots
-      .filter(({ weekday }) => weekday === day)
+    const hours = week[day]
       .map(({ startMin, endMin }) => `${formatMinute(startMin)}–${formatMinute(endMin)}`)
       .join(', ');
     return (
