@@ -25,6 +25,7 @@ export interface Formats {
   end: (instant: string, now?: Date) => DayAndHour;
   moment: (instant: string, now?: Date) => string;
   window: (window: TimeWindow, now?: Date) => string;
+  /** To a hundredth, as finely as ratings are ordered. */
   decimal: (value: number) => string;
   distance: (km: number) => string;
   price: (ron: number) => string;
@@ -72,6 +73,10 @@ function createFormats(language: Language): Formats {
     minimumFractionDigits: 1,
     maximumFractionDigits: 1,
   });
+  const hundredths = new Intl.NumberFormat(locale, {
+    minimumFractionDigits: 1,
+    maximumFractionDigits: 2,
+  });
   const whole = new Intl.NumberFormat(locale);
   const distance = (km: number): string => `${tenths.format(km)} km`;
   const category = (name: string): string => categories[name] ?? WORDS[language].otherCategory;
@@ -105,7 +110,7 @@ function createFormats(language: Language): Formats {
       const ending = from.day === until.day ? `–${until.hour}` : ` – ${joined(until)}`;
       return zoned(joined(from) + ending, now);
     },
-    decimal: (value) => tenths.format(value),
+    decimal: (value) => hundredths.format(value),
     distance,
     // Never a comma, which in Romania marks decimals.
     price: (ron) => `${whole.format(ron).replace(/,/g, '\u00a0')} lei`,
