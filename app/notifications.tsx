@@ -9,6 +9,7 @@ import { BackHeader } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { Tappable } from '@/components/ui/tappable';
+import { useAge } from '@/hooks/use-age';
 import { useOpenAlert } from '@/hooks/use-open-alert';
 import { useSubmit } from '@/hooks/use-submit';
 import { makeStyles } from '@/hooks/use-theme';
@@ -18,7 +19,8 @@ import { radii, space } from '@/lib/theme';
 
 export default function NotificationsScreen(): ReactNode {
   const styles = useStyles();
-  const { t, format } = useWords();
+  const { t } = useWords();
+  const ageOf = useAge();
   const query = useAlerts();
   const openAlert = useOpenAlert();
   const markAllRead = useSubmit(useMarkRead(), () => ({}));
@@ -38,7 +40,7 @@ export default function NotificationsScreen(): ReactNode {
             style={[styles.row, !alert.read && styles.unread]}
             onPress={() => openAlert({ id: alert.id, link: alertPath(alert) })}
           >
-            <AlertContent alert={alert} footnote={format.moment(alert.createdAt)} />
+            <AlertContent alert={alert} leadsWith="title" footnote={ageOf(alert.createdAt)} />
             {!alert.read && (
               <View role="img" aria-label={t('alerts.isUnread')} style={styles.dot} />
             )}

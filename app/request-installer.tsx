@@ -1,71 +1,78 @@
-import { AREA_RADIUS_KM } from '@racord/domain/geo';
 import type { InstallerRequest } from '@racord/domain/schemas/requests';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
-import { ApplicationForm } from '@/components/applications/application-form';
+import { ApplicationSheet } from '@/components/applications/application-sheet';
+import { ApplicationInFull } from '@/components/applications/application-text';
 import { ClientContact } from '@/components/applications/client-contact';
-import { OwnApplication } from '@/components/applications/own-application';
 import { InactiveNotice } from '@/components/availability/inactive-notice';
-import { AreaMap } from '@/components/places/area-map';
+import { RequestDetails, RequestPlace } from '@/components/requests/request-details';
 import { RequestFrame } from '@/components/requests/request-frame';
-import { RequestOverview } from '@/components/requests/request-parts';
-import { SectionTitle } from '@/components/ui/labels';
-import { Notice } from '@/components/ui/notice';
-import { Text } from '@/components/ui/text';
+import { WayOutSheet } from '@/components/requests/step-sheets';
+import { StepRows } from '@/components/requests/steps';
+import { ReportButton } from '@/components/trust/report-button';
+import { useDecline } from '@/hooks/use-decline';
+import { useGo } from '@/hooks/use-go';
 import { useWords } from '@/hooks/use-words';
-import { useProfile } from '@/lib/api/account';
+import { useAssignments } from '@/lib/requests/assignments';
+import { type RequestState, type Step, stepUnderWay } from '@/lib/requests/state';
 import type { ScreenProps } from '@/lib/routes';
 
-const takesApplication = ({ status, myApplication }: InstallerRequest): boolean =>
-  status === 'open' && !myApplication;
-
-function Whereabouts({ request }: { request: InstallerRequest }): ReactNode {
-  const { t } = useWords();
-  const { area, city } = request;
-  if (!area) return null;
-  const label = t('places.mapOf', { place: city });
-  if (request.view === 'contact') return <AreaMap label={label} centre={request} />;
-  return (
-    <>
-      <SectionTitle title={t('request.area')} />
-      <Text color="secondary">{t('request.areaHint')}</Text>
-      <AreaMap approximate label={label} centre={area} radiusKm={AREA_RADIUS_KM} />
-    </>
-  );
-}
-
-/** What became of a request that is no longer open, for someone who follows an old alert. */
-function Outcome({ request: { status, myApplication } }: { request: InstallerRequest }): ReactNode {
-  const { t } = useWords();
-  if (status === 'open') return null;
-  if (status === 'cancelled' || status === 'expired')
-    return (
-      <Notice tone="neutral" icon="information-outline" text={t(`request.outcome.${status}`)} />
-    );
-  if (myApplication?.status !== 'accepted')
-    return <Notice tone="neutral" icon="information-outline" text={t('request.outcome.lost')} />;
-  return <Notice tone="good" icon="check-circle-outline" text={t(`request.outcome.${status}`)} />;
-}
-
 export default function RequestInstallerScreen({ route }: ScreenProps<'Request'>): ReactNode {
-  const inactive = useProfile().data?.isActive === false;
+  const { t } = useWords();
+  const go = useGo();
+  const { id } = route.params;
+  const saved = useAssignments(({ requests }) => requests.find((request) => request.id === id));
+  const [chosen, setChosen] = useState<Step>();
+  const decline = useDecline(true);
+  const undoDecline = useDecline(false);
+  const onClose = (): void => setChosen(undefined);
+
+  function takeStep(step: Step): void {
+    setChosen(step);
+    if (step === 'decline') decline.submit(id);
+    if (step === 'undo_decline') undoDecline.submit(id);
+  }
+
+  function sheet(request: InstallerRequest, state: RequestState): ReactNode {
+    const step = stepUnderWay(chosen, state);
+    if (step === 'apply' || step === 'revise')
+      return <ApplicationSheet request={request} onClose={onClose} />;
+    if (step === 'withdraw' || step === 'back_out')
+      return <WayOutSheet step={step} request={request} onClose={onClose} />;
+    return null;
+  }
+
   return (
     <RequestFrame<InstallerRequest>
-      id={route.params.id}
-      footer={(request) =>
-        takesApplication(request) && !inactive && <ApplicationForm requestId={request.id} />
+      id={id}
+      saved={saved}
+      busy={decline.isPending || undoDecline.isPending ? chosen : undefined}
+      onStep={takeStep}
+      sheet={sheet}
+      headerAction={({ title, myApplication }) =>
+        // After a block, only a request that the installer has applied to can still be opened.
+        title !== '' && (
+          <ReportButton
+            subject="request"
+            id={id}
+            onBlocked={myApplication ? undefined : go.goBack}
+          />
+        )
       }
     >
-      {(request) => (
+      {(request, state) => (
         <>
-          <Outcome request={request} />
-          {takesApplication(request) && <InactiveNotice />}
-          <RequestOverview request={request} />
-          <ClientContact request={request} />
-          <Whereabouts request={request} />
+          {state.heading === 'cannotApply' && <InactiveNotice />}
+          {request.view === 'contact' && <ClientContact request={request} />}
           {request.myApplication && (
-            <OwnApplication application={request.myApplication} requestStatus={request.status} />
+            <ApplicationInFull
+              caption={t('application.yours')}
+              application={request.myApplication}
+            />
           )}
+          <RequestDetails request={request} />
+          <StepRows request={request} steps={state.more} onStep={takeStep} />
+          <RequestPlace request={request} />
         </>
       )}
     </RequestFrame>

@@ -5,33 +5,31 @@ import { SignInPrompt } from '@/components/account/sign-in-prompt';
 import { PagedList } from '@/components/data/paged-list';
 import { UnsentDrafts } from '@/components/draft/unsent-drafts';
 import { TabHeader } from '@/components/navigation/tab-header';
-import { RequestItem } from '@/components/requests/request-parts';
-import { StatusBadge } from '@/components/requests/status-badge';
+import { RequestCard } from '@/components/requests/request-card';
 import { Badge } from '@/components/ui/labels';
 import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
 import { EmptyState } from '@/components/ui/states';
 import { useGo } from '@/hooks/use-go';
+import { useNow } from '@/hooks/use-now';
 import { useWords } from '@/hooks/use-words';
 import { useOwnRequests } from '@/lib/api/requests';
 import { NEW_DRAFT } from '@/lib/draft/state';
+import { isPending } from '@/lib/requests/applications';
+import { resolveRequest } from '@/lib/requests/state';
 import { useAccount } from '@/lib/session';
 
 const GROUPS = ['open', 'assigned', 'closed'] as const;
 const CLOSED = ['completed', 'cancelled', 'expired'] as const;
 
-function Badges({ request }: { request: ClientRequest }): ReactNode {
+function OwnRequest({ request }: { request: ClientRequest }): ReactNode {
   const { t } = useWords();
-  const count = request.applications.filter(({ status }) => status === 'pending').length;
-  const awaitsReview =
-    request.status === 'completed' && !request.reviewed && request.assignedInstallerId !== null;
-  return (
-    <>
-      <StatusBadge status={request.status} />
-      {count > 0 && <Badge tone="brand" label={t('application.count', { count })} />}
-      {awaitsReview && <Badge tone="warning" label={t('review.form.open')} />}
-    </>
+  const count = request.applications.filter(isPending).length;
+  const { isOpen } = resolveRequest(request, useNow());
+  const badge = isOpen && count > 0 && (
+    <Badge tone="brand" label={t('application.count', { count })} />
   );
+  return <RequestCard request={request} badge={badge} />;
 }
 
 function OwnRequests(): ReactNode {
@@ -56,9 +54,7 @@ function OwnRequests(): ReactNode {
       query={query}
       items={query.data}
       header={header}
-      renderItem={(request) => (
-        <RequestItem request={request} badges={<Badges request={request} />} />
-      )}
+      renderItem={(request) => <OwnRequest request={request} />}
       empty={
         <EmptyState
           drawing="pipes"
@@ -74,7 +70,7 @@ function OwnRequests(): ReactNode {
 export default function RequestsTab(): ReactNode {
   const { t } = useWords();
   return (
-    <Screen header={<TabHeader title={t('myRequests.title')} />}>
+    <Screen header={<TabHeader title={t('tabs.requests')} />}>
       {useAccount() ? (
         <OwnRequests />
       ) : (

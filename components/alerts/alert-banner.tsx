@@ -10,7 +10,9 @@ import { useGo } from '@/hooks/use-go';
 import { useOpenAlert } from '@/hooks/use-open-alert';
 import { makeStyles } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
+import { describeAlert } from '@/lib/alerts/describe';
 import { dismissBanner, useBanner } from '@/lib/banner';
+import { serverNow } from '@/lib/clock';
 import { radii, raised, space } from '@/lib/theme';
 
 import { AlertContent } from './alert-content';
@@ -30,7 +32,7 @@ export function AlertBanner(): ReactNode {
 
   useEffect(() => {
     if (!newest) return;
-    AccessibilityInfo.announceForAccessibility(t(`alertType.${newest.type}`));
+    AccessibilityInfo.announceForAccessibility(describeAlert(t, newest, serverNow()).headline);
     const timer = setTimeout(dismissBanner, SHOWN_FOR_MS);
     return () => clearTimeout(timer);
   }, [newest, t]);
@@ -49,6 +51,7 @@ export function AlertBanner(): ReactNode {
       >
         <AlertContent
           alert={newest}
+          leadsWith="headline"
           footnote={count > 0 ? t('alerts.more', { count }) : undefined}
         />
       </Tappable>

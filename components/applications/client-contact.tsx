@@ -1,27 +1,91 @@
-import type { InstallerRequest } from '@racord/domain/schemas/requests';
+/** Shown only for accepted work: the server sends these fields to nobody else. */
+import { formatPhone } from '@racord/domain/phone';
+import type { ContactRequest } from '@racord/domain/schemas/requests';
 import type { ReactNode } from 'react';
 
-import { CallButton } from '@/components/installers/call-button';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Column } from '@/components/ui/layout';
+import { Fact } from '@/components/ui/labels';
+import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useWords } from '@/hooks/use-words';
+import { dial } from '@/lib/dial';
 import { fullAddress } from '@/lib/places';
+import { phoneToCall } from '@/lib/requests/contact';
+import { openInMaps } from '@/lib/requests/map-link';
 
-/** Shown only for an accepted job: the server sends these fields to nobody else. */
-export function ClientContact({ request }: { request: InstallerRequest }): ReactNode {
+interface Props {
+  request: ContactRequest;
+}
+
+function MapButton({ request }: Props): ReactNode {
   const { t } = useWords();
-  if (request.view !== 'contact') return null;
+  return (
+    <Button
+      grow
+      compact
+      kind="secondary"
+      icon="navigation-variant-outline"
+      label={t('contact.openMap')}
+      onPress={() => openInMaps(request, fullAddress(request))}
+    />
+  );
+}
+
+/** On a card in the list of what is to do. */
+export function ContactShortcuts({ request }: Props): ReactNode {
+  const { t } = useWords();
+  const phone = phoneToCall(request);
+  return (
+    <>
+      <Fact icon="account-outline">
+        {[request.contactName ?? request.clientName, request.address].filter(Boolean).join(' · ')}
+      </Fact>
+      <Row wrap>
+        <MapButton request={request} />
+        {phone && (
+          <Button
+            grow
+            compact
+            icon="phone-outline"
+            label={t('step.call')}
+            onPress={() => dial(phone)}
+          />
+        )}
+      </Row>
+    </>
+  );
+}
+
+/** On Request Detail, whose main button calls the contact. The client may be someone else. */
+export function ClientContact({ request }: Props): ReactNode {
+  const { t } = useWords();
+  const { contactName, clientName, clientPhone } = request;
   return (
     <Card>
       <Column gap="xs">
         <Text variant="caption" color="secondary">
-          {t('request.client')}
+          {t(contactName ? 'contact.person' : 'contact.client')}
         </Text>
-        <Text variant="cardTitle">{request.clientName}</Text>
+        <Text variant="cardTitle">{contactName ?? clientName}</Text>
         <Text selectable>{fullAddress(request)}</Text>
+        {contactName && (
+          <Text color="secondary">{t('contact.postedBy', { name: clientName })}</Text>
+        )}
       </Column>
-      <CallButton phone={request.clientPhone} />
+      <Row wrap>
+        <MapButton request={request} />
+        {clientPhone && clientPhone !== phoneToCall(request) && (
+          <Button
+            grow
+            compact
+            kind="secondary"
+            icon="phone-outline"
+            label={t('contact.callClient', { phone: formatPhone(clientPhone) })}
+            onPress={() => dial(clientPhone)}
+          />
+        )}
+      </Row>
     </Card>
   );
 }

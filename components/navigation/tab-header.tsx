@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge } from 'react-native-paper';
 
+import { NoticeStrip } from '@/components/trust/notice-strip';
 import { IconButton } from '@/components/ui/button';
 import { BAR_TEXT_SCALE, HeaderBar } from '@/components/ui/header';
 import { Column, Row } from '@/components/ui/layout';
@@ -50,6 +51,7 @@ export function TabHeader({ title, children }: { title: string; children?: React
         </Column>
         {account && <Bell />}
       </Row>
+      {account && <NoticeStrip />}
     </HeaderBar>
   );
 }

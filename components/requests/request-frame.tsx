@@ -1,4 +1,3 @@
-import type { ClientRequest, InstallerRequest } from '@racord/domain/schemas/requests';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 
@@ -6,38 +5,76 @@ import { Awaiting } from '@/components/data/awaiting';
 import { BackHeader } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { Scroller } from '@/components/ui/scroller';
+import { useNow } from '@/hooks/use-now';
 import { useWords } from '@/hooks/use-words';
-import { markRequestRead } from '@/lib/api/alerts';
+import { readAlertsAbout } from '@/lib/alerts/on-screen';
 import { stillThere } from '@/lib/api/queries';
-import { useRequest } from '@/lib/api/requests';
+import { type AnyRequest, useRequest } from '@/lib/api/requests';
+import { type RequestState, resolveRequest, type Step } from '@/lib/requests/state';
+
+import { RequestHeading } from './request-heading';
+import { StepButtons } from './steps';
+
+type Part<View> = (request: View, state: RequestState) => ReactNode;
 
 interface Props<View> {
   id: string;
-  footer: (request: View) => ReactNode;
-  children: (request: View) => ReactNode;
+  /** The phone's own copy, shown until the server's has come. */
+  saved?: View;
+  busy?: Step;
+  onStep: (step: Step, request: View) => void;
+  headerAction: Part<View>;
+  sheet: Part<View>;
+  children: Part<View>;
 }
 
-/** Request Detail for either role: loads the request and keeps it fresh while it is on screen. */
-export function RequestFrame<View extends ClientRequest | InstallerRequest>({
+/** Request Detail for either role: loads the request and keeps it current while it is on screen. */
+export function RequestFrame<View extends AnyRequest>({
   id,
-  footer,
+  saved,
+  busy,
+  onStep,
+  headerAction,
+  sheet,
   children,
 }: Props<View>): ReactNode {
   const { t } = useWords();
-  const query = useRequest<View>(id, useIsFocused());
-  const request = stillThere(query);
-  useEffect(() => {
-    if (query.isSuccess) markRequestRead(id);
-  }, [query.isSuccess, id]);
+  const now = useNow();
+  const isOnScreen = useIsFocused();
+  const query = useRequest<View>(id, isOnScreen);
+  const request = stillThere(query) ?? saved;
+  const state = request && resolveRequest(request, now);
+
+  const isBeingRead = isOnScreen && query.isSuccess && !query.isPlaceholderData;
+  useEffect(() => (isBeingRead ? readAlertsAbout(id) : undefined), [isBeingRead, id]);
+
+  const buttons = state && state.buttons.length > 0 && (
+    <StepButtons
+      request={request}
+      steps={state.buttons}
+      busy={busy}
+      onStep={(step) => onStep(step, request)}
+    />
+  );
   return (
-    <Screen header={<BackHeader title={t('request.title')} />} footer={request && footer(request)}>
-      <Scroller>
-        {request ? (
-          children(request)
+    <Screen
+      header={
+        <BackHeader title={t('request.title')} action={state && headerAction(request, state)} />
+      }
+      footer={buttons}
+    >
+      {/* A new heading starts again from the top, where it can be read. */}
+      <Scroller key={state?.heading}>
+        {state ? (
+          <>
+            <RequestHeading request={request} state={state} />
+            {children(request, state)}
+          </>
         ) : (
           <Awaiting query={query} gone={t('request.gone', { returnObjects: true })} />
         )}
       </Scroller>
+      {state && sheet(request, state)}
     </Screen>
   );
 }

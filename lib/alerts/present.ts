@@ -7,9 +7,11 @@ import { z } from 'zod';
 
 import { reportShown } from '../api/alerts';
 import { addToBanner } from '../banner';
+import { serverNow } from '../clock';
 import type { SystemNotifications } from '../device/types';
 import { currentLanguage, i18n } from '../i18n';
 import { createSavedStore } from '../saved-state';
+import { describeAlert } from './describe';
 
 const REMEMBERED = 300;
 
@@ -26,9 +28,10 @@ const useShown = createSavedStore(
 
 function notifySystem(system: SystemNotifications, alert: Alert): Promise<void> {
   const format = formatsFor(currentLanguage());
+  const { headline, isUrgent } = describeAlert(i18n.t, alert, serverNow());
   return system.show({
     id: alert.id,
-    title: i18n.t(`alertType.${alert.type}`),
+    title: isUrgent ? `${i18n.t('urgent')} · ${headline}` : headline,
     body: `${format.requestTitle(alert)}\n${format.alertFacts(alert)}`,
     link: alertPath(alert),
   });
@@ -39,7 +42,7 @@ export async function presentAlerts(system: SystemNotifications, alerts: Alert[]
   if (!canShow) return;
 
   const { ids } = useShown.getState();
-  const fresh = alerts.filter(({ id }) => !ids.includes(id));
+  const fresh = alerts.filter(({ id, isNews }) => isNews && !ids.includes(id));
   if (fresh.length > 0) {
     useShown.setState({ ids: [...fresh.map(({ id }) => id), ...ids].slice(0, REMEMBERED) });
     if (focusManager.isFocused()) addToBanner(fresh);

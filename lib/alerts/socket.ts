@@ -2,10 +2,20 @@ import { CLOSE_NOT_SIGNED_IN, HEARTBEAT_MS, reconnectDelayMs } from '@racord/dom
 import type { AuthFrame, ServerFrame } from '@racord/domain/schemas/socket';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
+import { onNetworkChange } from '../device/connectivity';
 import type { Realtime, RealtimeEvent } from '../device/realtime';
 
 const CONNECT_DEADLINE_MS = 15_000;
 const SILENCE_DEADLINE_MS = HEARTBEAT_MS + 15_000;
+
+/** Listeners pass over a type that they do not know. This passes over what is no frame at all. */
+function readFrame(data: unknown): ServerFrame | null {
+  try {
+    return JSON.parse(String(data)) as ServerFrame | null;
+  } catch {
+    return null;
+  }
+}
 
 function keepConnected(
   url: string,
@@ -43,7 +53,8 @@ function keepConnected(
     socket.onmessage = ({ data }) => {
       failures = 0;
       after(SILENCE_DEADLINE_MS, tryLater);
-      emit(JSON.parse(data as string) as ServerFrame);
+      const frame = readFrame(data);
+      if (frame) emit(frame);
     };
     socket.onclose = ({ code }) => {
       tryLater();
@@ -52,7 +63,9 @@ function keepConnected(
   }
 
   // A socket that slept or changed networks may be dead without knowing, so it is replaced.
+  // That cannot be left to the deadlines, since Android stops all timers in the background.
   const stopWatching = [
+    onNetworkChange(dial),
     onlineManager.subscribe(dial),
     focusManager.subscribe((inFront) => {
       if (inFront) dial();

@@ -2,20 +2,27 @@ import { LIMITS } from '@racord/domain/limits';
 import type { Alert, AlertPage, ReadInput } from '@racord/domain/schemas/alerts';
 import type { UseInfiniteQueryResult, UseMutationResult } from '@tanstack/react-query';
 
-import { invalidateQueries } from './cache';
+import { invalidateQueries, queryClient, queryKey } from './cache';
 import { call } from './client';
 import { useApiMutation } from './mutations';
 import { useApiInfiniteQuery, useApiQuery } from './queries';
 
+export const ALERTS_PATH = '/notifications';
+
+type Count = Pick<AlertPage, 'unreadCount'>;
+const COUNT_QUERY = { limit: 1 };
+
 export function useAlerts(): UseInfiniteQueryResult<Alert[]> {
-  return useApiInfiniteQuery('alerts', '/notifications');
+  return useApiInfiniteQuery('alerts', ALERTS_PATH);
 }
 
+/** It makes no call at a start: the first count comes with `fetchUnseenAlerts`. */
 export function useUnreadCount(): number {
-  return (
-    useApiQuery<AlertPage>('alerts', '/notifications', { query: { limit: 1 } }).data?.unreadCount ??
-    0
-  );
+  const { data } = useApiQuery<Count>('alerts', ALERTS_PATH, {
+    query: COUNT_QUERY,
+    initialData: { unreadCount: 0 },
+  });
+  return data?.unreadCount ?? 0;
 }
 
 export function useMarkRead(): UseMutationResult<unknown, Error, ReadInput> {
@@ -33,8 +40,15 @@ export function markRequestRead(requestId: string): void {
   );
 }
 
-export function fetchUnseenAlerts(cursor?: string): Promise<AlertPage> {
-  return call('GET', '/notifications', { query: { unseen: true, limit: LIMITS.page.max, cursor } });
+export async function fetchUnseenAlerts(cursor?: string): Promise<AlertPage> {
+  const page = await call<AlertPage>('GET', ALERTS_PATH, {
+    query: { unseen: true, limit: LIMITS.page.max, cursor },
+  });
+  const countKey = queryKey('alerts', ALERTS_PATH, COUNT_QUERY);
+  // A count that the bell has loaded by itself may be the newer one.
+  if (!queryClient.getQueryState(countKey)?.dataUpdateCount)
+    queryClient.setQueryData<Count>(countKey, { unreadCount: page.unreadCount });
+  return page;
 }
 
 export function reportShown(ids: string[]): Promise<void> {

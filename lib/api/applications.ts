@@ -1,25 +1,72 @@
-import type { ApplicationInput } from '@racord/domain/schemas/applications';
-import type { SentApplication } from '@racord/domain/schemas/requests';
+import { LIMITS } from '@racord/domain/limits';
+import type {
+  Application,
+  ApplicationGroup,
+  ApplicationInput,
+} from '@racord/domain/schemas/applications';
+import type { InstallerRequest, SentApplication } from '@racord/domain/schemas/requests';
 import type { UseInfiniteQueryResult, UseMutationResult } from '@tanstack/react-query';
 
 import { call } from './client';
 import { useApiMutation } from './mutations';
 import { useApiInfiniteQuery } from './queries';
+import { patchRequest, requestIf } from './requests';
 
-export function useSentApplications(): UseInfiniteQueryResult<SentApplication[]> {
-  return useApiInfiniteQuery('requests', '/applications/mine');
+export const SENT_APPLICATIONS_PATH = '/applications/mine';
+
+export function useSentApplications(
+  group: ApplicationGroup,
+  enabled = true,
+): UseInfiniteQueryResult<SentApplication[]> {
+  // All that is still to do is saved for use offline, so it comes in one page.
+  const limit = group === 'to_do' ? LIMITS.page.max : undefined;
+  return useApiInfiniteQuery('requests', SENT_APPLICATIONS_PATH, { group, limit }, enabled);
 }
 
-export function useApply(requestId: string): UseMutationResult<unknown, Error, ApplicationInput> {
+const revise = ({ id }: Application, body: ApplicationInput): Promise<Application> =>
+  call('PUT', `/applications/${id}`, { body });
+
+const says = (
+  stored: Application,
+  { message, priceEstimateRon = null }: ApplicationInput,
+): boolean => stored.message === message && stored.priceEstimateRon === priceEstimateRon;
+
+/** Applies, or corrects the application that is there already. */
+export function useSendApplication({
+  id,
+  myApplication,
+}: InstallerRequest): UseMutationResult<Application, Error, ApplicationInput> {
   return useApiMutation({
-    mutationFn: (body) => call('POST', `/requests/${requestId}/applications`, { body }),
+    mutationFn: (body) =>
+      myApplication
+        ? revise(myApplication, body)
+        : call<Application>('POST', `/requests/${id}/applications`, { body }),
+    async recover(body) {
+      const { myApplication: stored } = await call<InstallerRequest>('GET', `/requests/${id}`);
+      if (!stored) return undefined;
+      if (says(stored, body)) return stored;
+      // An earlier try got through, and the text has been edited since.
+      return myApplication ? undefined : revise(stored, body);
+    },
+    onSuccess: (sent) => patchRequest(id, { myApplication: sent }),
     invalidates: ['requests'],
   });
 }
 
-export function useWithdraw(applicationId: string): UseMutationResult<unknown, Error, void> {
-  return useApiMutation({
-    mutationFn: () => call('POST', `/applications/${applicationId}/withdraw`),
+export function useWithdraw({
+  id,
+  requestId,
+}: Application): UseMutationResult<unknown, Error, void> {
+  return useApiMutation<unknown>({
+    mutationFn: () =>
+      call<Application>('POST', `/applications/${id}/withdraw`).then((myApplication) =>
+        patchRequest(requestId, { myApplication }),
+      ),
+    recover: () =>
+      requestIf<InstallerRequest>(
+        requestId,
+        ({ myApplication }) => myApplication?.status === 'withdrawn',
+      ),
     invalidates: ['requests'],
   });
 }

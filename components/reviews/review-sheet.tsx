@@ -1,25 +1,28 @@
 import { LIMITS } from '@racord/domain/limits';
+import type { ClientRequest } from '@racord/domain/schemas/requests';
 import { reviewInput } from '@racord/domain/schemas/reviews';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 
-import { FormSheet } from '@/components/data/form-sheet';
+import { SendingSheet } from '@/components/requests/sending-sheet';
+import type { SheetProps } from '@/components/requests/step-sheets';
 import { Field } from '@/components/ui/field';
 import { FormField } from '@/components/ui/form';
 import { useSavedForm } from '@/hooks/use-saved-form';
 import { useWords } from '@/hooks/use-words';
-import { useWriteReview } from '@/lib/api/requests';
+import { useWriteReview } from '@/lib/api/request-steps';
 
 import { StarsInput } from './stars';
 
-export function ReviewForm({ requestId }: { requestId: string }): ReactNode {
+export function ReviewSheet({ request, onClose }: SheetProps<ClientRequest>): ReactNode {
   const { t } = useWords();
-  const form = useSavedForm(`review:${requestId}`, reviewInput, { comment: '' });
+  const form = useSavedForm(`review:${request.id}`, reviewInput, { comment: '' });
   return (
-    <FormSheet
+    <SendingSheet
       form={form}
-      mutation={useWriteReview(requestId)}
-      words={t('review.form', { returnObjects: true })}
+      mutation={useWriteReview(request.id)}
+      words={{ title: t('step.review'), send: t('review.send') }}
+      onClose={onClose}
     >
       <Controller
         control={form.control}
@@ -38,6 +41,6 @@ export function ReviewForm({ requestId }: { requestId: string }): ReactNode {
         label={t('review.comment')}
         hint={t('review.isPublic')}
       />
-    </FormSheet>
+    </SendingSheet>
   );
 }

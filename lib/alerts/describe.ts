@@ -1,0 +1,25 @@
+import { type AlertType, isKnownAlertType, shownAlertType } from '@racord/domain/alerts';
+import type { Alert } from '@racord/domain/schemas/alerts';
+import type { TFunction } from 'i18next';
+
+import { isUnderWay, statusAt } from '../requests/state';
+
+interface AlertDescription {
+  /** Undefined for a type that only a newer server knows. */
+  type: AlertType | undefined;
+  /** What has happened. */
+  headline: string;
+  isUrgent: boolean;
+}
+
+/** What the banner, the list and a system notification all say of an alert. */
+export function describeAlert(t: TFunction, alert: Alert, now: Date): AlertDescription {
+  const requestStatus = statusAt(alert.requestStatus, alert.windowEnd, now);
+  const shown: string = shownAlertType({ type: alert.type, requestStatus });
+  const type = isKnownAlertType(shown) ? shown : undefined;
+  return {
+    type,
+    headline: t(type ? `alertType.${type}` : 'otherAlert'),
+    isUrgent: alert.urgent && isUnderWay(requestStatus),
+  };
+}
