@@ -6,7 +6,7 @@ import { lockMatching } from '../matching/lock';
 import { Refusal } from '../platform/errors';
 import type { Caller } from '../platform/routes';
 import { inTransaction, type Scope } from '../platform/services';
-import { lockProfile } from '../profiles/queries';
+import { lockAccount } from '../profiles/locks';
 import { cancelRequest } from '../requests/client-actions';
 import { endDealingsBetween } from '../requests/endings';
 import { backOut } from '../requests/installer-actions';
@@ -25,7 +25,7 @@ export function addBlock(outer: Scope, caller: Caller, input: BlockInput): Promi
 
     // A post, an application or a late match that is under way would not see the block.
     await lockMatching(scope, 'requests');
-    for (const id of [caller.id, authorId].sort()) await lockProfile(scope, id);
+    for (const id of [caller.id, authorId].sort()) await lockAccount(scope, id);
 
     const [subject, subjectId] =
       input.subject === 'application' ? ['installer', authorId] : [input.subject, input.id];

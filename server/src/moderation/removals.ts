@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import { Refusal } from '../platform/errors';
 import { addJob } from '../platform/jobs';
 import { inTransaction, type Scope } from '../platform/services';
-import { lockProfile } from '../profiles/queries';
+import { lockAccount } from '../profiles/locks';
 import { findWriting, type Writing } from '../reports/writings';
 import { removeApplication, removeRequest } from '../requests/removals';
 import { removeReview } from '../reviews/remove-review';
@@ -33,7 +33,7 @@ async function discardPhotos(scope: Scope, ids: string[]): Promise<void> {
 export function removeWriting(outer: Scope, ruling: Ruling, id: string): Promise<void> {
   return inTransaction(outer, async (scope) => {
     const { authorId } = await readRemovable(scope, id);
-    if (authorId) await lockProfile(scope, authorId);
+    if (authorId) await lockAccount(scope, authorId);
     // Read again under the lock: the author may have edited it, or another operator removed it.
     const { subject, content } = await readRemovable(scope, id);
     await REMOVERS[subject](scope, id);
@@ -55,7 +55,7 @@ export function readPhotoOwner({ db }: Scope, id: string): Promise<{ ownerId: st
 /** Takes it from its owner's profile and from every request that shows it. */
 export function removePhoto(outer: Scope, ruling: Ruling, id: string): Promise<void> {
   return inTransaction(outer, async (scope) => {
-    await lockProfile(scope, (await readPhotoOwner(scope, id)).ownerId);
+    await lockAccount(scope, (await readPhotoOwner(scope, id)).ownerId);
     const { ownerId } = await readPhotoOwner(scope, id);
     const request = await scope.db.first<{ title: string }>(sql`
       DELETE FROM request_photos USING requests r WHERE photo_id = ${id} AND r.id = request_id RETURNING title`);

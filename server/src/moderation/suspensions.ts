@@ -4,7 +4,7 @@ import { endAllSessions } from '../auth/sessions';
 import { alertLateMatch } from '../matching/alert-late-match';
 import { lockMatching } from '../matching/lock';
 import { inTransaction, type Scope } from '../platform/services';
-import { lockProfile } from '../profiles/queries';
+import { lockAccount } from '../profiles/locks';
 import { settleRequestsOf } from '../requests/endings';
 import { recordDecision, type Ruling } from './record-decision';
 
@@ -12,7 +12,7 @@ import { recordDecision, type Ruling } from './record-decision';
 export function suspend(outer: Scope, ruling: Ruling, personId: string): Promise<void> {
   return inTransaction(outer, async (scope) => {
     await lockMatching(scope, 'installers');
-    await lockProfile(scope, personId);
+    await lockAccount(scope, personId);
     const suspended = await scope.db.first(sql`
       WITH suspension AS (
         INSERT INTO suspensions (mailbox_hash, ground, reason, created_at)

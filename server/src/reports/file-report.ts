@@ -5,7 +5,7 @@ import sql from 'sql-template-tag';
 import { digest } from '../auth/hashing';
 import { findAuthor } from '../blocks/authors';
 import { queueMail } from '../mail/outbox';
-import { spend } from '../platform/allowances';
+import { spend, trySpend } from '../platform/allowances';
 import { addJob } from '../platform/jobs';
 import type { Caller } from '../platform/routes';
 import { inTransaction, type Scope } from '../platform/services';
@@ -62,9 +62,8 @@ export function fileWebReport(
   return inTransaction(outer, async (scope) => {
     await spend(scope, 'web_report', digest(networkAddress));
     await storeReport(scope, idWithin(input.location), { ...input, language, label: '' });
-    if (!input.email) return;
-    // Nobody has proved the address, so the receipt repeats nothing that was typed.
-    await spend(scope, 'report_receipt', digest(input.email));
+    // Nobody has proved the address, so it gets few receipts, and they repeat nothing that was typed.
+    if (!input.email || !(await trySpend(scope, 'report_receipt', digest(input.email)))) return;
     const { subject, body } = REPORT_WORDING[language].receipt;
     await queueMail(scope, { to: input.email, language, subject, body: [body] });
   });

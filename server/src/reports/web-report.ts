@@ -1,6 +1,6 @@
 /** The report that anyone can send without an account: article 16 of the Digital Services Act. */
 import { LIMITS } from '@racord/domain/limits';
-import { forgotPasswordInput } from '@racord/domain/schemas/accounts';
+import { email } from '@racord/domain/schemas/accounts';
 import { orBlank, requiredText, text } from '@racord/domain/schemas/fields';
 import { ground } from '@racord/domain/schemas/trust';
 import { z } from 'zod';
@@ -10,7 +10,7 @@ export const webReportInput = z.object({
   reason: ground,
   details: requiredText(LIMITS.reportDetails),
   name: text(LIMITS.name).optional(),
-  email: orBlank(forgotPasswordInput.shape.email).optional(),
+  email: orBlank(email).optional(),
   goodFaith: z.literal('on'),
 });
 export type WebReportInput = z.output<typeof webReportInput>;
