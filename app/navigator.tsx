@@ -22,10 +22,12 @@ import DraftSummaryScreen from './draft-summary';
 import DraftWindowScreen from './draft-window';
 import EmailChangeScreen from './email-change';
 import EmailConfirmScreen from './email-confirm';
+import HelpScreen from './help';
 import InactivePeriodScreen from './inactive-period';
 import InstallerProfileScreen from './installer-profile';
 import NoticesScreen from './notices';
 import NotificationsScreen from './notifications';
+import PasswordChangeScreen from './password-change';
 import PasswordForgotScreen from './password-forgot';
 import PasswordResetScreen from './password-reset';
 import PrivacyScreen from './privacy';
@@ -39,6 +41,7 @@ import SignInScreen from './sign-in';
 import SignUpDetailsScreen from './sign-up-details';
 import SignUpRoleScreen from './sign-up-role';
 import { TabNavigator } from './tabs/navigator';
+import TermsScreen from './terms';
 import TopRatedScreen from './top-rated';
 import WelcomeScreen from './welcome';
 
@@ -64,6 +67,8 @@ export function Navigator(): ReactNode {
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Installer" component={InstallerProfileScreen} />
             <Stack.Screen name="TopRated" component={TopRatedScreen} />
+            <Stack.Screen name="Help" component={HelpScreen} />
+            <Stack.Screen name="Terms" component={TermsScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
             {!role && (
@@ -91,6 +96,7 @@ export function Navigator(): ReactNode {
                 <Stack.Screen name="Blocks" component={BlocksScreen} />
                 <Stack.Screen name="EmailConfirm" component={EmailConfirmScreen} />
                 <Stack.Screen name="EmailChange" component={EmailChangeScreen} />
+                <Stack.Screen name="PasswordChange" component={PasswordChangeScreen} />
               </>
             )}
             {role === 'client' && (

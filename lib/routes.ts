@@ -31,6 +31,9 @@ type PlainScreen =
   | 'EmailChange'
   | 'EmailConfirm'
   | 'InactivePeriod'
+  | 'PasswordChange'
+  | 'Help'
+  | 'Terms'
   | 'Privacy'
   | 'About';
 

@@ -62,6 +62,7 @@ export const routeTable = ({ application }) => ({
   'POST /auth/email/confirm': { access: 'anyone', input: { code: '123456' } },
   'POST /auth/email/resend': { access: 'anyone' },
   'PUT /me/email': { access: 'anyone', input: credentials() },
+  'GET /auth/email/code': { access: 'anyone' },
   'PUT /auth/email/code': { access: 'anyone' },
   'PUT /me/password': {
     access: 'anyone',
