@@ -35,6 +35,7 @@ import RequestClientScreen from './request-client';
 import RequestInstallerScreen from './request-installer';
 import ScheduleScreen from './schedule';
 import SetupAreaScreen from './setup-area';
+import SetupHoursScreen from './setup-hours';
 import SetupIdentityScreen from './setup-identity';
 import SetupServicesScreen from './setup-services';
 import SignInScreen from './sign-in';
@@ -114,6 +115,7 @@ export function Navigator(): ReactNode {
                 <Stack.Screen name="SetupIdentity" component={SetupIdentityScreen} />
                 <Stack.Screen name="SetupServices" component={SetupServicesScreen} />
                 <Stack.Screen name="SetupArea" component={SetupAreaScreen} />
+                <Stack.Screen name="SetupHours" component={SetupHoursScreen} />
                 <Stack.Screen name="Schedule" component={ScheduleScreen} />
                 <Stack.Screen name="InactivePeriod" component={InactivePeriodScreen} />
               </>

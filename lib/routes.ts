@@ -1,4 +1,5 @@
 /** Every screen and its parameters. */
+import type { InactivePeriod } from '@racord/domain/inactive-periods';
 import type { Profile, Role } from '@racord/domain/schemas/accounts';
 import type { Slot } from '@racord/domain/schemas/availability';
 import type {
@@ -15,7 +16,7 @@ export const DRAFT_STEPS = [
 ] as const;
 export type DraftStep = (typeof DRAFT_STEPS)[number];
 
-export const SETUP_STEPS = ['SetupIdentity', 'SetupServices', 'SetupArea'] as const;
+export const SETUP_STEPS = ['SetupIdentity', 'SetupServices', 'SetupArea', 'SetupHours'] as const;
 export type SetupStep = (typeof SETUP_STEPS)[number];
 
 type PlainScreen =
@@ -42,6 +43,7 @@ export type Routes = Record<PlainScreen, undefined> &
     SignUpDetails: { role: Role };
     AccountEdit: Pick<Profile, 'displayName' | 'phone' | 'photoUrl'>;
     Schedule: { slots: Slot[] };
+    InactivePeriod: { period?: InactivePeriod };
     PasswordForgot: { email: string };
     PasswordReset: { email: string };
     Installer: { id: string; saveOnArrival?: boolean; atReviews?: boolean };
