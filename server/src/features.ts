@@ -3,6 +3,7 @@ import { alertRoutes } from './alerts/routes';
 import { authRoutes } from './auth/routes';
 import { availabilityRoutes } from './availability/routes';
 import { blockRoutes } from './blocks/routes';
+import { consoleRoutes } from './console/routes';
 import { favouriteRoutes } from './favourites/routes';
 import { installerRoutes } from './installers/routes';
 import { pageRoutes } from './pages/routes';
@@ -21,6 +22,7 @@ export const FEATURES = [
   authRoutes,
   availabilityRoutes,
   blockRoutes,
+  consoleRoutes,
   favouriteRoutes,
   installerRoutes,
   pageRoutes,

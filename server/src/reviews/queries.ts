@@ -25,8 +25,8 @@ export async function listReviews(
   installerId: string,
   query: PageQuery,
 ): Promise<Page<Review>> {
+  await requireInstaller(scope, installerId);
   const rows = await scope.db.rows<Review & Sequenced>(sql`
     ${SELECT_REVIEWS} WHERE v.installer_id = ${installerId} ${newestFirst('v', query)}`);
-  if (rows.length === 0) await requireInstaller(scope, installerId);
   return toPage(rows, query.limit, bySequence, signed);
 }
