@@ -5,7 +5,7 @@ import { version } from './package.json';
 
 const APP_ID = 'ro.racord.app';
 /** The stores want a higher one with each upload. */
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 const BRAND = '#6c3bff';
 
 // The motion text is never shown. expo-location links Core Motion, so the App Store demands one.
@@ -83,7 +83,7 @@ export default function appConfig(): ExpoConfig {
     scheme: 'racord',
     platforms: ['ios', 'android'],
     orientation: 'portrait',
-    userInterfaceStyle: 'light',
+    userInterfaceStyle: 'automatic',
     icon: './assets/icons/icon.png',
     locales: { ro: { ios: PERMISSION_TEXTS.ro }, en: { ios: PERMISSION_TEXTS.en } },
     // Read anew by each build. Metro's cache could keep an old value that was inlined in the bundle.
@@ -108,6 +108,9 @@ export default function appConfig(): ExpoConfig {
       blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     },
     plugins: [
+      './plugins/with-fresh-intent',
+      // iOS 27 stops an app at launch unless it has adopted the scene life cycle.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       [
         'expo-splash-screen',
         { image: './assets/icons/splash.png', imageWidth: 180, backgroundColor: BRAND },
