@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { times } from '../support/api';
+import { beforeWriting, overlapping } from '../support/overlap';
 import { serverForTests } from '../support/server';
 
 const server = await serverForTests();
@@ -125,14 +126,18 @@ test("the client's alert about an application goes with its installer", async ()
 });
 
 test("a deletion that races the installer's review never deadlocks", async () => {
-  for (let round = 0; round < 12; round++) {
+  for (const reviewsFirst of [true, false]) {
     const [installer, client] = [await server.installer(), await server.client()];
     const { id } = await server.completedJob(client, installer);
-    const [deletion, review] = await Promise.all([
-      installer.call('DELETE', '/account'),
-      client.call('POST', `/requests/${id}/review`, { stars: 5 }),
-    ]);
-    expect(deletion.status).toBe(204);
-    expect([201, 409]).toContain(review.status);
+    const calls = [
+      () => client.call('POST', `/requests/${id}/review`, { stars: 5 }),
+      () => installer.call('DELETE', '/account'),
+    ];
+    const replies = await overlapping(
+      server,
+      'SELECT FROM requests FOR UPDATE',
+      reviewsFirst ? calls : calls.reverse(),
+    );
+    expect(replies.map(({ status }) => status)).toEqual(reviewsFirst ? [201, 204] : [204, 409]);
   }
 });

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 import { idsOf, installerBody, requestBody, times } from '../support/api';
+import { beforeWriting, overlapping } from '../support/overlap';
 import { BRASOV, CLUJ, hoursFromNow, northOf } from '../support/places';
 import { serverForTests } from '../support/server';
 
@@ -86,7 +87,11 @@ test('one key makes one request and one set of alerts, at once or much later', a
   const [client, other] = await times(2, () => server.client());
   const body = requestBody();
   const post = (user) => user.call('POST', '/requests', body, { 'idempotency-key': 'one-draft' });
-  const replies = await times(12, () => post(client));
+  const replies = await overlapping(
+    server,
+    beforeWriting('requests'),
+    Array(4).fill(() => post(client)),
+  );
   expect((await post(other)).body.id).not.toBe(replies[0].body.id);
   server.setTime(hoursFromNow(6));
   replies.push(await post(client));
@@ -164,4 +169,46 @@ test('a client keeps a phone number while a request awaits a call', async () => 
   expect((await clear()).body.fields).toEqual({ phone: 'phone_in_use' });
   await client.post(`/requests/${id}/cancel`);
   expect((await clear()).body.phone).toBeNull();
+});
+
+test("a contact's number may be foreign, and stands in for the profile's", async () => {
+  const installer = await server.installer();
+  const client = await server.client({ phone: null });
+  const fields = {
+    contactName: ' Mama ',
+    contactPhone: '0039 312 345 6789',
+    locality: 'Mănăștur',
+    urgent: true,
+  };
+  const request = await client.postRequest(fields);
+  await expect(client.put(`/requests/${request.id}`, requestBody())).rejects.toThrow(
+    'phone_required',
+  );
+  await expect(client.postRequest({ contactPhone: '+39 12' })).rejects.toThrow(
+    '"contactPhone":"invalid_phone"',
+  );
+  await client.post(`/requests/${request.id}/accept`, {
+    applicationId: (await installer.apply(request)).id,
+  });
+
+  expect(await installer.get(`/requests/${request.id}`)).toMatchObject({
+    contactName: 'Mama',
+    contactPhone: '+393123456789',
+  });
+  const alerts = await installer.alerts();
+  expect(alerts[0]).toMatchObject({ urgent: true, locality: 'Mănăștur' });
+  expect(JSON.stringify(alerts)).not.toMatch(/Mama|3123456789/);
+});
+
+test('asking by key waits for a post that is still being stored, and finds only your own', async () => {
+  const [client, other] = await times(2, () => server.client());
+  const byKey = async (user) =>
+    (await user.get('/requests/mine', { idempotencyKey: 'draft' })).items;
+  await client.postRequest();
+  const [posted, found] = await overlapping(server, beforeWriting('requests'), [
+    () => client.post('/requests', requestBody(), { 'idempotency-key': 'draft' }),
+    () => byKey(client),
+  ]);
+  expect(found).toEqual([posted]);
+  expect(await byKey(other)).toEqual([]);
 });
