@@ -14,6 +14,7 @@ export async function busyTown(server) {
   const firm = await server.installer({
     displayName: LONG_NAME,
     kind: 'company',
+    companyName: LONG_NAME,
     categories: ['sanitary', 'renewable', 'post_install_repair'],
     ...northOf(CLUJ, 4),
   });
