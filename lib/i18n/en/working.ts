@@ -30,20 +30,6 @@ export const working: Translated<typeof romanian> = {
     saved: 'Your profile was saved.',
     publish: 'Publish profile',
   },
-  opportunities: {
-    coverage: '{{categories}}, within {{km}} km of {{city}}',
-    empty: 'No open requests in your area',
-    emptyHint: 'New requests show up here. A wider radius brings more.',
-    widen: 'Change area or categories',
-    inArea_one: '1 request in this area',
-    inArea_other: '{{count}} requests in this area',
-  },
-  myApplications: {
-    title: 'My Applications',
-    empty: 'No applications yet',
-    hint: 'Open a request in your area and say when you can come.',
-    browse: 'See requests',
-  },
   schedule: {
     title: 'Weekly schedule',
     purpose: 'In these hours you show as “Available now”. Alerts come at any hour.',

@@ -27,21 +27,6 @@ export const working = {
     saved: 'Profilul a fost salvat.',
     publish: 'Publică profilul',
   },
-  opportunities: {
-    coverage: '{{categories}}, până la {{km}} km de {{city}}',
-    empty: 'Nicio cerere deschisă în zona ta',
-    emptyHint: 'Cererile noi apar aici. Cu o rază mai mare vezi mai multe.',
-    widen: 'Schimbă zona sau categoriile',
-    inArea_one: 'O cerere în această zonă',
-    inArea_few: '{{count}} cereri în această zonă',
-    inArea_other: '{{count}} de cereri în această zonă',
-  },
-  myApplications: {
-    title: 'Ofertele mele',
-    empty: 'Nicio ofertă trimisă',
-    hint: 'Deschide o cerere din zona ta și spune când poți veni.',
-    browse: 'Vezi cererile',
-  },
   schedule: {
     title: 'Program săptămânal',
     purpose: 'În aceste ore apari ca „Disponibil acum”. Alertele le primești oricând.',
