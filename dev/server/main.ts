@@ -11,8 +11,9 @@ import { createServer } from '../../server/src/server';
 import { createDatabaseIfMissing, databaseUrl } from './databases';
 import { runExpo } from './expo';
 import { startMailCatcher } from './mail-catcher';
-import { fillIfEmpty } from './sample-data';
+import { prepareSamples } from './sample-data';
 import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from './sample-people';
+import { SAMPLE_OPERATOR } from './sample-reports';
 
 const forPhone = process.argv.includes('--phone');
 
@@ -50,6 +51,7 @@ const config = {
     PUBLIC_URL: `http://127.0.0.1:${port}`,
     SMTP_URL: smtp.url,
     MAIL_FROM: 'Racord <alerte@example.com>',
+    OPERATOR_EMAILS: SAMPLE_OPERATOR,
     PHOTO_DIR: 'dev/.data/photos',
     CORS_ORIGIN: `${appUrl},http://127.0.0.1:${appPort}`,
   }),
@@ -63,7 +65,7 @@ const app = await createServer({
 }).catch(explainAndExit);
 
 const db = new Database(databaseUrl, { connections: 1, timeoutMs: 60_000 });
-await fillIfEmpty({ config, db, now: new Date() });
+await prepareSamples({ config, db, now: new Date() });
 await db.end();
 await app.listen({ host, port });
 
@@ -86,8 +88,9 @@ expo.on('exit', close);
 console.log(`
 Racord is running. Ctrl-C stops it.
 
-  App   ${forPhone ? 'scan the QR code below with a development build' : `${appUrl}  (each tab is its own phone)`}
-  API   ${apiUrl}
+  App       ${forPhone ? 'scan the QR code below with a development build' : `${appUrl}  (each tab is its own phone)`}
+  API       ${apiUrl}
+  Console   ${apiUrl}/console  (ask for a link as ${SAMPLE_OPERATOR}; mail is printed here)
 
 Sample logins, all with the password ${SAMPLE_PASSWORD}:
 ${Object.entries(SAMPLE_LOGINS)

@@ -1,6 +1,7 @@
 /** Fills an empty database through the server's own operations, so that every screen has something. */
 import type { Category } from '@racord/domain/categories';
 import { periodOfDays } from '@racord/domain/inactive-periods';
+import { findCounty } from '@racord/domain/places/register';
 import type { InstallerInput } from '@racord/domain/schemas/installers';
 import { postInput } from '@racord/domain/schemas/requests';
 import { inBucharest } from '@racord/domain/time';
@@ -24,6 +25,7 @@ import { expireRequests } from '../../server/src/requests/timed-actions';
 import { writeReview } from '../../server/src/reviews/write-review';
 import { Population } from './population';
 import { keepSamplesPublished, SAMPLE_LOGINS, SAMPLE_TOWN, SamplePeople } from './sample-people';
+import { addSampleReports } from './sample-reports';
 
 const JOBS = {
   leak: [
@@ -50,6 +52,8 @@ const JOBS = {
   tank: ['sanitary', 'Rezervorul WC curge', 'Rezervor încastrat. Apa curge continuu în vas.'],
 } satisfies Record<string, [Category, title: string, description: string]>;
 
+const VILLAGE = findCounty('CJ')?.aliases.find(({ name }) => name === 'Luna de Sus');
+
 const COMMENTS = [
   'A venit la ora promisă și a lăsat curat.',
   'Lucrare bună, la prețul stabilit.',
@@ -59,6 +63,8 @@ const COMMENTS = [
 const MESSAGES = [
   'Pot ajunge mâine dimineață. Prețul include manopera.',
   'Sunt în zonă după-amiază și am piesele în mașină.',
+  'Ajung într-o oră. Sună-mă să-mi spui ce fel de țeavă este.',
+  'Prețul nu include materialele. Dau un an garanție.',
 ];
 
 async function fill(scope: Scope): Promise<void> {
@@ -88,6 +94,7 @@ async function fill(scope: Scope): Promise<void> {
   );
   const inactive = await local({}, SAMPLE_LOGINS.inactive);
   const neighbour = await local({ categories: ['thermal', 'sanitary', 'renewable'] });
+  const newcomer = await local({});
   for (let made = 0; made < 500; made++) await people.installer();
 
   /** Posts a request and has each applicant apply. With `assign`, the first of them gets the job. */
@@ -96,10 +103,14 @@ async function fill(scope: Scope): Promise<void> {
     owner: Caller,
     job: keyof typeof JOBS,
     applicants: Caller[],
-    { assign = false, photoIds = [] as string[] } = {},
+    { assign = false, urgent = false, place = SAMPLE_TOWN, photoIds = [] as string[] } = {},
   ): Promise<string> {
     const [category, title, description] = JOBS[job];
-    const where = { ...population.pin(SAMPLE_TOWN), address: 'Strada Exemplului 12, ap. 4' };
+    const where = {
+      ...population.pin(place),
+      locality: place?.locality,
+      address: 'Strada Exemplului 12',
+    };
     const id = await postRequest(
       at,
       owner.id,
@@ -109,15 +120,17 @@ async function fill(scope: Scope): Promise<void> {
         description,
         photoIds,
         ...where,
-        ...presetWindow('thisWeek', at.now),
+        urgent,
+        ...presetWindow(urgent ? 'asap' : 'thisWeek', at.now),
       }),
     );
     const applications = [];
+    const messages = helpers.shuffle(MESSAGES);
     for (const applicant of applicants) {
       await markOpened(at, applicant.id, id);
       applications.push(
         await apply(at, applicant.id, id, {
-          message: helpers.arrayElement(MESSAGES),
+          message: messages.pop() ?? '',
           priceEstimateRon: number.int({ min: 3, max: 12 }) * 50,
         }),
       );
@@ -159,8 +172,12 @@ async function fill(scope: Scope): Promise<void> {
   );
   await post(daysAgo(0.2), client, 'boiler', [installer, neighbour], { assign: true });
   const photo = await storePhoto(scope, client.id, new URL('sample-photo.png', import.meta.url));
-  await post(daysAgo(0.1), client, 'leak', [company, inactive], { photoIds: [photo.id] });
-  await post(daysAgo(0.05), await people.account('client'), 'tap', []);
+  await post(daysAgo(0.1), client, 'tap', [], { place: VILLAGE });
+  await post(daysAgo(0.05), await people.account('client'), 'drain', [installer]);
+  await post(daysAgo(0.02), client, 'leak', [company, neighbour, newcomer], {
+    urgent: true,
+    photoIds: [photo.id],
+  });
 
   for (const { id } of [inactive, installer]) await addFavourite(scope, client.id, id);
   await setInactivePeriods(scope, inactive.id, [
@@ -171,7 +188,8 @@ async function fill(scope: Scope): Promise<void> {
   );
 }
 
-export async function fillIfEmpty(scope: Scope): Promise<void> {
+export async function prepareSamples(scope: Scope): Promise<void> {
   if (!(await scope.db.first(sql`SELECT FROM profiles LIMIT 1`))) await inTransaction(scope, fill);
   await keepSamplesPublished(scope);
+  await inTransaction(scope, addSampleReports);
 }
