@@ -7,6 +7,8 @@ const APP_ID = 'ro.racord.app';
 /** The stores want a higher one with each upload. */
 const BUILD_NUMBER = 2;
 const BRAND = '#6c3bff';
+const DARK_CANVAS = '#101018';
+const SPLASH = './assets/icons/splash.png';
 
 // The motion text is never shown. expo-location links Core Motion, so the App Store demands one.
 const PERMISSION_TEXTS = {
@@ -113,7 +115,12 @@ export default function appConfig(): ExpoConfig {
       ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       [
         'expo-splash-screen',
-        { image: './assets/icons/splash.png', imageWidth: 180, backgroundColor: BRAND },
+        {
+          image: SPLASH,
+          imageWidth: 180,
+          backgroundColor: BRAND,
+          dark: { image: SPLASH, backgroundColor: DARK_CANVAS },
+        },
       ],
       ['expo-notifications', { icon: './assets/icons/notification-icon.png', color: BRAND }],
       ['expo-image-picker', { microphonePermission: false }],
