@@ -1,47 +1,34 @@
 import type { SentApplication } from '@racord/domain/schemas/requests';
 import type { ReactNode } from 'react';
 
+import { RequestCard } from '@/components/requests/request-card';
+import { WayOutButton } from '@/components/requests/step-sheets';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { Badge, Fact } from '@/components/ui/labels';
 import { Column, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
-import { Text } from '@/components/ui/text';
-import { useNow } from '@/hooks/use-now';
 import { useWords } from '@/hooks/use-words';
 import { dial } from '@/lib/dial';
+import { phoneToCall } from '@/lib/requests/contact';
 
-function Commitment({ application }: { application: SentApplication }): ReactNode {
-  const { t, format } = useWords();
-  const now = useNow();
-  const { request } = application;
-  const isAccepted = application.status === 'accepted';
-  const phone = request.view === 'contact' ? (request.contactPhone ?? request.clientPhone) : null;
+function Commitment({ request }: Pick<SentApplication, 'request'>): ReactNode {
+  const { t } = useWords();
+  const phone = phoneToCall(request);
   return (
-    <Card>
-      <Column gap="xs">
-        <Row>
-          <Badge
-            tone={isAccepted ? 'good' : 'warning'}
-            label={t(isAccepted ? 'inactive.accepted' : 'inactive.pending')}
-          />
-        </Row>
-        <Text variant="cardTitle">{request.title}</Text>
-        <Fact icon="clock-outline">{format.window(request, now)}</Fact>
-      </Column>
+    <RequestCard request={request}>
       <Row wrap>
+        <WayOutButton request={request} />
         {phone && (
           <Button
             compact
             grow
             kind="secondary"
             icon="phone-outline"
-            label={t('inactive.callClient')}
+            label={t('step.call')}
             onPress={() => dial(phone)}
           />
         )}
       </Row>
-    </Card>
+    </RequestCard>
   );
 }
 
@@ -58,7 +45,7 @@ export function Commitments({ applications }: { applications: SentApplication[] 
         text={t('inactive.commitmentsHint')}
       />
       {applications.map((application) => (
-        <Commitment key={application.id} application={application} />
+        <Commitment key={application.id} request={application.request} />
       ))}
     </Column>
   );

@@ -84,9 +84,12 @@ ALTER TABLE installers
   ADD sunday_span int4range NOT NULL GENERATED ALWAYS AS (daily_span(hours, 0, 0)) STORED;
 
 -- GiST would index `hours` as one range from Monday morning to Friday evening, nights included.
--- The daily spans do leave out the nights, so at 3 a.m. a scan passes over all who are asleep.
+-- The daily spans do leave out the nights, so a scan passes over those who are off duty unread.
 CREATE INDEX installers_near_on_duty ON installers
   USING gist (position, weekday_span, saturday_span, sunday_span, county_code);
+-- Before 5 a.m. so few are at work that even passing over the rest would be most of the search.
+CREATE INDEX installers_near_at_night ON installers USING gist (position)
+  WHERE weekday_span && '[0,300)' OR saturday_span && '[0,300)' OR sunday_span && '[0,300)';
 
 -- With these, a page can be picked from thousands who share one rating without reading them all.
 CREATE INDEX installers_near_rated ON installers USING gist (rating_rank, position) WHERE rating_rank < 0;

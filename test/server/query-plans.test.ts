@@ -65,14 +65,16 @@ const reach = (scope) =>
     leftOutInstallerIds: [],
   });
 const post = (scope) => postRequest(scope, CLIENT, postInput.parse(requestBody()));
-const atNight = (work) => (scope) => work({ ...scope, now: new Date(new Date().setUTCHours(1)) });
+const onDutyAt = (utcHour) => (scope) =>
+  search({ availableNow: 'true' })({ ...scope, now: new Date(new Date().setUTCHours(utcHour)) });
 
 describe.each(['custom', 'generic'])('with %s plans', (plans) => {
   test.each([
     ['search', search({}), /^installers_near/],
     ['search by category', search({ category: 'water', radiusKm: '25' }), /^installers_near_water/],
     ['search in a far county', search({ countyCode: 'B' }), /^installers_near_(county|on_duty)/],
-    ['search at night', atNight(search({ availableNow: 'true' })), /^installers_near_on_duty/],
+    ['search late in the evening', onDutyAt(20), /^installers_near_on_duty/],
+    ['search at night', onDutyAt(1), /^installers_near_at_night/],
     ['reach', reach, /^installers_near_sanitary/],
     ['posting', post, /^installers_near_sanitary/],
     ['a late match', (scope) => alertLateMatch(scope, INSTALLER), /^requests_with_room_near/],

@@ -80,9 +80,6 @@ export const working: Translated<typeof romanian> = {
     commitmentsHint:
       'Time off cancels nothing and tells nobody. If you cannot make it, say so now.',
     commitmentsUnknown: 'We could not check whether you have jobs or offers in these days.',
-    accepted: 'Accepted job',
-    pending: 'Pending offer',
-    callClient: 'Call the client',
     saveAnyway: 'Save anyway',
     current: {
       title: 'You are inactive until {{last}}',

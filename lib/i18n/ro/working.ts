@@ -80,9 +80,6 @@ export const working = {
     commitmentsHint:
       'Pauza nu anulează nimic și nu anunță pe nimeni. Dacă nu ajungi, spune de acum.',
     commitmentsUnknown: 'Nu am putut verifica dacă ai lucrări sau oferte în aceste zile.',
-    accepted: 'Lucrare acceptată',
-    pending: 'Ofertă în așteptare',
-    callClient: 'Sună clientul',
     saveAnyway: 'Salvează oricum',
     current: {
       title: 'Ești inactiv până pe {{last}}',

@@ -5,6 +5,9 @@ import sql, { raw, type Sql } from 'sql-template-tag';
 
 import { isListed, opaque } from './conditions';
 
+/** The minute at which the index `installers_near_at_night` ends. */
+const DAWN = 300;
+
 const IN_BUCHAREST = raw(`AT TIME ZONE '${ZONE}'`);
 
 /**
@@ -14,8 +17,10 @@ const IN_BUCHAREST = raw(`AT TIME ZONE '${ZONE}'`);
 export function isOnDuty(now: Date, { replan = false } = {}): Sql {
   const { weekday, minute } = wallClock(now);
   const span = raw({ 0: 'i.sunday_span', 6: 'i.saturday_span' }[weekday] ?? 'i.weekday_span');
-  return sql`${span} @> ${replan ? sql`${minute}::int` : sql`(SELECT ${minute}::int)`}
-    AND ${opaque(sql`i.hours @> ${weekday * MINUTES_PER_DAY + minute}::int`)}`;
+  const moment = replan ? sql`${minute}::int` : sql`(SELECT ${minute}::int)`;
+  const mayWork =
+    minute < DAWN ? sql`${span} && ${raw(`'[0,${DAWN})'`)}` : sql`${span} @> ${moment}`;
+  return sql`${mayWork} AND ${opaque(sql`i.hours @> ${weekday * MINUTES_PER_DAY + minute}::int`)}`;
 }
 
 /**
