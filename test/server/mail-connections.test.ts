@@ -13,7 +13,10 @@ const around = await startSurroundings();
 const { relay, inbox } = around;
 const db = new Database(around.settings.DATABASE_URL, { connections: 1, timeoutMs: 30_000 });
 
-beforeEach(() => void inbox.splice(0));
+beforeEach(async () => {
+  await around.empty();
+  inbox.splice(0);
+});
 afterAll(async () => {
   await db.end();
   await around.stop();

@@ -61,7 +61,13 @@ function drawAll(blocks: Block[], separator: string): Drawn {
 /** On one line, a user's words cannot pose as another part of the message. */
 export const oneLine = (text: string): string => withoutLinks(text).replace(/\s+/g, ' ');
 
-export function render({ language, subject, heading = subject, body, ...envelope }: Letter): Mail {
+export function render({
+  language,
+  subject,
+  heading = subject,
+  body,
+  ...envelope
+}: Letter): Omit<Mail, 'id'> {
   const title = oneLine(heading);
   const { text, markup } = drawAll(body, '\n\n');
   return {
