@@ -3,7 +3,7 @@ import { withoutInvisibles } from './visible-text';
 
 /**
  * Each pattern is a word with its inflections, without accents. Left out are the words that are
- * innocent in the other language ("cum", "fag", "slut", "spic") or in the trade ("cock", "nipple").
+ * innocent in the other language ("cum", "fag", "slut", "spic") or in the trade ("cock", "curve").
  */
 const PATTERNS = [
   'bozgor(i|ii|ilor|ul|ule|ului)?',
@@ -11,7 +11,7 @@ const PATTERNS = [
   'bulangi(i|ii|ilor|u|ul|ule|ului)',
   'cacat(i|ii|ilor|ul|ule|ului|uri|urile)?',
   'coaie(le|lor)?',
-  'curv(a|e|ei|ele|elor|o)',
+  'curv(a|ei|ele|elor|o)',
   'fut(a|ai|e|em|eti|i|u|ut|uta|ute|uti)?',
   'jidan(ca|i|ii|ilor|ul|ule|ului)?',
   'labagi(i|ii|ilor|u|ul|ule|ului)',
@@ -40,7 +40,8 @@ const PATTERNS = [
 const OFFENSIVE = new RegExp(`^(${PATTERNS.join('|')})$`);
 const ACCENTS = /[\u0300-\u036f]/g;
 const STRETCHED_LETTER = /([a-z])\1{2,}/g;
-const LATIN_WORD = /[a-z\u00df-\u024f]+/g;
+/** With its digits, so that a part number is one word. */
+const LATIN_WORD = /[a-z\d\u00df-\u024f]+/g;
 
 export function hasOffensiveWord(text: string): boolean {
   const plain = withoutInvisibles(text).normalize('NFKD').replace(ACCENTS, '').toLowerCase();

@@ -149,6 +149,11 @@ test.each(['a&b@example.com', "o'neil+x@example.co.uk", 'ana@instalații.example
   },
 );
 
+test('any plain address reads as itself', () => {
+  const plain = fc.emailAddress().filter(({ length }) => length <= 254);
+  fc.assert(fc.property(plain, (value) => void expect(readEmail(value)).toEqual({ value })));
+});
+
 test.each([
   'ana@example',
   'ana pop@example.com',
