@@ -7,10 +7,12 @@ import { ChoiceCard } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
 import { useDraftStep } from '@/hooks/use-draft-step';
 import { useWords } from '@/hooks/use-words';
+import { useDraft } from '@/lib/draft/state';
 
 export default function DraftCategoryScreen(): ReactNode {
   const { t } = useWords();
-  const { draft, change, next } = useDraftStep();
+  const { draftId, change, next } = useDraftStep();
+  const chosen = useDraft(draftId, ({ category }) => category);
   return (
     <DraftFrame title={t('draft.category.title')} hint={t('draft.category.hint')}>
       <Column role="radiogroup" gap="md">
@@ -20,7 +22,7 @@ export default function DraftCategoryScreen(): ReactNode {
             tile={<CategoryTile category={category} />}
             title={t(`category.${category}`)}
             detail={t(`draft.category.examples.${category}`)}
-            selected={category === draft.category}
+            selected={category === chosen}
             onPress={() => {
               change({ category });
               next();

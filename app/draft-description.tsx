@@ -1,23 +1,27 @@
 import { LIMITS } from '@racord/domain/limits';
 import type { ReactNode } from 'react';
 
+import { CommonJobs } from '@/components/draft/common-jobs';
+import { DangerNotice } from '@/components/draft/danger-notice';
 import { DraftFrame } from '@/components/draft/draft-frame';
 import { DraftPhotos } from '@/components/photos/draft-photos';
 import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form';
+import { useDraftForm } from '@/hooks/use-draft-form';
 import { useDraftStep } from '@/hooks/use-draft-step';
-import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useWords } from '@/hooks/use-words';
 import { descriptionFields } from '@/lib/draft/steps';
 
 export default function DraftDescriptionScreen(): ReactNode {
   const { t } = useWords();
-  const { draftId, draft, change, next } = useDraftStep();
-  const { control, whenValid } = useSchemaForm(
-    descriptionFields,
-    { title: draft.title, description: draft.description },
-    change,
-  );
+  const { draftId, next } = useDraftStep();
+  const { control, whenValid, setValue, setFocus } = useDraftForm(draftId, descriptionFields);
+
+  function fillTitle(title: string): void {
+    setValue('title', title);
+    setFocus('description');
+  }
+
   return (
     <DraftFrame
       title={t('draft.text.title')}
@@ -31,6 +35,9 @@ export default function DraftDescriptionScreen(): ReactNode {
         label={t('draft.text.titleLabel')}
         placeholder={t('draft.text.titleExample')}
       />
+      <CommonJobs draftId={draftId} onPick={fillTitle} />
+      {/* Between the two fields, it is in view above the keyboard while either is typed in. */}
+      <DangerNotice draftId={draftId} />
       <FormField
         control={control}
         name="description"

@@ -7,26 +7,59 @@ import { LocationFields } from '@/components/places/location-fields';
 import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form';
 import { ActionRow, RowGroup } from '@/components/ui/rows';
+import { useDraftForm } from '@/hooks/use-draft-form';
 import { useDraftStep } from '@/hooks/use-draft-step';
-import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useWords } from '@/hooks/use-words';
-import { useOwnRequests } from '@/lib/api/requests';
-import { addressField } from '@/lib/draft/steps';
+import { useLatestRequests } from '@/lib/api/posting';
+import { contactOf, placeOf } from '@/lib/draft/content';
+import { getDraft, GUEST_DRAFT, useDraft } from '@/lib/draft/state';
+import { addressFields } from '@/lib/draft/steps';
 import { fullAddress, pinOf } from '@/lib/places';
+
+/** The place of the last request, with whoever was to be called there. */
+function LastPlace(): ReactNode {
+  const { t } = useWords();
+  const { draftId, change, next } = useDraftStep();
+  const editing = useDraft(draftId, (draft) => draft.editing);
+  const last = useLatestRequests()?.find(({ id }) => id !== editing);
+  return (
+    last && (
+      <RowGroup>
+        <ActionRow
+          icon="history"
+          label={t('draft.place.previous')}
+          detail={fullAddress(last)}
+          onPress={() => {
+            change({ ...placeOf(last), ...(last.contactPhone && contactOf(last)) });
+            next();
+          }}
+        />
+      </RowGroup>
+    )
+  );
+}
+
+function PinFields({ showProblem }: { showProblem: boolean }): ReactNode {
+  const { draftId, change } = useDraftStep();
+  const pin = useDraft(draftId, (draft) => draft.pin && { ...draft.pin, locality: draft.locality });
+  return (
+    <LocationFields
+      pin={pin}
+      showProblem={showProblem}
+      onChange={(moved) => change({ pin: pinOf(moved), locality: moved.locality ?? '' })}
+    />
+  );
+}
 
 export default function DraftPlaceScreen(): ReactNode {
   const { t } = useWords();
-  const { draft, change, next } = useDraftStep();
-  const previous = useOwnRequests().data?.find(({ id }) => id !== draft.editing);
-  const { control, whenValid } = useSchemaForm(addressField, { address: draft.address }, change);
+  const { draftId, next } = useDraftStep();
+  const hasPin = useDraft(draftId, ({ pin }) => pin !== undefined);
+  const { control, whenValid } = useDraftForm(draftId, addressFields);
   const [tried, setTried] = useState(false);
 
-  function moveOn(): void {
-    next();
-  }
-
   const submit = whenValid(() =>
-    pinInput.safeParse(draft.pin).success ? moveOn() : setTried(true),
+    pinInput.safeParse(getDraft(draftId).pin).success ? next() : setTried(true),
   );
 
   return (
@@ -35,20 +68,17 @@ export default function DraftPlaceScreen(): ReactNode {
       hint={t('draft.place.hint')}
       footer={<Button label={t('common.next')} onPress={submit} />}
     >
-      {previous && (
-        <RowGroup>
-          <ActionRow
-            icon="history"
-            label={t('draft.place.previous')}
-            detail={fullAddress(previous)}
-            onPress={() => {
-              change({ pin: pinOf(previous), address: previous.address });
-              moveOn();
-            }}
-          />
-        </RowGroup>
+      {draftId !== GUEST_DRAFT && <LastPlace />}
+      <PinFields showProblem={tried} />
+      {hasPin && (
+        <FormField
+          control={control}
+          name="locality"
+          autoCapitalize="words"
+          limit={LIMITS.name}
+          label={t('draft.place.locality')}
+        />
       )}
-      <LocationFields pin={draft.pin} showProblem={tried} onChange={(pin) => change({ pin })} />
       <FormField
         control={control}
         name="address"

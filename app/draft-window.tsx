@@ -1,6 +1,8 @@
+import { isInOtherZone } from '@racord/domain/time';
 import {
+  countsFromPosting,
   presetWindow,
-  type TimeWindow,
+  shiftWindow,
   WINDOW_PRESETS,
   type WindowPreset,
   windowProblem,
@@ -17,52 +19,75 @@ import { Column } from '@/components/ui/layout';
 import { useDraftStep } from '@/hooks/use-draft-step';
 import { useNow } from '@/hooks/use-now';
 import { useWords } from '@/hooks/use-words';
-import { serverNow } from '@/lib/clock';
+import { useDraft } from '@/lib/draft/state';
+import { windowOf } from '@/lib/draft/steps';
 import { tones } from '@/lib/theme/colors';
 
 const ICONS: Record<WindowPreset, IconName> = {
-  asap: 'run-fast',
+  asap: 'lightning-bolt',
   tomorrow: 'weather-sunset-up',
-  flexible: 'calendar-month-outline',
   thisWeek: 'calendar-week-outline',
+  flexible: 'calendar-month-outline',
 };
 
-export default function DraftWindowScreen(): ReactNode {
+function PresetCard({ preset, now }: { preset: WindowPreset; now: Date }): ReactNode {
   const { t, format } = useWords();
-  const now = useNow();
-  const { draft, change, next } = useDraftStep();
-  const window = draft.window ?? presetWindow('tomorrow', now);
-  const problem = windowProblem(window, now);
-  const adjust = (changes: Partial<TimeWindow>): void =>
-    change({ preset: undefined, window: { ...window, ...changes } });
+  const { draftId, change, next } = useDraftStep();
+  const window = presetWindow(preset, now);
+  // Yesterday's "Tomorrow" keeps its day, and so is no longer this card.
+  const selected = useDraft(
+    draftId,
+    (draft) =>
+      draft.preset === preset &&
+      (countsFromPosting(preset) || draft.window?.windowEnd === window.windowEnd),
+  );
+  const span = { start: format.start(window.windowStart, now), end: format.end(window.windowEnd) };
+  return (
+    <ChoiceCard
+      tile={
+        <IconTile name={ICONS[preset]} look={preset === 'asap' ? tones.warning : tones.brand} />
+      }
+      title={t(`draft.window.preset.${preset}`)}
+      detail={t(`draft.window.span.${preset}`, span)}
+      selected={selected}
+      onPress={() => {
+        change({ preset, window, endIsSet: false });
+        next();
+      }}
+    />
+  );
+}
 
-  function choose(chosen: TimeWindow, preset?: WindowPreset): void {
-    change({ preset, window: chosen });
+export default function DraftWindowScreen(): ReactNode {
+  const { t } = useWords();
+  const now = useNow();
+  const { draftId, change, next } = useDraftStep();
+  const timing = useDraft(draftId, ({ preset, window, endIsSet, editing, postedAs }) => ({
+    preset,
+    window,
+    endIsSet,
+    editing,
+    postedAs,
+  }));
+  const window = windowOf(timing, now) ?? presetWindow('tomorrow', now);
+  const problem = windowProblem(window, now);
+  const hint = t('draft.window.hint');
+
+  function submit(): void {
+    if (problem) return;
+    change({ window });
     next();
   }
 
   return (
     <DraftFrame
       title={t('draft.window.title')}
-      hint={t('draft.window.hint')}
-      footer={
-        <Button
-          label={t('common.next')}
-          disabled={problem !== undefined}
-          onPress={() => choose(window, draft.preset)}
-        />
-      }
+      hint={isInOtherZone(now) ? `${hint} ${t('draft.window.zone')}` : hint}
+      footer={<Button label={t('common.next')} onPress={submit} />}
     >
       <Column role="radiogroup" gap="sm">
         {WINDOW_PRESETS.map((preset) => (
-          <ChoiceCard
-            key={preset}
-            tile={<IconTile name={ICONS[preset]} look={tones.brand} />}
-            title={t(`draft.window.preset.${preset}`)}
-            detail={format.window(presetWindow(preset, now))}
-            selected={preset === draft.preset}
-            onPress={() => choose(presetWindow(preset, serverNow()), preset)}
-          />
+          <PresetCard key={preset} preset={preset} now={now} />
         ))}
       </Column>
       <SectionTitle title={t('draft.window.custom')} />
@@ -70,14 +95,21 @@ export default function DraftWindowScreen(): ReactNode {
         edge="start"
         value={window.windowStart}
         now={now}
-        onChange={(windowStart) => adjust({ windowStart })}
+        onChange={(windowStart) =>
+          change({
+            preset: undefined,
+            window: timing.endIsSet ? { ...window, windowStart } : shiftWindow(window, windowStart),
+          })
+        }
       />
       <MomentField
         edge="end"
         value={window.windowEnd}
         now={now}
         problem={problem}
-        onChange={(windowEnd) => adjust({ windowEnd })}
+        onChange={(windowEnd) =>
+          change({ preset: undefined, window: { ...window, windowEnd }, endIsSet: true })
+        }
       />
     </DraftFrame>
   );

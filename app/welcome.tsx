@@ -11,6 +11,7 @@ import { Scroller } from '@/components/ui/scroller';
 import { Text } from '@/components/ui/text';
 import { useGo } from '@/hooks/use-go';
 import { useWords } from '@/hooks/use-words';
+import { NEW_DRAFT } from '@/lib/draft/state';
 import { usePreferences } from '@/lib/preferences';
 import type { ScreenProps } from '@/lib/routes';
 
@@ -45,13 +46,16 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): R
           </Text>
         </Column>
         <Column gap="sm">
-          <Button icon="magnify" label={t('welcome.browse')} onPress={browse} />
-          <Button
-            kind="secondary"
-            label={t('auth.signUp')}
-            onPress={() => go.navigate('SignUpRole')}
-          />
-          <Button kind="link" label={t('auth.haveAccount')} onPress={go.signInFirst} />
+          <Button icon="plus" label={t('welcome.post')} onPress={() => go.openDraft(NEW_DRAFT)} />
+          <Button kind="secondary" icon="magnify" label={t('welcome.browse')} onPress={browse} />
+          <Row wrap style={{ justifyContent: 'space-evenly' }}>
+            <Button
+              kind="link"
+              label={t('auth.signUp')}
+              onPress={() => go.navigate('SignUpRole')}
+            />
+            <Button kind="link" label={t('auth.haveAccount')} onPress={go.signInFirst} />
+          </Row>
         </Column>
       </Scroller>
     </Screen>

@@ -1,14 +1,15 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 
-import { changeDraft, type Draft, useDraft } from '@/lib/draft/state';
+import { changeDraft, type Draft } from '@/lib/draft/state';
 import { DRAFT_STEPS, type DraftStep, type Navigation, type ScreenProps } from '@/lib/routes';
 
-export interface DraftStepState {
+interface DraftStepState {
   draftId: string;
-  draft: Draft;
   change: (changes: Partial<Draft>) => void;
   /** On to the next step, or back to the summary if that is where the person came from. */
   next: () => void;
+  /** From the summary to one of the steps. */
+  revisit: (step: DraftStep) => void;
 }
 
 export function useDraftStep(): DraftStepState {
@@ -18,9 +19,9 @@ export function useDraftStep(): DraftStepState {
   const following = DRAFT_STEPS[DRAFT_STEPS.indexOf(route.name) + 1];
   return {
     draftId,
-    draft: useDraft(draftId),
     change: (changes) => changeDraft(draftId, changes),
     next: () =>
       following && !fromSummary ? navigation.navigate(following, { draftId }) : navigation.goBack(),
+    revisit: (step) => navigation.navigate(step, { draftId, fromSummary: true }),
   };
 }

@@ -15,7 +15,7 @@ export interface SessionState {
   /** The server refused the token, so the app opens at Sign-in. */
   expired?: boolean;
   /** Where the person was heading when they were asked to sign in. */
-  heading?: Destination | 'posting';
+  heading?: Destination;
 }
 
 export const useSession = create<SessionState>(() => ({}));

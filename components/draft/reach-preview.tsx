@@ -2,11 +2,13 @@ import type { ReachQuery } from '@racord/domain/schemas/requests';
 import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/ui/notice';
+import { useNow } from '@/hooks/use-now';
 import { useWords } from '@/hooks/use-words';
-import { useReach } from '@/lib/api/requests';
+import { useReach } from '@/lib/api/posting';
+import { useDraft } from '@/lib/draft/state';
+import { windowOf } from '@/lib/draft/steps';
 
-/** Whom posting would alert, from the matching query itself. */
-export function ReachPreview({ request }: { request: ReachQuery }): ReactNode {
+function Reach({ request }: { request: ReachQuery }): ReactNode {
   const { t, format } = useWords();
   const { data, isFetching } = useReach(request);
   if (!data)
@@ -33,4 +35,16 @@ export function ReachPreview({ request }: { request: ReachQuery }): ReactNode {
       text={t('reach.willAlert', { count: data.count, distance: format.distance(data.nearestKm) })}
     />
   );
+}
+
+/** Whom posting would alert, from the matching query itself. */
+export function ReachPreview({ draftId }: { draftId: string }): ReactNode {
+  const now = useNow();
+  const { category, pin, repostOf, ...timing } = useDraft(
+    draftId,
+    ({ category, pin, repostOf, preset, window }) => ({ category, pin, repostOf, preset, window }),
+  );
+  const window = windowOf(timing, now);
+  if (!category || !pin || !window) return null;
+  return <Reach request={{ category, lat: pin.lat, lng: pin.lng, ...window, repostOf }} />;
 }

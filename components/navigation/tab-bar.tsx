@@ -42,12 +42,8 @@ function PostButton(): ReactNode {
   const styles = useStyles();
   const { t } = useWords();
   const go = useGo();
-  const account = useAccount();
   return (
-    <Tappable
-      style={[styles.item, styles.post]}
-      onPress={() => (account ? go.openDraft(NEW_DRAFT) : go.signInFirst('posting'))}
-    >
+    <Tappable style={[styles.item, styles.post]} onPress={() => go.openDraft(NEW_DRAFT)}>
       <View style={styles.postCircle}>
         <Icon name="plus" size={28} color="onBrand" />
       </View>

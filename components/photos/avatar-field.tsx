@@ -28,7 +28,7 @@ export function AvatarField({ person, avatar }: Props): ReactNode {
         busy={avatar.busy}
         onPress={() => setChoosing(true)}
       />
-      {person.photoUrl && (
+      {(person.photoUrl !== null || avatar.busy) && (
         <IconButton
           icon="trash-can-outline"
           color="icon"

@@ -1,18 +1,18 @@
 import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator } from 'react-native';
 
 import { IconButton } from '@/components/ui/button';
 import { Badge } from '@/components/ui/labels';
 import { Row } from '@/components/ui/layout';
 import { useDevice } from '@/context/DeviceContext';
-import { makeStyles } from '@/hooks/use-theme';
+import { makeStyles, useTheme } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
 import { describeFailure, isRefusal } from '@/lib/api/failure';
+import type { DraftPhoto } from '@/lib/draft/content';
 import { removePhoto } from '@/lib/draft/photos';
-import type { DraftPhoto } from '@/lib/draft/state';
-import { upload, useUploads } from '@/lib/draft/uploads';
+import { canUpload, upload, useUploads } from '@/lib/draft/uploads';
 import { radii } from '@/lib/theme';
 
 interface Props {
@@ -22,6 +22,7 @@ interface Props {
 }
 
 export function DraftPhotoRow({ draftId, photo, number }: Props): ReactNode {
+  const { colors } = useTheme();
   const styles = useStyles();
   const { t } = useWords();
   const { photoFiles } = useDevice();
@@ -33,7 +34,8 @@ export function DraftPhotoRow({ draftId, photo, number }: Props): ReactNode {
     staleTime: Infinity,
   });
   const sending = running !== undefined && !photo.photoId;
-  const failed = !sending && !photo.photoId;
+  const waiting = !canUpload(draftId);
+  const failed = !sending && !waiting && !photo.photoId;
   return (
     <Row>
       <Image
@@ -43,7 +45,8 @@ export function DraftPhotoRow({ draftId, photo, number }: Props): ReactNode {
       />
       <Row fill wrap aria-live="polite">
         {photo.photoId && <Badge tone="good" label={t('photos.sent')} />}
-        {sending && <ActivityIndicator aria-hidden size={16} />}
+        {waiting && <Badge tone="neutral" label={t('photos.waiting')} />}
+        {sending && <ActivityIndicator aria-hidden color={colors.brand} />}
         {sending && <Badge tone="neutral" label={t('photos.sending')} />}
         {failed && (
           <Badge
@@ -71,5 +74,5 @@ export function DraftPhotoRow({ draftId, photo, number }: Props): ReactNode {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  thumbnail: { width: 72, height: 72, borderRadius: radii.sm, backgroundColor: colors.sunken },
+  thumbnail: { width: 72, height: 72, borderRadius: radii.sm, backgroundColor: colors.photoPaper },
 }));

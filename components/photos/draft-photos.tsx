@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { useDevice } from '@/context/DeviceContext';
 import { useOnline } from '@/hooks/use-online';
 import { useWords } from '@/hooks/use-words';
-import { pickPhotosFor, useResizing } from '@/lib/draft/photos';
+import { pickPhotosFor, recoverPickedPhotos, useResizing } from '@/lib/draft/photos';
 import { useDraft } from '@/lib/draft/state';
 import { uploadMissing } from '@/lib/draft/uploads';
 
@@ -19,10 +19,11 @@ export function DraftPhotos({ draftId }: { draftId: string }): ReactNode {
   const { t } = useWords();
   const { photoFiles } = useDevice();
   const online = useOnline();
-  const { photos } = useDraft(draftId);
+  const photos = useDraft(draftId, (draft) => draft.photos);
   const resizing = useResizing(({ done }) => done !== undefined);
   const [choosing, setChoosing] = useState(false);
 
+  useEffect(() => void recoverPickedPhotos(photoFiles, draftId), [photoFiles, draftId]);
   useEffect(() => {
     if (online) void uploadMissing(photoFiles, draftId);
   }, [online, photoFiles, draftId]);

@@ -1,7 +1,12 @@
-/** The pickers work in the phone's zone. These take and give Bucharest time. */
+/**
+ * The pickers work in the phone's zone. These take and give Bucharest time. They are native modals,
+ * which would stay on top of a screen that an alert opens, so they show only while theirs does.
+ */
 import { ZONE } from '@racord/domain/time';
+import { useIsFocused } from '@react-navigation/native';
 import { DateTime } from 'luxon';
 import { type ReactNode, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import {
   DatePickerModal,
   enGB,
@@ -14,6 +19,9 @@ import { useWords } from '@/hooks/use-words';
 
 registerTranslation('ro', ro);
 registerTranslation('en', enGB);
+
+/** The library's clock face cannot be narrower. */
+const CLOCK_WIDTH = 328;
 
 const sameDateOnPhone = ({ year, month, day }: DateTime): Date => new Date(year, month - 1, day);
 
@@ -39,6 +47,7 @@ export function DayPicker({
   onClose,
 }: PickerProps & { earliest: DateTime }): ReactNode {
   const { language } = useWords();
+  const isFocused = useIsFocused();
   // Fixed while it is open: a new `date` would undo the day just tapped.
   const [range] = useState(() => ({
     date: sameDateOnPhone(value),
@@ -47,7 +56,7 @@ export function DayPicker({
   return (
     <DatePickerModal
       {...range}
-      visible
+      visible={isFocused}
       mode="single"
       locale={language}
       label={label}
@@ -66,10 +75,13 @@ export function DayPicker({
 
 export function HourPicker({ label, value, onPick, onClose }: PickerProps): ReactNode {
   const { t, language } = useWords();
+  const isFocused = useIsFocused();
+  const { width } = useWindowDimensions();
   return (
     <TimePickerModal
-      visible
+      visible={isFocused}
       use24HourClock
+      defaultInputType={width < CLOCK_WIDTH ? 'keyboard' : 'picker'}
       locale={language}
       label={label}
       cancelLabel={t('common.dismiss')}

@@ -16,7 +16,10 @@ export const tabPhotoFiles: PhotoFiles = {
   async remove(name) {
     await (await folder()).delete(`/${name}`);
   },
-  async removeAll() {
-    await caches.delete(window.name);
+  async removeAll(spared = []) {
+    const kept = await folder();
+    for (const { url } of await kept.keys())
+      if (!spared.some((name) => url.endsWith(`/${name}`))) await kept.delete(url);
+    if (spared.length === 0) await caches.delete(window.name);
   },
 };

@@ -5,8 +5,8 @@ import { call } from './client';
 /** Time enough for a megabyte on one bar of signal. */
 const UPLOAD_TIMEOUT_MS = 150_000;
 
-export function uploadPhoto(jpeg: Blob): Promise<Photo> {
+export function uploadPhoto(file: Blob, signal: AbortSignal): Promise<Photo> {
   const body = new FormData();
-  body.append('file', jpeg);
-  return call('POST', '/photos', { body, timeoutMs: UPLOAD_TIMEOUT_MS });
+  body.append('file', file);
+  return call('POST', '/photos', { body, signal, timeoutMs: UPLOAD_TIMEOUT_MS });
 }

@@ -8,6 +8,7 @@ import { abortCalls, call } from '../api/client';
 import { codeOf } from '../api/failure';
 import { dismissBanner } from '../banner';
 import type { DeviceServices } from '../device/types';
+import { adoptGuestDraft, type Draft, findDraft, GUEST_DRAFT, setDraft } from '../draft/state';
 import { beginSetup } from '../installer-setup';
 import { usePreferences } from '../preferences';
 import { createSavedStore, erasePersonalState } from '../saved-state';
@@ -44,9 +45,14 @@ async function dropAccount(
   await Promise.all([secrets.removeItem(ACCOUNT_KEY), notifications.dismissAll()]);
 }
 
-function eraseBelongings({ photoFiles }: DeviceServices): Promise<void> {
+/** A guest's draft is spared when its writer signs in over another account's belongings. */
+async function eraseBelongings(device: DeviceServices, guestDraft?: Draft): Promise<void> {
   erasePersonalState();
-  return photoFiles.removeAll();
+  setDraft(GUEST_DRAFT, guestDraft);
+  await Promise.all([
+    device.photoFiles.removeAll(guestDraft?.photos.map(({ key }) => key)),
+    device.sharedFiles.removeAll(),
+  ]);
 }
 
 /** iOS keeps the Keychain when an app is removed, so a token with no owner is an earlier install's. */
@@ -63,14 +69,21 @@ export async function beginSession(
   { token, profile }: Session,
 ): Promise<void> {
   const { id, role, isPublished } = profile;
-  if ((useOwner.getState().id ?? id) !== id) await eraseBelongings(device);
+  if ((useOwner.getState().id ?? id) !== id) await eraseBelongings(device, findDraft(GUEST_DRAFT));
   useOwner.setState({ id }, true);
+  if (role === 'client') adoptGuestDraft();
   if (isPublished === false) beginSetup(profile);
   dismissToast();
   // What a guest saw may hold people whom this account has blocked.
   queryClient.clear();
   setQueryData('account', '/me', profile);
   await saveAccount(device, { token, id, role, isPublished });
+}
+
+/** Ends a sign-in that the phone will not use. If that fails, nobody holds its token. */
+export function declineSession({ token }: Session): void {
+  const headers = { Authorization: `Bearer ${token}` };
+  call('POST', '/auth/logout', { headers }).catch(() => undefined);
 }
 
 export async function markPublished(device: DeviceServices): Promise<void> {

@@ -22,8 +22,10 @@ export const phonePhotoFiles: PhotoFiles = {
   uriOf: async (name) => fileNamed(name).uri,
   read: async (uri) => new File(uri),
   remove: async (name) => discard(fileNamed(name)),
-  async removeAll() {
-    discard(draftFolder());
+  async removeAll(spared = []) {
+    const sparedNames = spared.map((name) => fileNamed(name).name);
+    const kept = draftFolder().exists ? draftFolder().list() : [];
+    for (const file of kept) if (!sparedNames.includes(file.name)) discard(file);
     for (const name of SCRATCH_FOLDERS) discard(new Directory(Paths.cache, name));
     await Image.clearDiskCache();
   },

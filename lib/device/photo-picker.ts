@@ -3,7 +3,7 @@ import { LIMITS } from '@racord/domain/limits';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   getPendingResultAsync,
-  type ImagePickerResult,
+  type ImagePickerAsset,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -15,19 +15,26 @@ import type { PhotoFiles } from './types';
 
 export type PhotoSource = 'camera' | 'library';
 
+export type PickedPhoto = Pick<ImagePickerAsset, 'uri' | 'mimeType'>;
+
 const QUALITIES = [0.75, 0.55, 0.35, 0.2, 0.08];
 
-const urisOf = ({ assets }: ImagePickerResult): string[] => assets?.map(({ uri }) => uri) ?? [];
+/**
+ * JPEG turns what is transparent black, and on a phone the manipulator cannot paint a background.
+ * So a picture that may be transparent travels as WebP, and the server makes it a JPEG on white.
+ */
+const formatFor = ({ mimeType = '' }: PickedPhoto): SaveFormat =>
+  /png|webp|gif|avif/.test(mimeType) ? SaveFormat.WEBP : SaveFormat.JPEG;
 
 /** Gives no photos, and says why, when the camera or library cannot be used. */
-export async function choosePhotos(source: PhotoSource, most: number): Promise<string[]> {
+export async function choosePhotos(source: PhotoSource, most: number): Promise<PickedPhoto[]> {
   try {
     if (source === 'library') {
-      return urisOf(
-        await launchImageLibraryAsync({ allowsMultipleSelection: most > 1, selectionLimit: most }),
-      );
+      const options = { allowsMultipleSelection: most > 1, selectionLimit: most };
+      return (await launchImageLibraryAsync(options)).assets ?? [];
     }
-    if ((await requestCameraPermissionsAsync()).granted) return urisOf(await launchCameraAsync());
+    if ((await requestCameraPermissionsAsync()).granted)
+      return (await launchCameraAsync()).assets ?? [];
     showToast(i18n.t('photos.cameraDenied'));
   } catch {
     showToast(i18n.t('photos.unreadable'));
@@ -35,15 +42,15 @@ export async function choosePhotos(source: PhotoSource, most: number): Promise<s
   return [];
 }
 
-/** What was picked while Android had ended the app to free memory. */
-export async function photosPickedWhileClosed(): Promise<string[]> {
+/** What was picked while Android had closed the app's screen. If it ended the process, nothing. */
+export async function photosPickedWhileClosed(): Promise<PickedPhoto[]> {
   const result = await getPendingResultAsync();
-  return result && 'assets' in result ? urisOf(result) : [];
+  return result && 'assets' in result ? (result.assets ?? []) : [];
 }
 
-/** Gives the address of an upright JPEG within the limits. The size is read after turning upright. */
-export async function fitPhoto(files: PhotoFiles, sourceUri: string): Promise<string> {
-  const context = ImageManipulator.manipulate(sourceUri);
+/** Gives the address of an upright picture within the limits. The size is read after turning upright. */
+export async function fitPhoto(files: PhotoFiles, picked: PickedPhoto): Promise<string> {
+  const context = ImageManipulator.manipulate(picked.uri);
   const original = await context.renderAsync();
   const edge = Math.min(LIMITS.photoEdgePx, Math.max(original.width, original.height));
   const fitted = await context
@@ -51,7 +58,7 @@ export async function fitPhoto(files: PhotoFiles, sourceUri: string): Promise<st
     .renderAsync();
   try {
     for (const compress of QUALITIES) {
-      const { uri } = await fitted.saveAsync({ format: SaveFormat.JPEG, compress });
+      const { uri } = await fitted.saveAsync({ format: formatFor(picked), compress });
       if ((await files.read(uri)).size <= LIMITS.photoBytes) return uri;
     }
     throw new Error('The photo does not fit the size limit.');

@@ -1,40 +1,29 @@
 /** Requests being written. Each keystroke is saved, so nothing typed is ever lost. */
 import type { Category } from '@racord/domain/categories';
-import { category } from '@racord/domain/schemas/fields';
 import type { ClientRequest } from '@racord/domain/schemas/requests';
-import { WINDOW_PRESETS } from '@racord/domain/window';
-import { hashKey } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { PhotoFiles } from '../device/types';
-import { pinOf, savedPin } from '../places';
 import { createSavedStore } from '../saved-state';
+import { contentOf, type DraftContent, draftContent, saysTheSame, untouchedParts } from './content';
 
-const draftPhoto = z.object({
-  /** The name of its file on the phone, unless it has a `remoteUrl`. */
-  key: z.string(),
-  /** Set once it is uploaded. */
-  photoId: z.string().optional(),
-  remoteUrl: z.string().optional(),
-});
-export type DraftPhoto = z.output<typeof draftPhoto>;
-
-const draft = z.object({
-  /** The request that this draft changes, if it is an edit. */
+const draft = draftContent.extend({
+  /** What it was filled in with, before the person changed anything. */
+  original: draftContent.optional(),
+  /** The person has chosen the window's end, so it no longer follows the start. */
+  endIsSet: z.boolean().optional(),
+  /** The request that it changes, if it is an edit. */
   editing: z.string().optional(),
-  /** The `Idempotency-Key`, drawn at the first try. */
+  /** The request that it repeats. */
+  repostOf: z.string().optional(),
+  /** The `Idempotency-Key`. A draft that has one may have been posted. */
   postKey: z.string().optional(),
-  /** In an edit or a repost, the content that it began with. */
-  unedited: z.string().optional(),
-  category: category.optional(),
-  title: z.string(),
-  description: z.string(),
-  photos: z.array(draftPhoto),
-  pin: savedPin.optional(),
-  address: z.string(),
-  preset: z.enum(WINDOW_PRESETS).optional(),
-  window: z.object({ windowStart: z.string(), windowEnd: z.string() }).optional(),
-  phone: z.string(),
+  /** What was sent with that key, if every try sent the same. */
+  sent: draftContent.optional(),
+  /** The request that it turned out to be, before the person's last changes. */
+  postedAs: z.string().optional(),
 });
 export type Draft = z.output<typeof draft>;
 
@@ -46,54 +35,86 @@ const drafts = z.object({
 });
 
 export const NEW_DRAFT = 'new';
+/** Apart from the others, which may belong to an account whose sign-in has expired. */
+export const GUEST_DRAFT = 'guest';
 
-const EMPTY: Draft = { title: '', description: '', photos: [], address: '', phone: '' };
+const BLANK: Draft = draftContent.parse({});
+
+/** Version 1 kept `original` as JSON text, and a repost's source only in the draft's id. */
+function fromVersion1(saved: unknown): unknown {
+  const old = z.looseObject({ unedited: z.string().optional() });
+  const { data } = z.looseObject({ byId: z.record(z.string(), old) }).safeParse(saved);
+  const upgraded = Object.entries(data?.byId ?? {}).map(([id, { unedited, ...rest }]) => {
+    const original: unknown = unedited && JSON.parse(unedited);
+    return [id, { ...rest, original, repostOf: /^repost:(.+)/.exec(id)?.[1] }] as const;
+  });
+  return { ...data, byId: Object.fromEntries(upgraded) };
+}
 
 export const useDrafts = createSavedStore(
-  { name: 'drafts', personal: true, version: 1, schema: drafts },
+  { name: 'drafts', personal: true, version: 2, schema: drafts, migrate: fromVersion1 },
   { byId: {} },
 );
 
-export const getDraft = (id: string): Draft => useDrafts.getState().byId[id] ?? EMPTY;
+export const findDraft = (id: string): Draft | undefined => useDrafts.getState().byId[id];
 
-export const useDraft = (id: string): Draft => useDrafts(({ byId }) => byId[id] ?? EMPTY);
+export const getDraft = (id: string): Draft => findDraft(id) ?? BLANK;
 
+/** Redraws only when what `select` picks has changed, so a keystroke elsewhere costs nothing. */
+export function useDraft<Picked>(id: string, select: (draft: Draft) => Picked): Picked {
+  return useDrafts(useShallow(({ byId }) => select(byId[id] ?? BLANK)));
+}
+
+export function setDraft(id: string, next: Draft | undefined): void {
+  useDrafts.setState(({ byId }) => ({ byId: { ...byId, [id]: next } }));
+}
+
+/** A change that comes after the draft was posted or discarded does not bring it back. */
 export function changeDraft(id: string, changes: Partial<Draft>): void {
-  useDrafts.setState(({ byId }) => ({ byId: { ...byId, [id]: { ...getDraft(id), ...changes } } }));
+  const current = findDraft(id);
+  if (current) setDraft(id, { ...current, ...changes });
 }
 
 export async function discardDraft(files: PhotoFiles, id: string): Promise<void> {
   const { photos } = getDraft(id);
-  useDrafts.setState(({ byId }) => ({ byId: { ...byId, [id]: undefined } }));
+  setDraft(id, undefined);
   await Promise.allSettled(photos.map(({ key }) => files.remove(key)));
 }
 
-const contentOf = ({ unedited, ...content }: Draft): string => JSON.stringify(content);
-
 /** It holds something that the person chose or typed. */
 export const hasWork = (draft: Draft | undefined): draft is Draft & { category: Category } =>
-  draft?.category !== undefined &&
-  hashKey([JSON.parse(draft.unedited ?? '{}')]) !== hashKey([{ ...draft, unedited: undefined }]);
+  draft?.category !== undefined && !saysTheSame(draft, draft.original ?? BLANK);
 
-/** Fills a draft in from a request, unless one is already under way, and gives its id. */
+/** Fills a draft in, unless it is already under way. */
+export function beginDraft(id: string, given: Partial<DraftContent>, links?: Partial<Draft>): void {
+  if (hasWork(findDraft(id))) return;
+  const original = { ...BLANK, ...given };
+  setDraft(id, { ...original, ...links, original });
+}
+
+/** Begins a draft from a request, and gives its id. A repost needs a window of its own. */
 export function draftFrom(request: ClientRequest, purpose: 'edit' | 'repost'): string {
   const id = `${purpose}:${request.id}`;
-  const { category, title, description, address, windowStart, windowEnd } = request;
-  if (!hasWork(getDraft(id))) {
-    changeDraft(id, {
-      category,
-      title,
-      description,
-      address,
-      pin: pinOf(request),
-      photos: request.photos.map((photo) => ({
-        key: photo.id,
-        photoId: photo.id,
-        remoteUrl: photo.thumbnailUrl,
-      })),
-      ...(purpose === 'edit' && { editing: request.id, window: { windowStart, windowEnd } }),
-    });
-    changeDraft(id, { unedited: contentOf(getDraft(id)) });
-  }
+  const content = contentOf(request);
+  if (purpose === 'edit') beginDraft(id, content, { editing: request.id, endIsSet: true });
+  else
+    beginDraft(id, { ...content, preset: undefined, window: undefined }, { repostOf: request.id });
   return id;
+}
+
+/** Takes over what has changed in the request meanwhile, so that saving the draft does not undo it. */
+export function followRequest(id: string, request: ClientRequest): void {
+  const current = getDraft(id);
+  const latest = contentOf(request);
+  const taken = current.original && untouchedParts(current, current.original, latest);
+  changeDraft(id, { ...taken, original: latest });
+}
+
+/** The guest's draft becomes the account's. One that the account had begun is kept beside it. */
+export function adoptGuestDraft(): void {
+  const { [GUEST_DRAFT]: adopted, [NEW_DRAFT]: earlier } = useDrafts.getState().byId;
+  setDraft(GUEST_DRAFT, undefined);
+  if (!hasWork(adopted)) return;
+  if (hasWork(earlier)) setDraft(randomUUID(), earlier);
+  setDraft(NEW_DRAFT, adopted);
 }

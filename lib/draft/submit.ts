@@ -1,17 +1,23 @@
 /** Turns a draft into exactly one request, however often it is tried. */
-import {
-  type ClientRequest,
-  requestInput,
-  type RequestInput,
-} from '@racord/domain/schemas/requests';
+import type { ClientRequest } from '@racord/domain/schemas/requests';
 import { randomUUID } from 'expo-crypto';
 
-import { useResizing } from './photos';
-import { changeDraft, getDraft } from './state';
-import { uploadMissing, useUploads } from './uploads';
-import { CallFailure, codeOf, fieldsOf } from '../api/failure';
-import { editRequest, postRequest } from '../api/requests';
+import { CallFailure, codeOf, fieldsOf, isRefusal, isWorthRetrying } from '../api/failure';
+import {
+  cancelRequest,
+  editRequest,
+  fetchOwnRequest,
+  fetchPosted,
+  postRequest,
+} from '../api/posting';
+import { serverNow } from '../clock';
 import type { PhotoFiles } from '../device/types';
+import { contentOf, draftContent, inputOf, saysTheSame } from './content';
+import { useResizing } from './photos';
+import { finishDraft, markPosted, usePostKeys } from './settle';
+import { changeDraft, getDraft } from './state';
+import { windowOf } from './steps';
+import { uploadMissing, useUploads } from './uploads';
 
 export async function finishUploads(files: PhotoFiles, draftId: string): Promise<void> {
   await useResizing.getState().done;
@@ -20,39 +26,76 @@ export async function finishUploads(files: PhotoFiles, draftId: string): Promise
   if (failed) throw new CallFailure(codeOf(useUploads.getState()[failed.key]?.error));
 }
 
-async function inputWithAllPhotos(files: PhotoFiles, draftId: string): Promise<RequestInput> {
-  await finishUploads(files, draftId);
-  const draft = getDraft(draftId);
-  return requestInput.parse({
-    ...draft,
-    ...draft.pin,
-    ...draft.window,
-    photoIds: draft.photos.map(({ photoId }) => photoId),
+/** When a call gets no clear answer, `ask` gives the request if the call did its work after all. */
+function orAsk(
+  attempt: Promise<ClientRequest>,
+  ask: () => Promise<ClientRequest | undefined>,
+): Promise<ClientRequest> {
+  return attempt.catch(async (failure: unknown) => {
+    const request = isWorthRetrying(failure) ? await ask().catch(() => undefined) : undefined;
+    if (!request) throw failure;
+    return request;
   });
 }
 
-function saysTheSame(request: ClientRequest, input: RequestInput): boolean {
-  const stored = { ...request, photoIds: request.photos.map(({ id }) => id) };
-  return JSON.stringify(stored, Object.keys(input)) === JSON.stringify(input);
+const requestIf = (id: string, holds: (request: ClientRequest) => boolean) => async () => {
+  const request = await fetchOwnRequest(id);
+  return holds(request) ? request : undefined;
+};
+
+/** A job that is posted again while it is still someone's is taken from them first. */
+async function cancelIfAssigned(id: string): Promise<void> {
+  const { status, backedOut } = await fetchOwnRequest(id);
+  if (status !== 'assigned') return;
+  await orAsk(
+    cancelRequest(id, { reason: backedOut ? 'backed_out' : 'no_show' }),
+    requestIf(id, (request) => request.status === 'cancelled'),
+  );
 }
 
-async function save(draftId: string, input: RequestInput): Promise<ClientRequest> {
-  const { editing, postKey = randomUUID() } = getDraft(draftId);
-  if (editing) return editRequest(editing, input);
-  changeDraft(draftId, { postKey });
+async function post(files: PhotoFiles, draftId: string): Promise<void> {
+  const draft = getDraft(draftId);
+  const { repostOf, postKey = randomUUID() } = draft;
+  const content = draftContent.parse({ ...draft, window: windowOf(draft, serverNow()) });
+  const input = { ...inputOf(content), repostOf };
+  const isAsBefore = !draft.postKey || (draft.sent && saysTheSame(draft, draft.sent));
 
-  // After a lost reply, the key brings back the request of the earlier try.
-  const request = await postRequest(input, postKey);
-  const isDead = request.status === 'cancelled' || request.status === 'expired';
-  if (saysTheSame(request, input) && !isDead) return request;
-  if (request.actions.includes('edit')) return editRequest(request.id, input);
-  changeDraft(draftId, { postKey: undefined });
-  return save(draftId, input);
-}
-
-export async function submitDraft(files: PhotoFiles, draftId: string): Promise<ClientRequest> {
+  usePostKeys.setState({ [postKey]: 'sending' });
   try {
-    return await save(draftId, await inputWithAllPhotos(files, draftId));
+    if (repostOf) await cancelIfAssigned(repostOf);
+    changeDraft(draftId, {
+      postKey,
+      window: content.window,
+      sent: isAsBefore ? content : undefined,
+    });
+    // With a key that was used before, the reply is the request of the try that got through.
+    const request = await orAsk(postRequest(input, postKey), () => fetchPosted(postKey));
+    await markPosted(files, { draftId, request });
+  } catch (failure) {
+    // A first try that was refused leaves nothing in doubt.
+    if (isRefusal(failure)) changeDraft(draftId, { postKey: draft.postKey });
+    throw failure;
+  } finally {
+    usePostKeys.setState({ [postKey]: undefined });
+  }
+}
+
+async function send(files: PhotoFiles, draftId: string): Promise<void> {
+  await finishUploads(files, draftId);
+  const draft = getDraft(draftId);
+  const id = draft.editing ?? draft.postedAs;
+  if (!id) return post(files, draftId);
+  const edited = await orAsk(
+    editRequest(id, inputOf(draft)),
+    requestIf(id, (request) => saysTheSame(draft, contentOf(request))),
+  );
+  await finishDraft(files, { draftId, request: edited });
+}
+
+/** Saves the draft over the request that it belongs to, or else posts it. */
+export async function submitDraft(files: PhotoFiles, draftId: string): Promise<void> {
+  try {
+    await send(files, draftId);
   } catch (error) {
     if (fieldsOf(error).photoIds !== 'unknown_photo') throw error;
     // The draft has outlived its uploads, which the server sweeps after a week.
@@ -61,6 +104,6 @@ export async function submitDraft(files: PhotoFiles, draftId: string): Promise<C
         photo.remoteUrl ? photo : { key: photo.key },
       ),
     });
-    return save(draftId, await inputWithAllPhotos(files, draftId));
+    await send(files, draftId);
   }
 }

@@ -1,0 +1,95 @@
+/** Finds what cannot wait for an installer in a request's text, in Romanian or English. */
+
+/** The gravest first. */
+const DANGERS = ['gas', 'monoxide', 'smoke', 'sparks', 'leak'] as const;
+export type Danger = (typeof DANGERS)[number];
+
+/** Matches any of the phrases as whole words. In a phrase, " … " stands for up to six words. */
+const anyOf = (...phrases: string[]): RegExp =>
+  new RegExp(`\\b(?:${phrases.join('|').replaceAll(' … ', '(?: \\w+){0,6}? ')})\\b`, 'g');
+
+const GAS = '(gas|gaz|gaze|gazul|gazele|gazului|gazelor|gpl|lpg|metan|propane?|buteli[ae])';
+const SMELL = '(miro[sa]\\w*|pute|duhneste|smell\\w*|smelt|stink\\w*|reek\\w*|odou?r|whiff)';
+const ESCAPE = '(scurger\\w+|scapa\\w*|pierde\\w*|emana\\w*|s?curge|leak\\w*|escap\\w+)';
+const BROKEN = '(spart[ae]?|fisurat[ae]?|crapat[ae]?|rupt[ae]?|gaurit[ae]?|burst|broken|cracked)';
+const DETECTOR = '(detect(or|oare)\\w*|sen[sz]or\\w*|alarm\\w*)';
+const SOUNDING =
+  '(suna\\w*|piuie|tiuie|bipaie|declans\\w+|pornit|beep\\w*|ring\\w*|sound\\w*|triggered|(going|gone|goes|went) off)';
+const FITTING = '(mont\\w+|instal\\w+|inlocui\\w*|schimb\\w*|fit\\w*|replac\\w+|new)';
+const MONOXIDE = '((carbon )?monoxid\\w*|co)';
+
+const detectorOf = (what: string): string =>
+  `(${DETECTOR}( de| pentru)? ${what}|${what} ${DETECTOR})`;
+
+const sounding = (what: string): string =>
+  `${detectorOf(what)} … ${SOUNDING}|${SOUNDING} ${detectorOf(what)}`;
+
+/** These name a thing or a job, although they hold a word of danger. They are read past. */
+const HARMLESS = anyOf(
+  '(central|cazan|boiler|sob|plit|cuptor|instant|convector)\\w*( termic[ae]?)? (pe|cu|de) gaze?',
+  `(?<!(${SMELL}|leak\\w*)( of| like)? )gas (boiler|heater|heating|furnace|cooker|stove|hob|oven)s?`,
+  '(cos|horn|burlan|tub|racord|evacuar|extractor)\\w*( de| a)? fum\\w*',
+  `(?<!${SOUNDING} )${detectorOf('(fum|smoke)')}(?! … ${SOUNDING})`,
+  `${FITTING} … ${detectorOf(MONOXIDE)}(?! … ${SOUNDING})`,
+  'smoke (pipe|flue|extract|vent)\\w*|spark (ignit|plug|electrode)\\w*|aprindere (prin|cu) scanteie',
+  'curge( apa)?( foarte| doar)? (slab|greu|incet|rece|tulbure|maro|ruginie)',
+  'flood ?lights?|drip irrigation|roof … leak\\w*|leak\\w* … roof|curge … acoperis\\w*',
+);
+
+const SIGNS: Record<Danger, RegExp> = {
+  gas: anyOf(
+    `${SMELL} … ${GAS}`,
+    `${GAS}( \\w+){0,2}? (${SMELL}|${ESCAPE}|suiera|fasaie|hiss\\w*)`,
+    `${ESCAPE}( \\w+){0,3}? ${GAS}`,
+    `(simt\\w*|iese)( a)? ${GAS}`,
+    `(teava|conducta|furtun\\w*) de ${GAS} … ${BROKEN}|${BROKEN}( o)? (teava|conducta|furtun\\w*) de ${GAS}`,
+    `${BROKEN} gas (pipe|line|hose)|gas (pipe|line|hose) … ${BROKEN}`,
+    sounding(GAS),
+  ),
+  monoxide: anyOf(
+    '(carbon )?monoxid\\w*',
+    'co (poisoning|leak)|intoxica\\w+ cu co',
+    sounding(MONOXIDE),
+  ),
+  smoke: anyOf(
+    'fum|fumul|fumeg\\w+|smok(e|es|ed|ing|y)',
+    `${SMELL} … (ars|arsa|topit|burning|burnt|burned)|(burning|burnt)( \\w+)? ${SMELL}`,
+    '(luat|ia) foc|in flacari|(on|caught) fire|in flames',
+  ),
+  sparks: anyOf('sc[ai]nte(i|ie|ile|iaza|iat)|spark(s|ed|ing)?|arcing'),
+  leak: anyOf(
+    'curge|curg|picura|tasneste|inund\\w*|leak\\w*|flood\\w*|drip\\w*|gushing|burst',
+    `${ESCAPE}( de)? apa`,
+    `(teava|tevi|conducta|pipe)\\w* … ${BROKEN}|${BROKEN}( o| water)? (teava|conducta|pipes?)`,
+  ),
+};
+
+const NOT =
+  'nu|n|fara|nici|niciun|nicio|no|not|never|without|nor|(do|does|did|is|are|ca|wo)nt|cannot';
+/** Only these may stand between a "not" and the sign: in "nu merge, miroase a gaz" it does smell. */
+const LINKING =
+  'se|mai|am|a|are|au|e|este|sunt|exista|simt\\w*|vad|vede|vazut|iese|ies|scoate|face|da|sau|urme|de|' +
+  'fum|scantei|any|visible|signs?|of|see|seen|smell|or|smoke|sparks|gas|water';
+const DENIAL_BEFORE = new RegExp(`\\b(${NOT})( (${LINKING}))* $`);
+const DENIAL_WITHIN = new RegExp(`\\b(${NOT})\\b`);
+
+/** Without case or accents, so that text reads the same however it was typed. */
+const clausesOf = (text: string): string[] =>
+  text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .split(/[.,;!?\n]|\b(?:dar|insa|but)\b/)
+    .map((clause) => clause.replace(/\W+/g, ' ').replace(HARMLESS, '_'));
+
+const affirms = (clause: string, signs: RegExp): boolean =>
+  [...clause.matchAll(signs)].some(
+    ({ 0: sign, index }) =>
+      !DENIAL_WITHIN.test(sign) && !DENIAL_BEFORE.test(clause.slice(0, index)),
+  );
+
+/** The gravest danger that the text speaks of, if any. */
+export function dangerIn(text: string): Danger | undefined {
+  const clauses = clausesOf(text);
+  return DANGERS.find((danger) => clauses.some((clause) => affirms(clause, SIGNS[danger])));
+}

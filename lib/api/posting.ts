@@ -1,0 +1,61 @@
+/** The calls that turn a draft into a request. */
+import { roundPin } from '@racord/domain/geo';
+import type { Page } from '@racord/domain/schemas/envelopes';
+import type {
+  CancelInput,
+  ClientRequest,
+  PostInput,
+  Reach,
+  ReachQuery,
+  RequestInput,
+} from '@racord/domain/schemas/requests';
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { call } from './client';
+import { useApiQuery } from './queries';
+import { cacheRequest } from './requests';
+
+export function useReach({ lat, lng, ...query }: ReachQuery): UseQueryResult<Reach> {
+  return useApiQuery('requests', '/requests/reach', {
+    query: { ...roundPin({ lat, lng }), ...query },
+    staleTime: 0,
+    // A window that counts from now changes each minute, which should not blank the count.
+    placeholderData: (previous) => previous,
+  });
+}
+
+/** Two, since the latest may be the one that is being edited. */
+export function useLatestRequests(): ClientRequest[] | undefined {
+  const options = { query: { limit: 2 } };
+  return useApiQuery<Page<ClientRequest>>('requests', '/requests/mine', options).data?.items;
+}
+
+/** The request that a draft changes or repeats, if it has one. */
+export function useSourceRequest(id: string | undefined): ClientRequest | undefined {
+  const enabled = id !== undefined;
+  return useApiQuery<ClientRequest>('requests', `/requests/${id ?? ''}`, { enabled }).data;
+}
+
+export const fetchOwnRequest = (id: string): Promise<ClientRequest> =>
+  call<ClientRequest>('GET', `/requests/${id}`).then(cacheRequest);
+
+/** The request that was posted with this key, if one was. */
+export async function fetchPosted(
+  idempotencyKey: string,
+  signal?: AbortSignal,
+): Promise<ClientRequest | undefined> {
+  const query = { idempotencyKey };
+  const { items } = await call<Page<ClientRequest>>('GET', '/requests/mine', { query, signal });
+  return items[0] && cacheRequest(items[0]);
+}
+
+export function postRequest(body: PostInput, key: string): Promise<ClientRequest> {
+  const headers = { 'Idempotency-Key': key };
+  return call<ClientRequest>('POST', '/requests', { body, headers }).then(cacheRequest);
+}
+
+export const editRequest = (id: string, body: RequestInput): Promise<ClientRequest> =>
+  call<ClientRequest>('PUT', `/requests/${id}`, { body }).then(cacheRequest);
+
+export const cancelRequest = (id: string, body: CancelInput): Promise<ClientRequest> =>
+  call<ClientRequest>('POST', `/requests/${id}/cancel`, { body }).then(cacheRequest);

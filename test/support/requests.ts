@@ -1,0 +1,1 @@
+export const requestsOf = async (user) => (await user.get('/requests/mine')).items;
