@@ -1,19 +1,21 @@
 /** `test/releases/1.0.0` holds what that release stored in a working day, and what it then answered. */
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash, randomInt, randomUUID } from 'node:crypto';
 import { cp } from 'node:fs/promises';
 
 import { runner } from 'node-pg-migrate';
 import { afterAll, expect, test } from 'vitest';
 
+import { hashSecret } from '../../server/src/auth/hashing';
 import { readConfig } from '../../server/src/config';
 import { migrate } from '../../server/src/migrate';
 import { Database } from '../../server/src/platform/database';
 import { smtpMailer } from '../../server/src/platform/mail';
-import { followUpRequests } from '../../server/src/requests/timed-actions';
 import { createServer } from '../../server/src/server';
+import { createTasks } from '../../server/src/tasks';
 import replies from '../releases/1.0.0/replies.json';
 import tables from '../releases/1.0.0/tables.json';
 import { caller, requestBody } from '../support/api';
+import { hoursFromNow } from '../support/places';
 import { startSurroundings } from '../support/surroundings';
 
 const THAT_DAY = new Date('2026-09-14T09:00:00Z');
@@ -29,6 +31,13 @@ const tokens = new Map(tables.profiles.map(({ id }) => [id, randomUUID()]));
 const tokenHash = (userId) => createHash('sha256').update(tokens.get(userId)).digest('hex');
 for (const session of tables.sessions) session.token_hash = tokenHash(session.user_id);
 for (const device of tables.device_tokens) device.session_hash = tokenHash(device.user_id);
+
+const mailedCode = String(randomInt(100_000, 1_000_000));
+for (const row of tables.email_codes)
+  Object.assign(row, {
+    code_hash: await hashSecret(mailedCode, row.user_id),
+    expires_at: hoursFromNow(0.2),
+  });
 
 await runner({
   databaseUrl,
@@ -68,8 +77,12 @@ const after = await storedRows();
 
 const app = await createServer({ config, mailer: smtpMailer(config), clock: () => THAT_DAY });
 const url = await app.listen({ host: '127.0.0.1', port: 0 });
+const db = new Database(databaseUrl, { connections: 1, timeoutMs: 30_000 });
+const runJob = (name, time) =>
+  createTasks({ config, db, clock: () => new Date(time) }, app.log)[name]({});
 afterAll(async () => {
   await app.close();
+  await db.end();
   await around.stop();
 });
 
@@ -98,8 +111,14 @@ test('its photos and idempotency keys still work', async () => {
   expect([photo.status, photo.headers.get('content-type')]).toEqual([200, 'image/jpeg']);
 });
 
-test('the code and the alert that were waiting are mailed', async () => {
-  expect(await around.nextCode('client@example.com')).toMatch(/^\d{6}$/);
+test('a code that it had mailed still confirms the address', async () => {
+  const newcomer = signedIn('unpublished@example.com');
+  await newcomer.post('/auth/email/confirm', { code: mailedCode });
+  expect((await newcomer.get('/me')).emailConfirmed).toBe(true);
+});
+
+test('an alert that was waiting is mailed', async () => {
+  await runJob('queue_alert_mail', '2026-09-14T09:01:00Z');
   await around.letMailGoOut();
   expect(around.alertMails({ email: 'worker@example.com' })).toMatchObject([
     { subject: expect.stringContaining('Fără oferte') },
@@ -107,9 +126,7 @@ test('the code and the alert that were waiting are mailed', async () => {
 });
 
 test('its requests get no timed alerts', async () => {
-  const db = new Database(databaseUrl, { connections: 1, timeoutMs: 30_000 });
-  await followUpRequests({ config, db, now: new Date('2026-09-15T09:00:00Z') });
-  await db.end();
+  await runJob('follow_up_requests', '2026-09-15T09:00:00Z');
   expect(await around.query('SELECT FROM notifications')).toHaveLength(tables.notifications.length);
 });
 

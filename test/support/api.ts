@@ -42,6 +42,7 @@ export function caller(url, token?) {
     const isJson = body !== undefined && !(body instanceof FormData);
     const reply = await fetch(url + path, {
       method,
+      redirect: 'manual',
       body: isJson ? JSON.stringify(body) : body,
       headers: {
         ...(isJson && { 'content-type': 'application/json' }),

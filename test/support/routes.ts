@@ -7,12 +7,17 @@ const page = { limit: 5, cursor: undefined };
 const near = { lat: CLUJ.lat, lng: CLUJ.lng };
 const credentials = () => ({ email: `${randomUUID()}@example.com`, password: randomUUID() });
 
-/** Every HTTP route: who may call it, what a stranger with the right role gets, and a valid input. */
+/**
+ * Every route but the console's: who may call it, and a well-formed input. Those who may, succeed.
+ * The exceptions are `stranger`, for a thing that is someone else's, and `gives`, where the input
+ * holds a made-up secret or no file, or the answer is a redirect.
+ */
 export const routeTable = ({ application }) => ({
   'GET /health': { access: 'public' },
   'GET /openapi.json': { access: 'public' },
   'GET /operator': { access: 'public' },
   'GET /': { access: 'public', input: { lang: 'en' } },
+  'GET /store/{platform}': { access: 'public', gives: 302 },
   'GET /terms': { access: 'public', input: { lang: 'en' } },
   'GET /support': { access: 'public', input: { location: 'Ion, Cluj' } },
   'POST /support': {
@@ -21,16 +26,16 @@ export const routeTable = ({ application }) => ({
   },
   'GET /delete-account': { access: 'public' },
   'POST /delete-account': { access: 'public', input: { email: credentials().email } },
-  'GET /reset/{token}': { access: 'public' },
-  'POST /reset/{token}': { access: 'public', input: { password: randomUUID() } },
-  'POST /auth/email/release': { access: 'public', input: { token: randomUUID() } },
+  'GET /reset/{token}': { access: 'public', gives: 400 },
+  'POST /reset/{token}': { access: 'public', gives: 400, input: { password: randomUUID() } },
+  'POST /auth/email/release': { access: 'public', gives: 400, input: { token: randomUUID() } },
   'GET /privacy': { access: 'public', input: { lang: 'en' } },
   'GET /open/{kind}/{id}': { access: 'public', input: { lang: 'en' } },
-  'GET /unsubscribe/{token}': { access: 'public' },
-  'POST /unsubscribe/{token}': { access: 'public' },
-  'GET /keep/{token}': { access: 'public' },
-  'POST /keep/{token}': { access: 'public' },
-  'GET /photos/{folder}/{file}': { access: 'public' },
+  'GET /unsubscribe/{token}': { access: 'public', gives: 404 },
+  'POST /unsubscribe/{token}': { access: 'public', gives: 404 },
+  'GET /keep/{token}': { access: 'public', gives: 404 },
+  'POST /keep/{token}': { access: 'public', gives: 404 },
+  'GET /photos/{folder}/{file}': { access: 'public', gives: 404 },
   'POST /auth/signup': {
     access: 'public',
     input: {
@@ -41,9 +46,13 @@ export const routeTable = ({ application }) => ({
       language: 'en',
     },
   },
-  'POST /auth/login': { access: 'public', input: credentials() },
+  'POST /auth/login': { access: 'public', gives: 401, input: credentials() },
   'POST /auth/password/forgot': { access: 'public', input: { email: credentials().email } },
-  'POST /auth/password/reset': { access: 'public', input: { ...credentials(), code: '123456' } },
+  'POST /auth/password/reset': {
+    access: 'public',
+    gives: 400,
+    input: { ...credentials(), code: '123456' },
+  },
   'GET /installers': {
     access: 'public',
     input: {
@@ -59,13 +68,14 @@ export const routeTable = ({ application }) => ({
   'GET /installers/{id}': { access: 'public', input: near },
   'GET /installers/{id}/reviews': { access: 'public', input: page },
 
-  'POST /auth/email/confirm': { access: 'anyone', input: { code: '123456' } },
+  'POST /auth/email/confirm': { access: 'anyone', gives: 400, input: { code: '123456' } },
   'POST /auth/email/resend': { access: 'anyone' },
-  'PUT /me/email': { access: 'anyone', input: credentials() },
+  'PUT /me/email': { access: 'anyone', gives: 401, input: credentials() },
   'GET /auth/email/code': { access: 'anyone' },
   'PUT /auth/email/code': { access: 'anyone' },
   'PUT /me/password': {
     access: 'anyone',
+    gives: 401,
     input: { password: randomUUID(), newPassword: randomUUID() },
   },
   'GET /me/export': { access: 'anyone' },
@@ -81,7 +91,7 @@ export const routeTable = ({ application }) => ({
     },
   },
   'POST /devices': { access: 'anyone', input: { token: randomUUID(), platform: 'ios' } },
-  'POST /photos': { access: 'anyone', input: { file: '' } },
+  'POST /photos': { access: 'anyone', gives: 400, input: { file: '' } },
   'GET /requests/{id}': { access: 'anyone', stranger: 404 },
   'GET /notifications': { access: 'anyone', input: { ...page, unseen: true } },
   'POST /notifications/read': { access: 'anyone', input: { ids: [] } },
@@ -175,5 +185,8 @@ export function fillPath(template, { installer, request, application }) {
     { installers: installer.id, favourites: installer.id, applications: application.id }[
       collection
     ] ?? request.id;
-  return template.replace('{kind}', 'requests').replace(/\{\w+\}/g, id);
+  return template
+    .replace('{kind}', 'requests')
+    .replace('{platform}', 'ios')
+    .replace(/\{\w+\}/g, id);
 }
