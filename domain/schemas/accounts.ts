@@ -25,7 +25,7 @@ export type Role = z.output<typeof role>;
 
 export const language = z.enum(LANGUAGES);
 
-const email = readWith(readEmail).meta({ format: 'idn-email' });
+export const email = readWith(readEmail).meta({ format: 'idn-email' });
 
 const termsVersion = z.int().min(1).max(TERMS_VERSION);
 
