@@ -5,6 +5,7 @@ import { Portal } from 'react-native-paper';
 
 import { AlertBanner } from '@/components/alerts/alert-banner';
 import { AlertListener } from '@/components/alerts/alert-listener';
+import { DraftWatcher } from '@/components/draft/draft-watcher';
 import { UnderOverlays } from '@/components/ui/overlay';
 import { useTheme } from '@/hooks/use-theme';
 import { firstScreens } from '@/lib/auth/first-screens';
@@ -100,16 +101,16 @@ export function Navigator(): ReactNode {
                 <Stack.Screen name="PasswordChange" component={PasswordChangeScreen} />
               </>
             )}
-            {role === 'client' && (
+            {role !== 'installer' && (
               <>
                 <Stack.Screen name="DraftCategory" component={DraftCategoryScreen} />
                 <Stack.Screen name="DraftDescription" component={DraftDescriptionScreen} />
                 <Stack.Screen name="DraftPlace" component={DraftPlaceScreen} />
                 <Stack.Screen name="DraftWindow" component={DraftWindowScreen} />
                 <Stack.Screen name="DraftSummary" component={DraftSummaryScreen} />
-                <Stack.Screen name="AccountEdit" component={AccountEditScreen} />
               </>
             )}
+            {role === 'client' && <Stack.Screen name="AccountEdit" component={AccountEditScreen} />}
             {role === 'installer' && (
               <>
                 <Stack.Screen name="SetupIdentity" component={SetupIdentityScreen} />
@@ -125,6 +126,7 @@ export function Navigator(): ReactNode {
       </Portal.Host>
       <AlertBanner />
       {ready && <AlertListener />}
+      {ready && role === 'client' && <DraftWatcher />}
     </NavigationContainer>
   );
 }

@@ -39,7 +39,7 @@ type PlainScreen =
   | 'About';
 
 export type Routes = Record<PlainScreen, undefined> &
-  Record<DraftStep, { draftId: string; fromSummary?: boolean }> & {
+  Record<DraftStep, { draftId: string; fromSummary?: boolean; sendAtOnce?: boolean }> & {
     SignUpDetails: { role: Role };
     AccountEdit: Pick<Profile, 'displayName' | 'phone' | 'photoUrl'>;
     Schedule: { slots: Slot[] };

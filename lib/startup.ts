@@ -8,7 +8,6 @@ import { expireSession, restoreSession } from './auth/lifecycle';
 import { tick } from './clock';
 import { watchAppState } from './device/connectivity';
 import type { DeviceServices } from './device/types';
-import { recoverPickedPhotos } from './draft/photos';
 import { startTranslations } from './i18n';
 import { loadSavedState } from './saved-state';
 import { useSession } from './session';
@@ -31,5 +30,4 @@ export async function startApp(device: DeviceServices): Promise<void> {
   // Timers stand still while the app is suspended.
   focusManager.subscribe(tick);
   await startTranslations();
-  void recoverPickedPhotos(device.photoFiles);
 }
