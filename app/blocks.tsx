@@ -30,7 +30,7 @@ function BlockItem({ block, now }: { block: Block; now: Date }): ReactNode {
         <Column fill>
           <Text variant="strong">{block.label || t('block.unnamed')}</Text>
           <Text variant="meta" color="secondary">
-            {t(`block.source.${block.subject}`)} · {format.day(block.createdAt, now)}
+            {t(`block.source.${block.subject}`, '')} · {format.day(block.createdAt, now)}
           </Text>
         </Column>
       </Row>

@@ -19,7 +19,7 @@ import { postForm, sendConsolePage, type View, viewOf } from './view';
 const params = z.object({ action: z.enum(Object.keys(ACTIONS) as ActionName[]), id });
 const querystring = z.object({ report: id.optional() });
 const body = z.object({
-  ground: ground.default('other'),
+  ground: ground.optional(),
   // A browser sends each line break as two characters, but counted it as one.
   reason: z
     .string()
@@ -74,8 +74,8 @@ function sendForm(view: View, form: Form): FastifyReply {
     matter.group && groupChoice(view, matter.group, form),
     reader === 'author' &&
       selectField(
-        { name: 'ground', label: words.ground, value: form.ground },
-        MODERATION[view.language].grounds,
+        { name: 'ground', label: words.ground, value: form.ground, attributes: html`required` },
+        { '': '–', ...MODERATION[view.language].grounds },
       ),
     textAreaField({
       name: 'reason',
@@ -85,7 +85,7 @@ function sendForm(view: View, form: Form): FastifyReply {
       error: lacksReason ? words.reasonError(LIMITS.reportDetails) : undefined,
       attributes: html`required maxlength="${LIMITS.reportDetails}"`,
     }),
-    html`<div class="row">
+    html`<div class="row actions">
       <button class="button ${(reader === 'author' || action === 'erase') && 'danger'}">
         ${name}
       </button>
@@ -115,7 +115,7 @@ export const decideRoutes: Routes = async (app) => {
       ...request.params,
       ...request.query,
       matter,
-      ground: report?.reason ?? 'fraud',
+      ground: report?.reason,
       reason: '',
       person: matter.group?.map((person) => person.id) ?? [],
     });
@@ -142,7 +142,7 @@ export const decideRoutes: Routes = async (app) => {
       const ruling = {
         operator: request.operator,
         reason,
-        ground: reader === 'author' ? form.ground : undefined,
+        ground: reader === 'author' ? (form.ground ?? 'other') : undefined,
         reportId: form.report,
       };
       const download = await run(view.scope, ruling, form.id, form.person);

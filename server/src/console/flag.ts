@@ -49,7 +49,7 @@ export const flagRoutes: Routes = async (app) => {
     };
     return sendConsolePage(view, 'queue', words.flag.title, [
       flagSummary(view, flag, html`<p class="muted">${words.flag.advice[flag.kind]}</p>`),
-      html`<div class="row">
+      html`<div class="row actions">
           ${isOfReviews && actionLink(view, 'remove-reviews', id)}
           ${actionLink(view, 'suspend-group', id)} ${actionLink(view, 'dismiss-flag', id)}
         </div>

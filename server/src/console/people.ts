@@ -33,9 +33,8 @@ export function personCard(view: View, person: Person): Html {
       ${person.suspensionId && badge(words.suspended, 'danger')}
       ${!person.emailConfirmed && badge(words.unconfirmed)}
     </p>
-    <p class="quote">
-      ${[person.email, person.phone && formatPhone(person.phone)].filter(Boolean).join('\n')}
-    </p>
+    <p>${person.email}</p>
+    <p>${person.phone && formatPhone(person.phone)}</p>
     <p class="muted">${words.since}: ${when(view, person.createdAt)}</p>
   </div>`;
 }

@@ -79,7 +79,7 @@ export const personRoutes: Routes = async (app) => {
           ${personCard(view, person)} ${suspension && suspensionCard(view, suspension)}
           ${profile && writingCard(view, profile)}
         </div>
-        <div class="row">
+        <div class="row actions">
           ${!suspension && actionLink(view, 'suspend', id)} ${actionLink(view, 'export', id)}
           ${actionLink(view, 'erase', id)}
         </div>`,

@@ -37,7 +37,7 @@ export function reportCard(view: View, report: StoredReport): Html {
   const { id, content, location, details } = report;
   return html`<div class="card">
     ${badges(view, report)}
-    <p class="quote">
+    <p>
       <strong>${kindOf(view, report)}: <bdi>${content?.title ?? location}</bdi></strong>
     </p>
     ${content?.text && html`<p class="quote excerpt muted" dir="auto">${content.text}</p>`}
@@ -98,7 +98,7 @@ async function choices(view: View, report: StoredReport, current?: Writing): Pro
   return (
     links.some(Boolean) &&
     html`<h2>${view.words.report.decide}</h2>
-      <div class="row">${links}</div>`
+      <div class="row actions">${links}</div>`
   );
 }
 
@@ -112,7 +112,7 @@ export const reportRoutes: Routes = async (app) => {
     return sendConsolePage(
       view,
       'queue',
-      kindOf(view, report),
+      report.subject ? `${view.words.report.title}: ${kindOf(view, report)}` : kindOf(view, report),
       html`<div class="narrow">
         ${complaint(view, report)} ${evidence(view, report, current)}
         ${decision && [html`<h2>${view.words.report.decision}</h2>`, decisionCard(view, { ...decision, reportId: null })]}

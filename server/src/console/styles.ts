@@ -50,6 +50,12 @@ export const CONSOLE_STYLES = html`<style>
 
   .card p {
     margin-bottom: 8px;
+    overflow-wrap: anywhere;
+  }
+  @media (width < 480px) {
+    .actions > * {
+      flex: auto;
+    }
   }
   .excerpt {
     display: -webkit-box;
@@ -84,7 +90,7 @@ export const CONSOLE_STYLES = html`<style>
     display: flex;
     align-items: center;
     gap: 12px;
-    min-height: 52px;
+    padding: 8px 0;
     overflow-wrap: anywhere;
   }
   .choice input {

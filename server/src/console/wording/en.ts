@@ -36,6 +36,7 @@ export const en: typeof ro = {
     openFlag: 'See the accounts',
   },
   report: {
+    title: 'Report',
     from: 'Sent by',
     anonymous: 'Anonymous',
     location: 'Where',
@@ -76,7 +77,7 @@ export const en: typeof ro = {
       requests: 'Requests',
       applications: 'Offers',
       reviews: 'Reviews',
-      reports: 'Reports about them',
+      reports: 'Reports',
       decisions: 'Decisions',
     },
     history: 'The person’s history',

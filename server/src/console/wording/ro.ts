@@ -36,6 +36,7 @@ export const ro = {
     openFlag: 'Vezi conturile',
   },
   report: {
+    title: 'Sesizare',
     from: 'Trimisă de',
     anonymous: 'Anonim',
     location: 'Unde',
@@ -76,7 +77,7 @@ export const ro = {
       requests: 'Cereri',
       applications: 'Oferte',
       reviews: 'Recenzii',
-      reports: 'Sesizări primite',
+      reports: 'Sesizări',
       decisions: 'Decizii',
     },
     history: 'Istoricul persoanei',
