@@ -1,5 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { SignInPrompt } from '@/components/account/sign-in-prompt';
 import { PagedList } from '@/components/data/paged-list';
@@ -19,6 +19,9 @@ function SavedInstallers({ onSearch }: { onSearch: () => void }): ReactNode {
   const { t } = useWords();
   const origin = useOrigin();
   const query = useFavourites();
+  const { refetch } = query;
+  // Search has fetched them already, but that may have been a while ago.
+  useEffect(() => void refetch({ cancelRefetch: false }), [refetch]);
   const { cards } = useSavedFavourites();
   const isKnown = cards.length > 0 || query.data?.length === 0;
   return (

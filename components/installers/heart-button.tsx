@@ -20,7 +20,7 @@ export function HeartButton({
   const go = useGo();
   const role = useAccount()?.role;
   const lastKnown = useSavedFavourites(({ cards }) => cards.some((card) => card.id === id));
-  const stored = useFavourite(id).data?.saved ?? lastKnown;
+  const stored = useFavourite(id).data?.saved ?? (role === 'client' && lastKnown);
   const mutation = useSetFavourite(id);
   const save = useSubmit(mutation, (wanted: boolean) => wanted);
   const saved = mutation.isPending ? mutation.variables : stored;

@@ -51,22 +51,16 @@ export function InstallerSummary({ installer }: { installer: InstallerCard }): R
 
 interface Props {
   installer: InstallerCard;
-  /** For a screen that has a Call button of its own. */
-  withoutCall?: boolean;
   onOpen?: () => void;
 }
 
 /** An installer's card in a list. Call lies beside its link, where a screen reader can reach it. */
-export const InstallerItem = memo(function InstallerItem({
-  installer,
-  withoutCall,
-  onOpen,
-}: Props): ReactNode {
+export const InstallerItem = memo(function InstallerItem({ installer, onOpen }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useWords();
   const go = useGo();
   const { id, displayName: name, phone } = installer;
-  const canCall = useIsListed(installer) && !withoutCall;
+  const isListed = useIsListed(installer);
   return (
     <View>
       <Card
@@ -78,7 +72,7 @@ export const InstallerItem = memo(function InstallerItem({
       >
         <InstallerSummary installer={installer} />
       </Card>
-      {canCall && phone && (
+      {isListed && phone && (
         <Tappable
           aria-label={t('installer.call', { name })}
           onPress={() => dial(phone)}

@@ -34,16 +34,18 @@ function Figure({ value = '–', label }: { value: string | undefined; label: st
 
 export function ProfileHead({ installer }: Props): ReactNode {
   const { t, format } = useWords();
-  const { ratingAvg, distanceKm } = installer;
+  const { displayName, companyName, kind, ratingAvg, distanceKm } = installer;
+  const trader =
+    companyName && companyName !== displayName ? companyName : t(`installer.kind.${kind}`);
   return (
     <>
       <Column gap="sm" style={styles.centred}>
         <Avatar person={installer} size={80} />
         <Text role="heading" variant="pageTitle" centred>
-          {installer.displayName}
+          {displayName}
         </Text>
         <Text color="secondary" centred>
-          {installer.companyName ?? t(`installer.kind.${installer.kind}`)} · {cityLabel(installer)}
+          {trader} · {cityLabel(installer)}
         </Text>
         <Row wrap style={styles.badges}>
           <AvailabilityBadges installer={installer} />

@@ -1,7 +1,7 @@
 import { type Bounds, haversineKm, type Point } from '@racord/domain/geo';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { MoreButton } from '@/components/data/paged-list';
 import { Column } from '@/components/ui/layout';
@@ -90,9 +90,9 @@ export function ResultsMap<Item extends { id: string }>({
 
   return (
     <>
-      <Column gap="xs" style={styles.header}>
+      <ScrollView style={styles.header} contentContainerStyle={styles.controls} bounces={false}>
         {header}
-      </Column>
+      </ScrollView>
       <Column fill>
         {Map && (
           <Map
@@ -127,7 +127,9 @@ export function ResultsMap<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  // With large text the controls scroll, and leave the map its share.
+  header: { flexGrow: 0, maxHeight: '40%' },
+  controls: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md },
   switch: { flexGrow: 1 },
   more: { position: 'absolute', top: space.md, right: space.lg },
 });

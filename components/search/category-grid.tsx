@@ -31,7 +31,11 @@ function Cell({ label, selected, onPress, children }: CellProps): ReactNode {
       style={[styles.cell, selected && styles.selected]}
     >
       {children}
-      <Text variant="badge" color={selected ? 'brandStrong' : 'secondary'}>
+      <Text
+        variant="badge"
+        maxFontSizeMultiplier={1.5}
+        color={selected ? 'brandStrong' : 'secondary'}
+      >
         {label}
       </Text>
     </Tappable>

@@ -27,13 +27,20 @@ export function InstallersMap({ search, results, header }: Props): ReactNode {
   function describe(group: [InstallerCard, ...InstallerCard[]]): MarkerFace {
     const { 0: first, length: count } = group;
     const visiting = group.filter((installer) => visitors.includes(installer)).length;
-    const who = count > 1 ? t('search.atOnePoint', { count }) : first.displayName;
-    const tally = [count - visiting, visiting].filter(Boolean).join('+');
-    return {
-      text: count > 1 ? tally : monogram(first.displayName),
-      label: visiting > 0 ? `${who} · ${t('search.fromElsewhere', { count: visiting })}` : who,
-      hollow: visiting === count,
-    };
+    const hollow = visiting === count;
+    const [text, who, from] =
+      count > 1
+        ? [
+            [count - visiting, visiting].filter(Boolean).join('+'),
+            t('search.atOnePoint', { count }),
+            t('search.fromElsewhere', { count: visiting }),
+          ]
+        : [
+            monogram(first.displayName),
+            first.displayName,
+            t('search.basedIn', { city: first.city }),
+          ];
+    return { text, hollow, label: visiting > 0 ? `${who} · ${from}` : who };
   }
 
   return (
