@@ -5,7 +5,7 @@ import { alertLateMatch } from '../matching/alert-late-match';
 import { lockMatching } from '../matching/lock';
 import { spend } from '../platform/allowances';
 import { inTransaction, type Scope } from '../platform/services';
-import { changeProfile } from '../profiles/queries';
+import { changeProfile, lockProfile } from '../profiles/queries';
 import { earliestReminder } from './record-use';
 
 export function publishProfile(outer: Scope, id: string, input: InstallerInput): Promise<void> {
@@ -16,6 +16,7 @@ export function publishProfile(outer: Scope, id: string, input: InstallerInput):
 
   return inTransaction(outer, async (scope) => {
     await lockMatching(scope, 'installers');
+    await lockProfile(scope, id);
     await changeProfile(scope, id, { displayName, phone, photoId });
     const moved = await scope.db.first(sql`
       SELECT FROM installers WHERE id = ${id} AND (lat, lng, radius_km) <> (${lat}, ${lng}, ${radiusKm})`);
