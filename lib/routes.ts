@@ -31,7 +31,6 @@ type PlainScreen =
   | 'Blocks'
   | 'EmailChange'
   | 'EmailConfirm'
-  | 'InactivePeriod'
   | 'PasswordChange'
   | 'Help'
   | 'Terms'
