@@ -17,7 +17,7 @@ export const COMMON_QUESTIONS: InEachLanguage<Section[]> = {
     },
     {
       heading: 'Instalatorul nu a venit. Ce fac?',
-      body: 'Deschide cererea și anuleaz-o, cu motivul că nu a venit. O poți publica din nou pe loc, fără ca el să mai fie anunțat.',
+      body: 'Deschide cererea și anuleaz-o, cu motivul că nu a venit. Cu „Caută pe altcineva” o publici din nou, fără ca el să mai fie anunțat.',
     },
     {
       heading: 'Sunt verificați instalatorii?',
@@ -29,7 +29,7 @@ export const COMMON_QUESTIONS: InEachLanguage<Section[]> = {
     },
     {
       heading: 'Cum raportez sau blochez pe cineva?',
-      body: 'În aplicație, deschide meniul cererii, ofertei, profilului sau recenziei. Persoana nu află cine a raportat-o sau a blocat-o.',
+      body: 'În aplicație, apasă stegulețul de lângă cerere, ofertă, profil sau recenzie. Persoana nu află cine a raportat-o sau a blocat-o.',
     },
   ],
   en: [
@@ -47,7 +47,7 @@ export const COMMON_QUESTIONS: InEachLanguage<Section[]> = {
     },
     {
       heading: 'The installer did not come. What now?',
-      body: 'Open the request and cancel it, giving that as the reason. You can post it again at once, and that installer is not alerted.',
+      body: 'Open the request and cancel it, giving that as the reason. “Find someone else” posts it again, and that installer is not alerted.',
     },
     {
       heading: 'Are installers checked?',
@@ -59,7 +59,7 @@ export const COMMON_QUESTIONS: InEachLanguage<Section[]> = {
     },
     {
       heading: 'How do I report or block someone?',
-      body: 'In the app, open the menu of the request, offer, profile or review. They are not told who reported or blocked them.',
+      body: 'In the app, press the flag beside the request, offer, profile or review. They are not told who reported or blocked them.',
     },
   ],
 };

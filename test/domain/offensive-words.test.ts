@@ -2,7 +2,7 @@ import { hasOffensiveWord } from '@racord/domain/offensive-words';
 import { allCounties, allPlaces } from '@racord/domain/places/register';
 import { profileChanges } from '@racord/domain/schemas/accounts';
 import { acceptInput, applicationInput } from '@racord/domain/schemas/applications';
-import { installerFields } from '@racord/domain/schemas/installers';
+import { companyNameOf, installerFields } from '@racord/domain/schemas/installers';
 import { requestFields } from '@racord/domain/schemas/requests';
 import { reviewInput } from '@racord/domain/schemas/reviews';
 import { expect, test } from 'vitest';
@@ -43,7 +43,8 @@ test.each([
 
 test.each([
   [['displayName'], profileChanges],
-  [['displayName', 'companyName', 'description'], installerFields],
+  [['displayName', 'description'], installerFields],
+  [['companyName'], { shape: { companyName: companyNameOf('company') } }],
   [['title', 'description', 'address', 'locality', 'contactName'], requestFields],
   [['message'], applicationInput],
   [['address'], acceptInput],

@@ -12,8 +12,7 @@ export function guardRoutes(app: FastifyInstance, services: Services): void {
   // A getter, so that a handler's `now` is when its body had arrived, however slowly.
   app.decorateRequest('scope', {
     getter(this: FastifyRequest) {
-      // Node gives no address for a caller who has hung up.
-      return { ...scopeOf(services), network: normalizeIP(this.ip || '') };
+      return { ...scopeOf(services), network: normalizeIP(this.ip) };
     },
   });
   app.decorateRequest('caller');

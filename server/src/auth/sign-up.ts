@@ -2,7 +2,7 @@ import type { Credentials, Session, SignUpInput } from '@racord/domain/schemas/a
 import sql from 'sql-template-tag';
 
 import type { CallScope } from '../platform/routes';
-import { inTransaction, type Scope } from '../platform/services';
+import { inTransaction } from '../platform/services';
 import { readProfile } from '../profiles/queries';
 import { recordUse } from '../publishing/record-use';
 import { withCredentials } from './check-password';

@@ -5,6 +5,7 @@ export const STYLES = html`<style>
   :root {
     color-scheme: light dark;
     --brand: #6c3bff;
+    --on-brand: #ffffff;
     --link: #4621c0;
     --tint: #f3eeff;
     --canvas: #f9f9fb;
@@ -24,22 +25,24 @@ export const STYLES = html`<style>
   }
   @media (prefers-color-scheme: dark) {
     :root {
-      --link: #c4adff;
-      --tint: #2a2148;
-      --canvas: #0f0f17;
-      --surface: #1a1a26;
-      --sunken: #242433;
-      --border: #34344a;
-      --ink: #f2f2f7;
-      --secondary: #b0b0c4;
-      --good: #12301f;
-      --on-good: #7ee2a8;
-      --info: #16264a;
-      --on-info: #9dc0ff;
-      --warning: #352810;
-      --on-warning: #fbc56a;
-      --danger: #3b1719;
-      --on-danger: #ff9d9d;
+      --brand: #ab91ff;
+      --on-brand: #190a4a;
+      --link: #d6c9ff;
+      --tint: #261e47;
+      --canvas: #101018;
+      --surface: #1b1b27;
+      --sunken: #292939;
+      --border: #36364a;
+      --ink: #f2f2f8;
+      --secondary: #b1b1c5;
+      --good: #122e22;
+      --on-good: #7fe0ab;
+      --info: #15264a;
+      --on-info: #9dc1ff;
+      --warning: #33270d;
+      --on-warning: #fbcb62;
+      --danger: #3b181d;
+      --on-danger: #ffa6a6;
     }
   }
   * {
@@ -79,6 +82,7 @@ export const STYLES = html`<style>
     font-size: 26px;
     line-height: 1.25;
     letter-spacing: -0.4px;
+    text-wrap: balance;
   }
   h2 {
     margin: 28px 0 8px;
@@ -162,7 +166,7 @@ export const STYLES = html`<style>
   .brand svg {
     padding: 5px;
     border-radius: 8px;
-    background: var(--brand);
+    background: #6c3bff;
   }
 
   .card,
@@ -256,7 +260,7 @@ export const STYLES = html`<style>
     border: 0;
     border-radius: 12px;
     background: var(--brand);
-    color: #ffffff;
+    color: var(--on-brand);
     font: inherit;
     font-size: 17px;
     font-weight: 500;
