@@ -6,7 +6,7 @@ import {
   periodsProblem,
   withoutPeriod,
 } from '@racord/domain/inactive-periods';
-import { skipToken } from '@tanstack/react-query';
+import { hashKey, skipToken } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
 
@@ -54,6 +54,7 @@ export default function InactivePeriodScreen({ route }: ScreenProps<'InactivePer
   const kept = valid && mergePeriods([...others, valid]).find((one) => endOf(one) >= endOf(valid));
   const affected =
     commitments.data?.filter(({ request }) => valid && fallsIn(request, valid, now)) ?? [];
+  const isSaved = save.isSuccess && hashKey([save.variables]) === hashKey([period]);
 
   const submit = useSubmit(save, () => {
     setTried(true);
@@ -70,7 +71,7 @@ export default function InactivePeriodScreen({ route }: ScreenProps<'InactivePer
         onPress: submit,
       }}
     >
-      <LeaveGuard when={hasInput} done={save.isSuccess} onLeave={forget} />
+      <LeaveGuard when={hasInput} done={isSaved} onLeave={forget} />
       <PeriodFields
         {...values}
         problem={problem}

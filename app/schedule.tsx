@@ -1,5 +1,5 @@
 import { WEEK } from '@racord/domain/schedule';
-import { skipToken } from '@tanstack/react-query';
+import { hashKey, skipToken } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
 
@@ -29,6 +29,9 @@ export default function ScheduleScreen({ route }: ScreenProps<'Schedule'>): Reac
   const save = useSaveSchedule(forget);
   const [tried, setTried] = useState(false);
   const { slots, problems } = readWeek(week);
+  // What was typed while the call was under way keeps the screen open.
+  const isSaved =
+    save.isSuccess && problems.size === 0 && hashKey(save.variables) === hashKey(slots);
   const firstWorkingDay = WEEK.find((day) => week[day].length > 0);
 
   const submit = useSubmit(save, () => {
@@ -42,7 +45,7 @@ export default function ScheduleScreen({ route }: ScreenProps<'Schedule'>): Reac
       hint={t('schedule.typingHint')}
       submit={{ label: t('common.save'), busy: save.isPending, onPress: submit }}
     >
-      <LeaveGuard when={hasInput} done={save.isSuccess} onLeave={forget} />
+      <LeaveGuard when={hasInput} done={isSaved} onLeave={forget} />
       {WEEK.map((day) => (
         <DayEditor
           key={day}

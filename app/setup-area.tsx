@@ -9,7 +9,7 @@ import { Field } from '@/components/ui/field';
 import { useSendSetup } from '@/hooks/use-send-setup';
 import { useWords } from '@/hooks/use-words';
 import { useSaveProfile } from '@/lib/api/publishing';
-import { changeSetup, clearSetup, useSetup } from '@/lib/installer-setup';
+import { changeSetup, clearSetup, hasEdits, useSetup } from '@/lib/installer-setup';
 import type { ScreenProps } from '@/lib/routes';
 import { useAccount } from '@/lib/session';
 
@@ -23,6 +23,7 @@ export default function SetupAreaScreen({ navigation }: ScreenProps<'SetupArea'>
   const [tried, setTried] = useState(false);
 
   const saveEdit = useSendSetup(save, () => {
+    if (hasEdits(useSetup.getState())) return;
     navigation.reset({ routes: [{ name: 'Tabs' }] });
     clearSetup();
   });

@@ -28,12 +28,12 @@ function useSetupEnding(isNew: boolean): void {
   const isOver = useIsFocused() && isNew && profile?.isPublished;
 
   const leave = useEffectEvent(() => {
-    if (!useSetup.getState().sent) showToast(t('setup.publishedElsewhere'));
+    const { sent } = useSetup.getState();
+    const asksForCode = sent && !profile?.emailConfirmed;
+    if (!sent) showToast(t('setup.publishedElsewhere'));
     void markPublished(device);
     navigation.reset({
-      routes: profile?.emailConfirmed
-        ? [{ name: 'Tabs' }]
-        : [{ name: 'Tabs' }, { name: 'EmailConfirm' }],
+      routes: asksForCode ? [{ name: 'Tabs' }, { name: 'EmailConfirm' }] : [{ name: 'Tabs' }],
     });
     permission.offerOnce();
     clearSetup();
