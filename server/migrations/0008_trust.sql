@@ -203,5 +203,12 @@ CREATE TABLE console_tokens (
   expires_at timestamptz NOT NULL
 );
 
--- For the console's overview of the last few weeks.
-CREATE INDEX requests_by_day ON requests (created_at);
+-- For the console's overview of the last few weeks. What the operator removed was never demand.
+CREATE INDEX requests_by_day ON requests (created_at) WHERE cancel_reason IS DISTINCT FROM 'removed';
+
+-- For finding a person in the console: a name's words, without Romanian accents.
+CREATE FUNCTION name_words(name text) RETURNS tsvector IMMUTABLE PARALLEL SAFE
+RETURN to_tsvector('simple', translate(name, 'ăâîșşțţĂÂÎȘŞȚŢ-.', 'aaissttaaisstt  '));
+CREATE INDEX profiles_name ON profiles USING gin (name_words(display_name));
+CREATE INDEX installers_company ON installers USING gin (name_words(company_name))
+  WHERE company_name IS NOT NULL;

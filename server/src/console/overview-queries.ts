@@ -1,5 +1,5 @@
 import type { Category } from '@racord/domain/categories';
-import { inBucharest, toInstant, ZONE } from '@racord/domain/time';
+import { inBucharest, toInstant } from '@racord/domain/time';
 import sql from 'sql-template-tag';
 
 import { IS_VISIBLE, isPublished } from '../installers/conditions';
@@ -20,6 +20,14 @@ export interface Tally {
   count: number;
 }
 
+interface Daily {
+  day: number;
+  count: number;
+}
+
+export const total = (rows: { count: number }[]): number =>
+  rows.reduce((sum, { count }) => sum + count, 0);
+
 export interface Overview {
   days: Day[];
   installers: Tally[];
@@ -31,26 +39,32 @@ export async function readOverview({ db, now }: Scope): Promise<Overview> {
   const starts = Array.from({ length: OVERVIEW_DAYS }, (_, place) =>
     toInstant(today.minus({ days: OVERVIEW_DAYS - 1 - place })),
   );
-  // What the operator removed was never demand.
-  const recent = sql`(
-    SELECT r.*, (SELECT true FROM applications WHERE request_id = r.id LIMIT 1) AS answered
-    FROM requests r WHERE created_at >= ${starts[0]} AND cancel_reason IS DISTINCT FROM 'removed') recent`;
-  const [busyDays, unanswered, installers] = await Promise.all([
-    db.rows<Day>(
-      sql`SELECT date_trunc('day', created_at, ${ZONE}) AS start, count(*) AS requests, count(answered) AS answered
-        FROM ${recent} GROUP BY 1`,
-      { replan: true },
-    ),
-    db.rows<Tally>(
-      sql`SELECT county_code AS "countyCode", category, count(*) FROM ${recent} WHERE answered IS NULL GROUP BY 1, 2`,
+  const isRecent = sql`created_at >= ${starts[0]} AND cancel_reason IS DISTINCT FROM 'removed'`;
+  const day = sql`width_bucket(created_at, ${starts}::timestamptz[]) - 1 AS day`;
+  const [posted, unanswered, installers] = await Promise.all([
+    db.rows<Daily>(sql`SELECT ${day}, count(*) FROM requests WHERE ${isRecent} GROUP BY 1`, {
+      replan: true,
+    }),
+    // An assigned request had an application, so only the others are looked up.
+    db.rows<Daily & Tally>(
+      sql`
+      SELECT ${day}, county_code AS "countyCode", category, count(*) FROM requests r
+      WHERE ${isRecent} AND assigned_installer_id IS NULL
+        AND NOT EXISTS (SELECT FROM applications WHERE request_id = r.id)
+      GROUP BY 1, 2, 3`,
       { replan: true },
     ),
     db.rows<Tally>(sql`
-      SELECT county_code AS "countyCode", category, count(*)
-      FROM installers i, unnest(categories) category WHERE ${IS_VISIBLE} AND ${isPublished(now)} GROUP BY 1, 2`),
+      SELECT county_code AS "countyCode", category, sum(count) AS count
+      FROM (
+        SELECT county_code, categories, count(*) FROM installers i
+        WHERE ${IS_VISIBLE} AND ${isPublished(now)} GROUP BY 1, 2
+      ) trades, unnest(categories) category
+      GROUP BY 1, 2`),
   ]);
-  const days = starts.map(
-    (start) => busyDays.find((day) => day.start === start) ?? { start, requests: 0, answered: 0 },
-  );
+  const days = starts.map((start, place) => {
+    const onDay = (rows: Daily[]): number => total(rows.filter((row) => row.day === place));
+    return { start, requests: onDay(posted), answered: onDay(posted) - onDay(unanswered) };
+  });
   return { days, installers, unanswered };
 }

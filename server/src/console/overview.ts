@@ -12,6 +12,7 @@ import {
   OVERVIEW_DAYS,
   readOverview,
   type Tally,
+  total,
 } from './overview-queries';
 import { badge } from './parts';
 import { sendConsolePage, type View, viewOf } from './view';
@@ -109,12 +110,12 @@ function chart(view: View, days: Day[]): Html {
 function recruiting(view: View, { installers, unanswered }: Overview): Html {
   const words = view.words.overview;
   const counties = allCounties().map(({ code, name }) => {
-    const byCategory = (tallies: Tally[]): number[] =>
-      CATEGORIES.map(
-        (category) =>
-          tallies.find((tally) => tally.countyCode === code && tally.category === category)
-            ?.count ?? 0,
+    const byCategory = (tallies: Tally[]): number[] => {
+      const local = tallies.filter(({ countyCode }) => countyCode === code);
+      return CATEGORIES.map((category) =>
+        total(local.filter((tally) => tally.category === category)),
       );
+    };
     return { name, published: byCategory(installers), missed: byCategory(unanswered) };
   });
   const rows = counties

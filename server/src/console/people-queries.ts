@@ -2,7 +2,7 @@ import { readAnyPhone } from '@racord/domain/phone';
 import { email as emailField, type Role } from '@racord/domain/schemas/accounts';
 import type { Suspension } from '@racord/domain/schemas/trust';
 import type { Language } from '@racord/domain/wording/languages';
-import sql, { join, type Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 
 import { flaggedPeople, GROUP_AT_ONCE } from '../moderation/flags';
 import { type Named, named } from '../moderation/reports';
@@ -48,49 +48,30 @@ export function listFlagged({ db }: Scope, flagId: string): Promise<Person[]> {
   );
 }
 
-const WITH_ACCENTS: Record<string, string> = {
-  a: '[aăâĂÂ]',
-  i: '[iîÎ]',
-  s: '[sșşȘŞ]',
-  t: '[tțţȚŢ]',
-};
-
-/** Every typed word is in `column`, in any order, with or without Romanian accents. */
-function hasWords(column: Sql, typed: string): Sql {
-  const words = typed
-    .normalize('NFD')
-    .replace(/[\u0302\u0306\u0326\u0327]/g, '')
-    .normalize()
-    .toLowerCase()
-    .match(/[\p{L}\d]+/gu);
-  const patterns = words?.map((word) =>
-    word.replace(/[aist]/g, (letter) => WITH_ACCENTS[letter] ?? letter),
-  );
-  return patterns
-    ? join(
-        patterns.map((pattern) => sql`${column} ~* ${pattern}`),
-        ' AND ',
-      )
-    : sql`false`;
-}
+/** Each typed word begins a word of `column`, in any order. */
+const hasWords = (column: Sql, typed: string): Sql => sql`name_words(${column}) @@ (
+  SELECT string_agg(quote_literal(lexeme) || ':*', ' & ')::tsquery FROM unnest(name_words(${typed.normalize()})))`;
 
 export const emailIn = (typed: string): string | undefined => emailField.safeParse(typed).data;
 
-async function conditionFor(scope: Scope, typed: string): Promise<Sql> {
+async function selectIds(scope: Scope, typed: string): Promise<Sql> {
   const email = emailIn(typed);
-  if (email) return sql`mailbox_of(email) = mailbox_of(${email})`;
+  if (email) return sql`SELECT id FROM profiles WHERE mailbox_of(email) = mailbox_of(${email})`;
   const id = idWithin(typed);
-  if (id) return sql`id = ${(await findWriting(scope, id))?.authorId ?? id}`;
+  if (id) return sql`SELECT ${(await findWriting(scope, id))?.authorId ?? id}::uuid`;
   const phone = readAnyPhone(typed);
-  if ('value' in phone) return sql`phone = ${phone.value}`;
-  return sql`${hasWords(sql`display_name`, typed)}
-    OR id IN (SELECT id FROM installers WHERE ${hasWords(sql`company_name`, typed)})`;
+  if ('value' in phone) return sql`SELECT id FROM profiles WHERE phone = ${phone.value}`;
+  return sql`
+    SELECT id FROM profiles WHERE ${hasWords(sql`display_name`, typed)}
+    UNION ALL SELECT id FROM installers WHERE company_name IS NOT NULL AND ${hasWords(sql`company_name`, typed)}`;
 }
 
-/** Newest account first. */
+/** `MATERIALIZED` hides the limit from the planner, which would scan the table in the hope of early matches. */
 export async function findPeople(scope: Scope, typed: string, limit: number): Promise<Person[]> {
-  const condition = await conditionFor(scope, typed);
-  return scope.db.rows(selectPeople(sql`${condition} ORDER BY created_at DESC LIMIT ${limit}`), {
-    replan: true,
-  });
+  // A company can match by both of its names.
+  const ids = sql`WITH found AS MATERIALIZED (${await selectIds(scope, typed)}) TABLE found LIMIT ${limit * 2}`;
+  return scope.db.rows(
+    selectPeople(sql`id = ANY (ARRAY(${ids})) ORDER BY display_name LIMIT ${limit}`),
+    { replan: true },
+  );
 }
