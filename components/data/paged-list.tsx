@@ -72,6 +72,7 @@ export function PagedList<Item extends { id: string }>({
           onRefresh={pull}
           tintColor={colors.brand}
           colors={[colors.brand]}
+          progressBackgroundColor={colors.surface}
         />
       }
       onEndReached={() => {

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect } from 'react';
@@ -16,6 +17,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   const choice = useThemeChoice();
   const phones = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = themes[choice === 'system' ? phones : choice];
+  const barIcons = theme.dark ? 'light' : 'dark';
 
   useEffect(() => {
     setColorScheme(choice === 'system' ? 'unspecified' : choice);
@@ -25,7 +27,8 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
 
   return (
     <ThemeContext value={theme}>
-      <StatusBar style={theme.dark ? 'light' : 'dark'} />
+      <StatusBar style={barIcons} />
+      <NavigationBar style={barIcons} />
       <PaperProvider theme={paperTheme(theme)}>{children}</PaperProvider>
     </ThemeContext>
   );
