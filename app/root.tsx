@@ -4,6 +4,8 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { CrashGuard } from '@/components/recovery/crash-guard';
+import { UnlessOutdated } from '@/components/recovery/unless-outdated';
 import { ThemeProvider } from '@/components/ui/theme-provider';
 import { DeviceContext } from '@/context/DeviceContext';
 import { queryClient } from '@/lib/api/cache';
@@ -12,6 +14,7 @@ import { useSession } from '@/lib/session';
 import { startApp } from '@/lib/startup';
 
 import { Navigator } from './navigator';
+import { UnlessSuspended } from './suspended';
 
 void preventAutoHideAsync();
 
@@ -36,7 +39,13 @@ export function Root({ device }: { device: DeviceServices }): ReactNode {
         <DeviceContext value={device}>
           <QueryClientProvider client={queryClient}>
             <ThemeProvider>
-              <Navigator key={person} />
+              <CrashGuard key={person}>
+                <UnlessOutdated>
+                  <UnlessSuspended>
+                    <Navigator />
+                  </UnlessSuspended>
+                </UnlessOutdated>
+              </CrashGuard>
             </ThemeProvider>
           </QueryClientProvider>
         </DeviceContext>

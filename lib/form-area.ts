@@ -2,7 +2,8 @@
 import { AccessibilityInfo, type HostInstance, type TextInput } from 'react-native';
 import { createStore } from 'zustand';
 
-import { space } from './theme';
+/** Room for an input's label above it, and its error below. */
+const MARGIN = 28;
 
 interface Box {
   left: number;
@@ -39,6 +40,7 @@ export class FormArea {
   private toReveal: Measurable[] = [];
   private lastFocused: TextInput | undefined;
   private scroller: Scroller | undefined;
+  private height = 0;
 
   setScroller(scroller: Scroller | undefined): void {
     this.scroller = scroller;
@@ -68,7 +70,9 @@ export class FormArea {
 
   focusAfter(input: TextInput): void {
     const inputs = this.inputs.getState();
-    inputs[inputs.indexOf(input) + 1]?.focus();
+    const next = inputs[inputs.indexOf(input) + 1];
+    next?.focus();
+    void this.reveal(next);
   }
 
   addProblem(field: Measurable, message: string): () => void {
@@ -91,9 +95,12 @@ export class FormArea {
     });
   }
 
-  /** For when the room has shrunk around the field that the person was typing in. */
-  revealLastFocused(): void {
-    void this.reveal(this.lastFocused);
+  /** When the keyboard or a toast takes room, the field last typed in stays in view. */
+  noteHeight(height: number): void {
+    const hasShrunk = height < this.height;
+    this.height = height;
+    if (hasShrunk && (this.lastFocused?.isFocused() || this.problems.size === 0))
+      void this.reveal(this.lastFocused);
   }
 
   /** Scrolls as little as it can. Of a field too tall to fit it shows the end, where its error is. */
@@ -105,8 +112,8 @@ export class FormArea {
       measure(scroller.content),
       measure(view),
     ]);
-    const hiddenAbove = Math.max(viewport.top - (field.top - space.lg), 0);
-    const distance = Math.max(-hiddenAbove, field.bottom + space.lg - viewport.bottom);
+    const hiddenAbove = Math.max(viewport.top - (field.top - MARGIN), 0);
+    const distance = Math.max(-hiddenAbove, field.bottom + MARGIN - viewport.bottom);
     if (distance !== 0) scroller.scrollTo(Math.max(viewport.top - content.top + distance, 0));
   }
 }

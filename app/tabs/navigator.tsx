@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
 import { TabBar } from '@/components/navigation/tab-bar';
+import { guardScreen } from '@/components/recovery/crash-guard';
 import type { TabRoutes } from '@/lib/routes';
 import { useAccount } from '@/lib/session';
 
@@ -20,6 +21,7 @@ export function TabNavigator(): ReactNode {
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
+      screenLayout={guardScreen}
       screenOptions={{ headerShown: false }}
     >
       {isInstaller ? (

@@ -1,6 +1,6 @@
 /** What covers a screen for a moment. Android's Back closes it. */
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useEffectEvent, useId, useState } from 'react';
+import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
 import {
   Animated,
   BackHandler,
@@ -15,7 +15,7 @@ import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FormAreaProvider } from '@/context/FormAreaContext';
-import { OverlayContext, useOpenOverlays } from '@/context/OverlayContext';
+import { OverlayContext, useIsScreenInFront, useOpenOverlays } from '@/context/OverlayContext';
 import { makeStyles } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
 import { radii, sizes, space } from '@/lib/theme';
@@ -49,11 +49,13 @@ interface OverlayProps {
 
 /** It waits out of sight while an alert has taken the person to another screen. */
 function Overlay(props: OverlayProps): ReactNode {
-  return useIsFocused() && <Cover {...props} />;
+  return useIsScreenInFront() && <Cover {...props} />;
 }
 
 function Cover({ title, onClose, children }: OverlayProps): ReactNode {
   const id = useId();
+  // A portal draws its content elsewhere in the tree, out of reach of the screen's own boundary.
+  const { showBoundary } = useErrorBoundary();
   const [opacity] = useState(() => new Animated.Value(0));
   const close = useEffectEvent(() => onClose?.());
 
@@ -85,7 +87,9 @@ function Cover({ title, onClose, children }: OverlayProps): ReactNode {
         onAccessibilityEscape={onClose}
         style={[StyleSheet.absoluteFill, { opacity }]}
       >
-        <OverlayContext value={id}>{children}</OverlayContext>
+        <ErrorBoundary fallback={null} onError={showBoundary}>
+          <OverlayContext value={id}>{children}</OverlayContext>
+        </ErrorBoundary>
       </Animated.View>
     </Portal>
   );
@@ -112,7 +116,11 @@ export function Sheet({ title, onClose, footer, children }: OverlayProps): React
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Overlay title={title} onClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        style={styles.backdrop}
+      >
         <Pressable
           accessible={false}
           tabIndex={-1}

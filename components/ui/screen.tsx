@@ -39,7 +39,7 @@ export function Screen({ header, footer, children }: Props): ReactNode {
   const bottom = useBottomInset();
   return (
     // Android draws edge to edge and no longer resizes the window, so it needs the padding too.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.screen}>
       <FormAreaProvider>
         {header}
         {!online && <OfflineBanner />}

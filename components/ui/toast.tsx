@@ -1,7 +1,6 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
-import { type ReactNode, use, useEffect } from 'react';
+import { type ReactNode, use } from 'react';
 
-import { useFormArea } from '@/context/FormAreaContext';
 import { useIsOnTop } from '@/context/OverlayContext';
 import { makeStyles } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
@@ -22,13 +21,8 @@ export function ToastSlot(): ReactNode {
 function ToastBar({ id, message, action }: Toast): ReactNode {
   const styles = useStyles();
   const { t } = useWords();
-  const area = useFormArea();
   const isOnTop = useIsOnTop();
   const isInTab = use(TabBarLayoutContext) !== undefined;
-
-  useEffect(() => {
-    if (isOnTop) area.revealLastFocused();
-  }, [area, isOnTop]);
 
   if (!isOnTop) return null;
   return (

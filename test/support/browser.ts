@@ -70,15 +70,16 @@ export const test = base.extend({
         user && { id, role, isPublished, token: user.token },
       );
       const page = await context.newPage();
+      const phone = new Phone(page);
       page.on('pageerror', (error) => errors.push(error.stack));
       page.on(
         'console',
         (message) =>
           message.type() === 'error' &&
           !NETWORK_LOG.test(message.text()) &&
+          !phone.expectedError?.test(message.text()) &&
           errors.push(message.text()),
       );
-      const phone = new Phone(page);
       await before?.(page, phone);
       await page.goto(server.url + path);
       phones.push(phone);

@@ -17,6 +17,8 @@ const isCallTo = (route, request) =>
 /** The app in one browser page, driven by what a person sees. Text is matched whole. */
 export class Phone {
   taps = 0;
+  /** What the page may log as an error without failing the test. */
+  expectedError;
   #requests = [];
 
   constructor(page) {

@@ -37,18 +37,17 @@ export const basics: Translated<typeof romanian> = {
   crash: {
     title: 'This screen could not be shown',
     hint: 'The fault is ours. Your drafts and everything you have sent are safe.',
-    back: 'Go back',
-    restart: 'Start again',
-    again:
-      'It happened again. Clearing what Racord keeps on this phone usually helps. Your account and your requests stay as they are.',
-    clear: 'Clear and start again',
-    clearCost: 'You will be signed out, and unsent drafts will be lost.',
+    again: 'It happened again. Try later, or reset the app on this phone.',
+    reset: {
+      title: 'Reset the app?',
+      text: 'You will be signed out, and unsent drafts will be lost. Your account and what you have sent stay as they are.',
+      yes: 'Reset the app',
+    },
   },
   update: {
     title: 'Update Racord',
     hint: 'This version is too old to go on. Your account and your drafts will be here after the update.',
     open: 'Open the store',
-    findIt: 'Look for Racord in the App Store or Google Play.',
   },
   tabs: {
     search: 'Search',

@@ -34,18 +34,17 @@ export const basics = {
   crash: {
     title: 'Nu am putut afișa acest ecran',
     hint: 'Greșeala e la noi. Ciornele și tot ce ai trimis sunt în siguranță.',
-    back: 'Mergi înapoi',
-    restart: 'Ia-o de la început',
-    again:
-      'S-a întâmplat din nou. De obicei ajută să ștergi ce păstrează Racord pe acest telefon. Contul și cererile tale rămân neatinse.',
-    clear: 'Șterge și repornește',
-    clearCost: 'Vei ieși din cont, iar ciornele netrimise se vor pierde.',
+    again: 'S-a întâmplat din nou. Încearcă mai târziu sau resetează aplicația pe acest telefon.',
+    reset: {
+      title: 'Resetezi aplicația?',
+      text: 'Vei ieși din cont, iar ciornele netrimise se vor pierde. Contul și tot ce ai trimis rămân neatinse.',
+      yes: 'Resetează aplicația',
+    },
   },
   update: {
     title: 'Actualizează Racord',
     hint: 'Această versiune e prea veche. Îți vei regăsi contul și ciornele după actualizare.',
     open: 'Deschide magazinul',
-    findIt: 'Caută Racord în App Store sau Google Play.',
   },
   tabs: {
     search: 'Caută',
