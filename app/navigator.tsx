@@ -6,6 +6,7 @@ import { Portal } from 'react-native-paper';
 import { AlertBanner } from '@/components/alerts/alert-banner';
 import { AlertListener } from '@/components/alerts/alert-listener';
 import { DraftWatcher } from '@/components/draft/draft-watcher';
+import { guardScreen } from '@/components/recovery/crash-guard';
 import { UnderOverlays } from '@/components/ui/overlay';
 import { useTheme } from '@/hooks/use-theme';
 import { firstScreens } from '@/lib/auth/first-screens';
@@ -65,7 +66,7 @@ export function Navigator(): ReactNode {
     >
       <Portal.Host>
         <UnderOverlays>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Navigator screenLayout={guardScreen} screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Installer" component={InstallerProfileScreen} />
             <Stack.Screen name="TopRated" component={TopRatedScreen} />
