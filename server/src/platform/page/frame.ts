@@ -4,6 +4,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import type { Config } from '../../config';
 import { html, type Html } from '../html';
+import { FORM_STYLES } from './form-styles';
 import { STYLES } from './styles';
 import { FRAME_WORDING } from './wording';
 
@@ -68,7 +69,7 @@ export function sendPage(reply: FastifyReply, page: Page): FastifyReply {
         <title>${title} · Racord</title>
         <link rel="icon" href="data:," />
         <link rel="stylesheet" href="${fontPath}" />
-        ${STYLES} ${head}
+        ${STYLES} ${FORM_STYLES} ${head}
       </head>
       <body class="${wide && 'wide'}">
         <header>
