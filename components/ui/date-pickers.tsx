@@ -1,27 +1,22 @@
 /**
- * The pickers work in the phone's zone. These take and give Bucharest time. They are native modals,
- * which would stay on top of a screen that an alert opens, so they show only while theirs does.
+ * The library's calendar and clock, in Bucharest time instead of the phone's. Its own modals are not
+ * used: they stay on top of a screen that an alert opens, and are wider than a small phone.
  */
 import { ZONE } from '@racord/domain/time';
-import { useIsFocused } from '@react-navigation/native';
 import { DateTime } from 'luxon';
 import { type ReactNode, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
-import {
-  DatePickerModal,
-  enGB,
-  registerTranslation,
-  ro,
-  TimePickerModal,
-} from 'react-native-paper-dates';
+import { Calendar, enGB, registerTranslation, ro, TimePicker } from 'react-native-paper-dates';
 
+import { makeStyles } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
+import { space } from '@/lib/theme';
+
+import { Button } from './button';
+import { Column } from './layout';
+import { FullOverlay } from './overlay';
 
 registerTranslation('ro', ro);
 registerTranslation('en', enGB);
-
-/** The library's clock face cannot be narrower. */
-const CLOCK_WIDTH = 328;
 
 const sameDateOnPhone = ({ year, month, day }: DateTime): Date => new Date(year, month - 1, day);
 
@@ -38,61 +33,93 @@ interface PickerProps {
   onClose: () => void;
 }
 
-/** Changes the day of `value` and keeps its hour. */
-export function DayPicker({
+function PickerFrame({
   label,
   value,
-  earliest,
   onPick,
   onClose,
-}: PickerProps & { earliest: DateTime }): ReactNode {
-  const { language } = useWords();
-  const isFocused = useIsFocused();
-  // Fixed while it is open: a new `date` would undo the day just tapped.
-  const [range] = useState(() => ({
-    date: sameDateOnPhone(value),
-    validRange: { startDate: sameDateOnPhone(earliest) },
-  }));
+  children,
+}: PickerProps & { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const { t } = useWords();
+  function save(): void {
+    onClose();
+    onPick(value);
+  }
   return (
-    <DatePickerModal
-      {...range}
-      visible={isFocused}
-      mode="single"
-      locale={language}
-      label={label}
-      startWeekOnMonday
-      allowEditing={false}
-      startYear={earliest.year}
-      endYear={earliest.year + 2}
-      onDismiss={onClose}
-      onConfirm={({ date }) => {
-        onClose();
-        if (date) onPick(sameDateInBucharest(date).set({ hour: value.hour, minute: value.minute }));
-      }}
-    />
+    <FullOverlay
+      title={label}
+      onClose={onClose}
+      footer={<Button label={t('common.save')} onPress={save} />}
+    >
+      <Column fill gap="sm" style={styles.ground}>
+        {children}
+      </Column>
+    </FullOverlay>
   );
 }
 
-export function HourPicker({ label, value, onPick, onClose }: PickerProps): ReactNode {
-  const { t, language } = useWords();
-  const isFocused = useIsFocused();
-  const { width } = useWindowDimensions();
+/** Changes the day of `value` and keeps its hour. */
+export function DayPicker({
+  value,
+  earliest,
+  ...frame
+}: PickerProps & { earliest: DateTime }): ReactNode {
+  const { language } = useWords();
+  const [date, setDate] = useState(() => sameDateOnPhone(value));
+  const [validRange] = useState(() => ({ startDate: sameDateOnPhone(earliest) }));
+  const { hour, minute } = value;
   return (
-    <TimePickerModal
-      visible={isFocused}
-      use24HourClock
-      defaultInputType={width < CLOCK_WIDTH ? 'keyboard' : 'picker'}
-      locale={language}
-      label={label}
-      cancelLabel={t('common.dismiss')}
-      confirmLabel={t('common.save')}
-      hours={value.hour}
-      minutes={value.minute}
-      onDismiss={onClose}
-      onConfirm={({ hours, minutes }) => {
-        onClose();
-        onPick(value.set({ hour: hours % 24, minute: minutes }));
-      }}
-    />
+    <PickerFrame {...frame} value={sameDateInBucharest(date).set({ hour, minute })}>
+      <Column fill testID="calendar">
+        <Calendar
+          mode="single"
+          locale={language}
+          date={date}
+          validRange={validRange}
+          startWeekOnMonday
+          startYear={earliest.year}
+          endYear={earliest.year + 2}
+          onChange={(picked) => setDate(picked.date ?? date)}
+        />
+      </Column>
+    </PickerFrame>
   );
 }
+
+export function HourPicker({ value, ...frame }: PickerProps): ReactNode {
+  const { t, language } = useWords();
+  const [time, setTime] = useState({ hours: value.hour, minutes: value.minute });
+  const [focused, setFocused] = useState<'hours' | 'minutes'>('hours');
+  // A screen reader cannot turn the clock's hand.
+  const [typing, setTyping] = useState(false);
+  return (
+    <PickerFrame {...frame} value={value.set({ hour: time.hours % 24, minute: time.minutes })}>
+      <TimePicker
+        {...time}
+        use24HourClock
+        locale={language}
+        inputType={typing ? 'keyboard' : 'picker'}
+        focused={focused}
+        onFocusInput={setFocused}
+        onChange={({ hours, minutes, focused: next }) => {
+          setTime({ hours, minutes });
+          if (next) setFocused(next);
+        }}
+      />
+      {!typing && (
+        <Button
+          kind="link"
+          icon="keyboard-outline"
+          label={t('draft.window.typeHour')}
+          onPress={() => setTyping(true)}
+        />
+      )}
+    </PickerFrame>
+  );
+}
+
+// The calendar paints its own header in this colour.
+const useStyles = makeStyles(({ colors }) => ({
+  ground: { paddingTop: space.sm, backgroundColor: colors.surface },
+}));

@@ -35,7 +35,7 @@ function noisyPhoto() {
   return { renderAsync: async () => image, resize: jest.fn().mockReturnThis(), release: jest.fn() };
 }
 
-test('a photo picked while the system had ended the app is fitted, kept and uploaded', async () => {
+test('a photo that comes back after Android closed the screen is fitted, kept and uploaded', async () => {
   const session = newSession('client');
   const photoId = randomUUID();
   const callsTo = serve({ 'GET /me': session.profile, 'POST /photos': { id: photoId } });
@@ -46,7 +46,7 @@ test('a photo picked while the system had ended the app is fitted, kept and uplo
   const append = jest.spyOn(FormData.prototype, 'append');
   await keepSignedIn(session);
   await keepSaved('drafts', {
-    byId: { [NEW_DRAFT]: { ...getDraft(NEW_DRAFT), title: 'Burst pipe' } },
+    byId: { [NEW_DRAFT]: { ...getDraft(NEW_DRAFT), category: 'sanitary', title: 'Burst pipe' } },
     pickingFor: NEW_DRAFT,
   });
 

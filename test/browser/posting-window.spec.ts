@@ -4,7 +4,7 @@ import { requestsOf } from '../support/requests';
 const DAY_MS = 86_400_000;
 
 async function setHour(phone, edge, hour) {
-  await phone.tap(new RegExp(`^${edge}, time`));
+  await phone.tap(new RegExp(`^${edge}, time`), 'Type the time');
   const hours = phone.inView(phone.page.locator('input')).first();
   await hours.clear();
   await hours.fill(hour);

@@ -25,7 +25,7 @@ export const posting: Translated<typeof romanian> = {
     posted: {
       toast: 'Your request “{{title}}” was posted.',
       title: 'This request is already posted',
-      text: 'What you changed since is only here. At the last step you choose what to do with it.',
+      text: 'What you changed since has not been sent. You can save it in that request, or post a new one.',
       see: 'See the posted request',
     },
     category: {
@@ -76,6 +76,7 @@ export const posting: Translated<typeof romanian> = {
       custom: 'Or choose the window',
       start: 'From',
       end: 'Until',
+      typeHour: 'Type the time',
       dayOf: '{{label}}, day',
       hourOf: '{{label}}, time',
     },

@@ -22,7 +22,7 @@ export const posting = {
     posted: {
       toast: 'Cererea „{{title}}” a fost publicată.',
       title: 'Cererea este deja publicată',
-      text: 'Ce ai schimbat de atunci este doar aici. La ultimul pas alegi ce faci cu schimbările.',
+      text: 'Ce ai schimbat de atunci nu a fost trimis. Poți salva modificările în ea sau poți publica o cerere nouă.',
       see: 'Vezi cererea publicată',
     },
     category: {
@@ -69,10 +69,11 @@ export const posting = {
         thisWeek: 'Până {{end.day}}, la {{end.hour}}',
         flexible: 'Oricând în următoarele {{LIMITS.windowDays}} de zile',
       },
-      zone: 'Folosim ora României.',
+      zone: 'Orele sunt cele din România.',
       custom: 'Sau alege intervalul',
       start: 'De la',
       end: 'Până la',
+      typeHour: 'Scrie ora',
       dayOf: '{{label}}, ziua',
       hourOf: '{{label}}, ora',
     },
@@ -158,11 +159,11 @@ export const posting = {
   },
   danger: {
     gas: {
-      title: 'Miroase a gaz? Ieși acum',
-      text: 'Nu aprinde nimic și nu atinge întrerupătoarele. Dacă poți, deschide geamurile și închide gazul. Ieșiți cu toții și sună la 112 de afară.',
+      title: 'Miroase a gaz? Părăsește locuința',
+      text: 'Nu aprinde nimic și nu atinge întrerupătoarele. Dacă poți, deschide geamurile și închide gazul. Apoi ieșiți cu toții și sună la 112 de afară.',
     },
     monoxide: {
-      title: 'Monoxid de carbon? Ieși la aer',
+      title: 'Monoxid de carbon? Mergi la aer curat',
       text: 'Deschide geamurile, ieșiți cu toții și sună la 112. Durerea de cap, amețeala și greața sunt semne de intoxicație.',
     },
     smoke: {
@@ -178,7 +179,7 @@ export const posting = {
       text: 'De obicei este lângă apometru. Nu atinge prize sau aparate ude.',
     },
   },
-  position: { rough: 'Poziția ta poate fi greșită cu {{distance}}.' },
+  position: { rough: 'Poziția ta este aproximativă (±{{distance}}).' },
   photos: {
     label: 'Fotografii (opțional)',
     add: 'Adaugă o fotografie',
