@@ -10,6 +10,7 @@ import { Notice } from '@/components/ui/notice';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 import { useGo } from '@/hooks/use-go';
+import { usePresentPeriod } from '@/hooks/use-inactive-periods';
 import { useNotificationPermission } from '@/hooks/use-notification-permission';
 import { useSubmit } from '@/hooks/use-submit';
 import { useTheme } from '@/hooks/use-theme';
@@ -26,14 +27,9 @@ function useObstacles(): Record<(typeof OBSTACLES)[number], ReactNode> {
   const { t } = useWords();
   const permission = useNotificationPermission();
   const turnMailOn = useSubmit(useChangeProfile(), () => ({ emailAlerts: true }));
-  const {
-    emailConfirmed = true,
-    emailAlerts = true,
-    mailboxMissing,
-    isActive,
-  } = useProfile().data ?? {};
+  const { emailConfirmed = true, emailAlerts = true, mailboxMissing } = useProfile().data ?? {};
   return {
-    inactive: isActive === false && <InactiveNotice />,
+    inactive: usePresentPeriod() && <InactiveNotice />,
     mailboxMissing: mailboxMissing && <EmailNotice />,
     unconfirmed: !emailConfirmed && !mailboxMissing && <EmailNotice />,
     mailOff: !emailAlerts && (

@@ -57,7 +57,10 @@ function AcceptForm({ request, seen, onClose }: Props): ReactNode {
           hint={t('accept.addressHint', { place: cityLabel(request) })}
         />
       )}
-      <Text color="secondary">{t('accept.text')}</Text>
+      <Text color="secondary">
+        {seen.priceEstimateRon !== null && `${t('accept.estimate')} `}
+        {t('accept.text')}
+      </Text>
     </SendingSheet>
   );
 }

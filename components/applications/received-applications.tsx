@@ -46,7 +46,9 @@ function ApplicationCard({
           <Avatar person={installer} size={44} />
           <Column fill>
             <Row spread wrap gap="xs">
-              <Text variant="strong">{installer.displayName}</Text>
+              <Text variant="strong" numberOfLines={2} style={styles.name}>
+                {installer.displayName}
+              </Text>
               <Price application={application} />
             </Row>
             <Row spread wrap gap="xs">
@@ -155,4 +157,6 @@ export function PendingApplications({
 
 const styles = StyleSheet.create({
   card: { gap: space.sm, padding: space.md },
+  // A long name gives way to the price, until large text leaves no room for both.
+  name: { flexGrow: 1, flexBasis: 120 },
 });

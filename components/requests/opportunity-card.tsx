@@ -39,5 +39,10 @@ export function OpportunityCard({ request, onDeclined, onOpen }: Props): ReactNo
 }
 
 const styles = StyleSheet.create({
-  footer: { minHeight: sizes.target, marginTop: -space.sm, marginBottom: -space.md },
+  footer: {
+    minHeight: sizes.target,
+    alignContent: 'center',
+    marginTop: -space.sm,
+    marginBottom: -space.md,
+  },
 });

@@ -28,13 +28,14 @@ const LOOKS: Partial<Record<BadgeName, [IconName, Tone]>> = {
 /** The top of Request Detail: which request this is, and how things stand. */
 export function RequestHeading({
   request,
-  state: { badge, heading, isUrgent },
+  state: { badge, heading, isOpen, isUrgent },
 }: {
   request: AnyRequest;
   state: RequestState;
 }): ReactNode {
   const { t, format } = useWords();
   const ageOf = useAge();
+  const count = request.view === 'owner' ? 0 : request.applicationCount;
   const [icon, tone] = LOOKS[badge] ?? ['information-outline', 'neutral'];
   return (
     <>
@@ -47,9 +48,12 @@ export function RequestHeading({
           <Row wrap gap="xs">
             {isUrgent && <UrgentBadge />}
             <StatusBadge badge={badge} />
-            <Text variant="meta" color="secondary">
-              {ageOf(request.createdAt)}
-            </Text>
+            {isOpen && (
+              <Text variant="meta" color="secondary">
+                {ageOf(request.createdAt)}
+                {count > 0 && ` · ${t('application.count', { count })}`}
+              </Text>
+            )}
           </Row>
         </Column>
       </Row>

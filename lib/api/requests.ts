@@ -1,13 +1,7 @@
 import { roundPin } from '@racord/domain/geo';
 import type { Page } from '@racord/domain/schemas/envelopes';
 import type { InstallerCard } from '@racord/domain/schemas/installers';
-import type {
-  ClientRequest,
-  InstallerRequest,
-  Reach,
-  ReachQuery,
-  RequestInput,
-} from '@racord/domain/schemas/requests';
+import type { ClientRequest, InstallerRequest } from '@racord/domain/schemas/requests';
 import type { RequestStatus } from '@racord/domain/standing';
 import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 
@@ -91,27 +85,4 @@ export function useInstallersNear(
   return useApiQuery('installers', '/installers', {
     query: { ...roundPin(request), ...filters, limit },
   });
-}
-
-export function useReach({
-  category,
-  windowStart,
-  windowEnd,
-  ...pin
-}: ReachQuery): UseQueryResult<Reach> {
-  return useApiQuery('requests', '/requests/reach', {
-    query: { ...roundPin(pin), category, windowStart, windowEnd },
-    staleTime: 0,
-  });
-}
-
-export function postRequest(body: RequestInput, key: string): Promise<ClientRequest> {
-  return call<ClientRequest>('POST', '/requests', {
-    body,
-    headers: { 'Idempotency-Key': key },
-  }).then(cacheRequest);
-}
-
-export function editRequest(id: string, body: RequestInput): Promise<ClientRequest> {
-  return call<ClientRequest>('PUT', `/requests/${id}`, { body }).then(cacheRequest);
 }

@@ -1,13 +1,14 @@
-import { beforeEach, expect, test } from '@jest/globals';
+import { beforeEach, expect, jest, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { AndroidImportance } from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { Root } from '@/app/root';
 import { phoneNotifications } from '@/lib/device/phone-notifications';
 import { phonePhotoFiles } from '@/lib/device/phone-photo-files';
 import { phoneSecrets } from '@/lib/device/phone-secrets';
+import { openInMaps } from '@/lib/requests/map-link';
 
 import { API_URL, serve } from './support/network';
 import { notificationCentre } from './support/notification-centre';
@@ -26,7 +27,7 @@ const device = {
   setColorScheme: () => undefined,
 };
 const request = newRequest();
-const alert = alertAbout(request);
+let alert;
 let callsTo;
 
 const idsSentTo = (route) => callsTo(route).flatMap(({ body }) => JSON.parse(body).ids ?? []);
@@ -39,6 +40,7 @@ async function deliverAlert(appState) {
 
 beforeEach(async () => {
   const session = newSession('installer');
+  alert = alertAbout(request);
   callsTo = serve({
     'GET /me': session.profile,
     [`GET /installers/${session.profile.id}`]: newInstaller(),
@@ -49,11 +51,21 @@ beforeEach(async () => {
   await settle();
 });
 
-test('a ready connection registers the device and reloads the open list', async () => {
-  expect(callsTo('GET /requests/open')).toHaveLength(1);
+test('a ready connection registers the device, and after the first also reloads the open list', async () => {
+  for (const count of [1, 2]) {
+    await act(async () => device.realtime.emit({ type: 'ready' }));
+    await settle();
+    expect(device.push.register).toHaveBeenCalledTimes(count);
+    expect(callsTo('GET /requests/open')).toHaveLength(count);
+  }
+});
+
+test('with no socket the bell loads by itself, and a late connection reloads the list', async () => {
+  expect(callsTo('GET /notifications')).toHaveLength(0);
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+  expect(callsTo('GET /notifications')).toHaveLength(1);
   await act(async () => device.realtime.emit({ type: 'ready' }));
   await settle();
-  expect(device.push.register).toHaveBeenCalledTimes(1);
   expect(callsTo('GET /requests/open')).toHaveLength(2);
 });
 
@@ -76,6 +88,17 @@ test('in the background, an alert is one notification, however often it comes', 
       },
     },
   ]);
+});
+
+test('a notification says that a request is urgent, and one that is no longer news gets none', async () => {
+  const stale = { ...alertAbout(request), isNews: false };
+  await moveApp('background');
+  await act(async () => device.push.deliver([{ ...alert, urgent: true }, stale]));
+  await settle();
+  expect(notificationCentre.tray).toMatchObject([
+    { content: { title: 'Urgent · New request near you' } },
+  ]);
+  expect(idsSentTo('POST /notifications/delivered')).toEqual([alert.id, stale.id]);
 });
 
 const REFUSALS = Object.entries({
@@ -112,4 +135,26 @@ test('a tap that starts the app opens the request, at that start only', async ()
   await settle();
   expect(idsSentTo('POST /notifications/read')).toEqual([alert.id]);
   expect(screen.queryByText(request.description)).toBeNull();
+});
+
+test("a mail's link is followed in each new Activity, but not when Recents hands it over again", async () => {
+  const opened = [];
+  for (const visit of ['first', 'first', 'second', 'first']) {
+    await quit();
+    Linking.getInitialURL.mockResolvedValueOnce(`racord://requests/${request.id}?visit=${visit}`);
+    await launch(Root, { device });
+    await settle();
+    opened.push(screen.queryByText(request.description) !== null);
+  }
+  expect(opened).toEqual([true, false, true, false]);
+});
+
+test("a pin goes to the platform's own kind of map link", () => {
+  Linking.openURL.mockResolvedValueOnce(true);
+  openInMaps({ lat: 46.77, lng: 23.6 }, 'Morii 3 & 5');
+  const links = {
+    ios: 'https://maps.apple.com/?ll=46.77,23.6&q=Morii%203%20%26%205',
+    android: 'geo:46.77,23.6?q=46.77,23.6',
+  };
+  expect(Linking.openURL).toHaveBeenCalledWith(links[Platform.OS]);
 });

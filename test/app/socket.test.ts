@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
 import { CLOSE_NOT_SIGNED_IN, HEARTBEAT_MS } from '@racord/domain/connection';
+import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import { socketRealtime } from '@/lib/alerts/socket';
@@ -79,6 +80,16 @@ test('it rests while offline, and reconnects at once with the network', () => {
   expect(sockets).toMatchObject([{ closed: true }]);
   onlineManager.setOnline(true);
   expect(sockets).toHaveLength(2);
+});
+
+test('a move from Wi-Fi to mobile data reconnects with no timer, also in the background', () => {
+  const [report] = NetInfo.addEventListener.mock.lastCall;
+  focusManager.setFocused(false);
+  report({ type: 'wifi', isConnected: true });
+  report({ type: 'wifi', isConnected: true });
+  expect(sockets).toMatchObject([{ closed: false }]);
+  report({ type: 'cellular', isConnected: true });
+  expect(sockets).toMatchObject([{ closed: true }, { closed: false }]);
 });
 
 test("only the server's own close code revokes the sign-in", () => {

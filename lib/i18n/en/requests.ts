@@ -79,8 +79,9 @@ export const requests: Translated<typeof romanian> = {
   },
   accept: {
     title: 'Accept this offer?',
-    text: 'The price is an estimate. The installer will see your address and phone, and the others hear that they were not chosen.',
+    text: 'The installer will see your address and phone, and the others hear that they were not chosen.',
     yes: 'Accept',
+    estimate: 'The price is an estimate.',
     address: 'Address',
     addressHint: 'The street and number in {{place}}, so that they can find you.',
     changed: {
@@ -145,8 +146,6 @@ export const requests: Translated<typeof romanian> = {
     },
     hint: 'Describe the job, and we alert the nearest installers.',
     write: 'Write a request',
-    continueEdit: 'Finish the changes you started',
-    continueDraft: 'Finish the request you started',
   },
   review: {
     send: 'Send review',

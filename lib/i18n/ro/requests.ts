@@ -88,8 +88,9 @@ export const requests = {
   },
   accept: {
     title: 'Accepți oferta?',
-    text: 'Prețul este o estimare. Instalatorul îți va vedea adresa și telefonul, iar ceilalți află că nu au fost aleși.',
+    text: 'Instalatorul îți va vedea adresa și telefonul, iar ceilalți află că nu au fost aleși.',
     yes: 'Acceptă',
+    estimate: 'Prețul este o estimare.',
     address: 'Adresa',
     addressHint: 'Strada și numărul din {{place}}, ca să te poată găsi.',
     changed: {
@@ -103,7 +104,7 @@ export const requests = {
   },
   application: {
     none: 'Nicio ofertă încă',
-    count_one: 'O ofertă',
+    count_one: '1 ofertă',
     count_few: '{{count}} oferte',
     count_other: '{{count}} de oferte',
     sort: { price: 'Preț', rating: 'Notă', distance: 'Distanță' },
@@ -156,8 +157,6 @@ export const requests = {
     },
     hint: 'Descrie lucrarea și îi anunțăm pe cei mai apropiați instalatori.',
     write: 'Scrie o cerere',
-    continueEdit: 'Continuă modificările începute',
-    continueDraft: 'Continuă cererea începută',
   },
   review: {
     send: 'Trimite recenzia',
