@@ -39,11 +39,12 @@ function scaleText(scale) {
 }
 
 function layoutFaults(elements) {
+  const drawnByLibraries = '.leaflet-container, [data-testid=calendar]';
   const scrollsSideways = (element) =>
     element &&
     (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
   return elements
-    .filter((element) => !element.closest('.leaflet-container'))
+    .filter((element) => !element.closest(drawnByLibraries))
     .flatMap((element) => {
       const { width, height, left, right } = element.getBoundingClientRect();
       const name = element.ariaLabel ?? element.textContent;
