@@ -1,7 +1,8 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { type ReactNode, useEffect } from 'react';
+import { type ComponentProps, type ReactNode, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
@@ -10,6 +11,15 @@ import { ThemeContext } from '@/context/ThemeContext';
 import { useThemeChoice } from '@/lib/preferences';
 import { themes } from '@/lib/theme/colors';
 import { paperTheme } from '@/lib/theme/libraries';
+
+import type { IconName } from './icon';
+
+/** Paper would otherwise present each icon inside a button as an image with no name. */
+const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
+  icon: ({ name, size, color }) => (
+    <MaterialCommunityIcons aria-hidden name={name as IconName} size={size} color={color} />
+  ),
+};
 
 /** Gives the app, Paper and the system's own parts the theme that was chosen, or the phone's. */
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
@@ -29,7 +39,9 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
     <ThemeContext value={theme}>
       <StatusBar style={barIcons} />
       <NavigationBar style={barIcons} />
-      <PaperProvider theme={paperTheme(theme)}>{children}</PaperProvider>
+      <PaperProvider theme={paperTheme(theme)} settings={PAPER_SETTINGS}>
+        {children}
+      </PaperProvider>
     </ThemeContext>
   );
 }
