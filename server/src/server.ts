@@ -11,11 +11,13 @@ import { migrate } from './migrate';
 import { Database } from './platform/database';
 import { keepRunning } from './platform/keep-running';
 import type { Services } from './platform/services';
+import { checkSignalsArrive } from './realtime/listener';
 import { runJobs } from './tasks';
 
 export async function createServer(given: Omit<Services, 'db'>): Promise<FastifyInstance> {
   const { DATABASE_URL, PHOTO_DIR } = given.config;
   await mkdir(PHOTO_DIR, { recursive: true }).catch(blame('PHOTO_DIR'));
+  await checkSignalsArrive(DATABASE_URL).catch(blame('DATABASE_URL'));
   await migrate(DATABASE_URL).catch(blame('DATABASE_URL'));
 
   // Calls get a pool of their own, so that no backlog of jobs or mail makes them wait.

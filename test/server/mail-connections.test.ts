@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 
 import { queueMail } from '../../server/src/mail/outbox';
+import { migrate } from '../../server/src/migrate';
 import { Database } from '../../server/src/platform/database';
 import { gate } from '../support/gate';
 import { startServerProcess } from '../support/server-process';
@@ -11,6 +12,7 @@ import { proxyDatabase } from '../support/tcp-proxy';
 
 const around = await startSurroundings();
 const { relay, inbox } = around;
+await migrate(around.settings.DATABASE_URL);
 const db = new Database(around.settings.DATABASE_URL, { connections: 1, timeoutMs: 30_000 });
 
 beforeEach(async () => {

@@ -41,6 +41,13 @@ describe.runIf(PGBOUNCER || process.env.CI)('through PgBouncer', () => {
     await expect.poll(server.output).toContain('statement timeout');
   });
 
+  test('transaction mode stops the start with the cause', async () => {
+    const DATABASE_URL = `${pooler.url}_by_transaction`;
+    const { exit, output } = spawnServer({ ...around.settings, DATABASE_URL });
+    expect(await exit).toBe(1);
+    expect(output()).toMatch(/^DATABASE_URL cannot be used: .*session mode.*\n$/);
+  });
+
   test('a missing password stops the start with one line that says so', async () => {
     const { exit, output } = spawnServer({
       ...around.settings,

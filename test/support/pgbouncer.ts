@@ -19,13 +19,15 @@ export const PGBOUNCER = which.sync('pgbouncer', {
 /** PgBouncer with its defaults, so in session mode, in front of a database. It asks for a password. */
 export async function startPgBouncer(databaseUrl) {
   const { host, port, user, password, database } = new Client(databaseUrl);
+  const target = `host=${host} port=${port} dbname=${database} user=${user} ${password ? `password='${password}'` : ''}`;
   const folder = await mkdtemp(join(tmpdir(), 'racord-pgbouncer-'));
   const listenPort = await getPort({ host: '127.0.0.1' });
   await writeFile(join(folder, 'users'), '"racord" "secret"\n');
   await writeFile(
     join(folder, 'settings'),
     `[databases]
-racord = host=${host} port=${port} dbname=${database} user=${user} ${password ? `password='${password}'` : ''}
+racord = ${target}
+racord_by_transaction = ${target} pool_mode=transaction
 [pgbouncer]
 listen_addr = 127.0.0.1
 listen_port = ${listenPort}

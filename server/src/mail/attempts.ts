@@ -8,6 +8,7 @@ import sql from 'sql-template-tag';
 import type { Failure } from '../platform/mail';
 import type { Scope } from '../platform/services';
 import type { Letter } from './letter';
+import { PRIORITIES } from './outbox';
 
 export const LEASE_SECONDS = 30;
 export const GIVE_UP_HOURS = 72;
@@ -22,11 +23,14 @@ export interface WaitingAlerts {
   alertIds: string[];
 }
 
-export type LeasedMail = { id: string; priority: number; isTooOld: boolean } & (
+export type LeasedMail = { id: string; isTooOld: boolean; hasNoMailbox: boolean } & (
   { letter: Letter } | ({ letter: null } & WaitingAlerts)
 );
 
-/** `held` are this server's own, whose leases may have run out while the database was away. */
+/**
+ * `held` are this server's own, whose leases may have run out while the database was away.
+ * A code is tried even where the mailbox was missing: it is how the owner shows that it is back.
+ */
 export function leaseMail(
   { db, now }: Scope,
   count: number,
@@ -37,8 +41,10 @@ export function leaseMail(
     WHERE id = ANY (ARRAY(
       SELECT id FROM outbox WHERE due_at <= now() AND id <> ALL (${held})
       ORDER BY priority, due_at LIMIT ${count} FOR UPDATE SKIP LOCKED))
-    RETURNING id, priority, letter, user_id AS "userId", alert_ids AS "alertIds",
-      queued_at + make_interval(hours => ${GIVE_UP_HOURS}) < now() AS "isTooOld"`);
+    RETURNING id, letter, user_id AS "userId", alert_ids AS "alertIds",
+      queued_at + make_interval(hours => ${GIVE_UP_HOURS}) < now() AS "isTooOld",
+      priority <> ${PRIORITIES.code}
+        AND (SELECT mailbox_missing FROM profiles WHERE email = letter ->> 'to') IS TRUE AS "hasNoMailbox"`);
 }
 
 /** A row that is locked is being settled or deleted. */
@@ -64,13 +70,6 @@ export function putBack({ db }: Scope, id: string, { kind, reason }: Failure): P
       due_at = CASE WHEN ${refused} = 0 THEN queued_at
         ELSE now() + make_interval(secs => ${FIRST_RETRY_SECONDS} * 2 ^ least(refusals, ${DOUBLINGS})) END
     WHERE id = ${id} AND in_flight`);
-}
-
-export async function isMailboxMissing({ db }: Scope, email: string): Promise<boolean> {
-  const found = await db.first(
-    sql`SELECT FROM profiles WHERE email = ${email} AND mailbox_missing`,
-  );
-  return found !== undefined;
 }
 
 export function markMailboxMissing({ db }: Scope, email: string): Promise<void> {

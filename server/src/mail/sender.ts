@@ -7,7 +7,6 @@ import { isOutage } from '../platform/errors';
 import type { Failure } from '../platform/mail';
 import { type Scope, scopeOf, type Services } from '../platform/services';
 import {
-  isMailboxMissing,
   LEASE_SECONDS,
   type LeasedMail,
   leaseMail,
@@ -19,7 +18,6 @@ import {
 } from './attempts';
 import { ConnectionLimit } from './connection-limit';
 import type { Letter } from './letter';
-import { PRIORITIES } from './outbox';
 import { render } from './render';
 
 const POLL_MS = 200;
@@ -111,12 +109,10 @@ export class MailSender {
 
   private async attempt(mail: LeasedMail): Promise<Failure | undefined> {
     if (mail.isTooOld) return { kind: 'undeliverable', reason: 'too old' };
-    const scope = scopeOf(this.services);
-    const letter = mail.letter === null ? await this.writeAlerts(scope, mail) : mail.letter;
+    if (mail.hasNoMailbox) return undefined;
+    const letter =
+      mail.letter === null ? await this.writeAlerts(scopeOf(this.services), mail) : mail.letter;
     if (!letter) return undefined;
-    // A code is always tried: it is how the owner shows that the mailbox is back.
-    if (mail.priority !== PRIORITIES.code && (await isMailboxMissing(scope, letter.to)))
-      return undefined;
 
     const message = { ...render(letter), id: mail.id };
     const failure = await this.limit.watch(this.services.mailer.send(message));

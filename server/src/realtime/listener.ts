@@ -46,3 +46,22 @@ export async function listenForChanges(
     await client.end();
   }
 }
+
+/** A pooler in transaction mode takes LISTEN without complaint, and then no signal ever comes. */
+export async function checkSignalsArrive(databaseUrl: string): Promise<void> {
+  const listener = createClient(databaseUrl, PROBE_MS);
+  const speaker = createClient(databaseUrl, PROBE_MS);
+  try {
+    await listener.connect().then(() => listener.query('LISTEN probe'));
+    await Promise.all([
+      once(listener, 'notification', { signal: AbortSignal.timeout(PROBE_MS) }).catch(() => {
+        throw new Error(
+          'LISTEN hears nothing. Put the pooler in session mode, or connect directly.',
+        );
+      }),
+      speaker.connect().then(() => speaker.query('NOTIFY probe')),
+    ]);
+  } finally {
+    await Promise.all([listener.end(), speaker.end()]);
+  }
+}
