@@ -106,7 +106,8 @@ export function OutlineMap({
     resizes.observe(frame.current);
     return () => {
       resizes.disconnect();
-      map.remove();
+      // After a resize Leaflet fires a late `moveend`, even on a map that is gone.
+      map.off('moveend').remove();
     };
   }, [still, colors]);
 
