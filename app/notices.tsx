@@ -8,15 +8,14 @@ import { Column } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { useWords } from '@/hooks/use-words';
-import { useMarkNoticesRead, useNotices } from '@/lib/api/trust';
+import { markNoticeRead, useNotices } from '@/lib/api/trust';
 
 /** It counts as read once it is drawn, and keeps its badge until the screen is left. */
 function NoticeItem({ notice, isLast }: { notice: Notice; isLast: boolean }): ReactNode {
   const [isNew] = useState(!notice.read);
-  const { mutate: markRead } = useMarkNoticesRead();
   useEffect(() => {
-    if (isNew) markRead([notice.id]);
-  }, [isNew, markRead, notice.id]);
+    if (isNew) markNoticeRead(notice.id);
+  }, [isNew, notice.id]);
   return (
     <Column gap="lg">
       <DecisionCard notice={notice} isNew={isNew} />

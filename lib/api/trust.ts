@@ -11,7 +11,7 @@ import type {
   UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { Resource } from './cache';
+import { invalidateQueries, type Resource } from './cache';
 import { call } from './client';
 import { codeOf } from './failure';
 import { useApiMutation } from './mutations';
@@ -56,9 +56,10 @@ export function useNotices(): UseInfiniteQueryResult<Notice[]> {
   return useApiInfiniteQuery('reports', '/notices');
 }
 
-export function useMarkNoticesRead(): UseMutationResult<unknown, Error, string[]> {
-  return useApiMutation({
-    mutationFn: (ids) => call('POST', '/notices/read', { body: { ids } }),
-    invalidates: ['reports'],
-  });
+/** Nobody asked for this, so a failure is silent: the notice just stays unread. */
+export function markNoticeRead(id: string): void {
+  call('POST', '/notices/read', { body: { ids: [id] } }).then(
+    () => invalidateQueries('reports'),
+    () => undefined,
+  );
 }

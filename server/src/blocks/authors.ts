@@ -31,11 +31,9 @@ const FINDERS: Record<Target['subject'], Finder> = {
       WHERE a.id = ${id} AND ${caller.id} IN (r.client_id, p.id)`),
 
   async request(scope, caller, id) {
-    const [request] =
-      caller.role === 'client'
-        ? [await readClientRequest(scope, caller.id, id)]
-        : await areaRequests(scope, caller.id, [id]);
-    if (!request) throw new Refusal('not_found');
+    if (caller.role === 'client') await readClientRequest(scope, caller.id, id);
+    else if ((await areaRequests(scope, caller.id, [id])).length === 0)
+      throw new Refusal('not_found');
     return scope.db.one(
       sql`SELECT client_id AS "authorId", title AS label FROM requests WHERE id = ${id}`,
     );
