@@ -8,6 +8,7 @@ import { CrashGuard } from '@/components/recovery/crash-guard';
 import { UnlessOutdated } from '@/components/recovery/unless-outdated';
 import { ThemeProvider } from '@/components/ui/theme-provider';
 import { DeviceContext } from '@/context/DeviceContext';
+import { WordsProvider } from '@/context/WordsContext';
 import { queryClient } from '@/lib/api/cache';
 import type { DeviceServices } from '@/lib/device/types';
 import { useSession } from '@/lib/session';
@@ -38,15 +39,17 @@ export function Root({ device }: { device: DeviceServices }): ReactNode {
       <SafeAreaProvider>
         <DeviceContext value={device}>
           <QueryClientProvider client={queryClient}>
-            <ThemeProvider>
-              <CrashGuard key={person}>
-                <UnlessOutdated>
-                  <UnlessSuspended>
-                    <Navigator />
-                  </UnlessSuspended>
-                </UnlessOutdated>
-              </CrashGuard>
-            </ThemeProvider>
+            <WordsProvider>
+              <ThemeProvider>
+                <CrashGuard key={person}>
+                  <UnlessOutdated>
+                    <UnlessSuspended>
+                      <Navigator />
+                    </UnlessSuspended>
+                  </UnlessOutdated>
+                </CrashGuard>
+              </ThemeProvider>
+            </WordsProvider>
           </QueryClientProvider>
         </DeviceContext>
       </SafeAreaProvider>

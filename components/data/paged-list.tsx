@@ -61,6 +61,10 @@ export function PagedList<Item extends { id: string }>({
     <FlatList
       data={items}
       tabIndex={0}
+      // A screenful first, then a few cards at a time, so that a tap never waits long behind them.
+      initialNumToRender={flush ? 10 : 4}
+      maxToRenderPerBatch={4}
+      windowSize={5}
       renderItem={({ item, index }) => renderItem(item, index)}
       ListHeaderComponent={header ? <Column gap="md">{header}</Column> : null}
       ListEmptyComponent={<Column>{items ? empty : <Awaiting query={query} />}</Column>}

@@ -1,6 +1,13 @@
 /** A render error takes down one screen, and leaves a way on. */
-import { NavigationContext } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
+import { NavigationContext, useNavigation } from '@react-navigation/native';
+import {
+  type ReactElement,
+  type ReactNode,
+  use,
+  useDeferredValue,
+  useEffect,
+  useState,
+} from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { Button } from '@/components/ui/button';
@@ -26,9 +33,15 @@ export function CrashGuard({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+/** A screen that opens under another, like a resumed draft's earlier steps, is drawn after it. */
+function GuardedScreen({ children }: { children: ReactNode }): ReactNode {
+  const navigation = useNavigation();
+  return useDeferredValue(true, navigation.isFocused()) && <CrashGuard>{children}</CrashGuard>;
+}
+
 /** For a navigator's `screenLayout`. */
 export const guardScreen = ({ children }: { children: ReactNode }): ReactElement => (
-  <CrashGuard>{children}</CrashGuard>
+  <GuardedScreen>{children}</GuardedScreen>
 );
 
 function CrashScreen({ again, retry }: { again: boolean; retry: () => void }): ReactNode {

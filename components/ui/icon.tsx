@@ -17,11 +17,7 @@ interface IconProps {
 /** Decoration only: the control or text beside it carries the meaning. */
 export function Icon({ name, size = 24, color = 'icon' }: IconProps): ReactNode {
   const { colors } = useTheme();
-  return (
-    <View aria-hidden>
-      <MaterialCommunityIcons name={name} size={size} color={colors[color]} />
-    </View>
-  );
+  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
 }
 
 interface TileProps {

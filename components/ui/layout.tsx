@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, useDeferredValue } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { type Gap, space } from '@/lib/theme';
@@ -11,7 +11,7 @@ interface Props extends ViewProps {
 }
 
 export function Column({ gap, fill, style, ...rest }: Props): ReactNode {
-  return <View {...rest} style={[gap && { gap: space[gap] }, fill && styles.fill, style]} />;
+  return <View {...rest} style={[gap && gaps[gap], fill && styles.fill, style]} />;
 }
 
 interface RowProps extends Props {
@@ -20,15 +20,24 @@ interface RowProps extends Props {
   top?: boolean;
 }
 
-export function Row({ gap = 'sm', wrap, spread, top, style, ...rest }: RowProps): ReactNode {
-  return (
-    <Column
-      {...rest}
-      gap={gap}
-      style={[styles.row, wrap && styles.wrap, spread && styles.spread, top && styles.top, style]}
-    />
-  );
+export function Row({ gap = 'sm', fill, wrap, spread, top, style, ...rest }: RowProps): ReactNode {
+  const shape = [
+    fill && styles.fill,
+    wrap && styles.wrap,
+    spread && styles.spread,
+    top && styles.top,
+  ];
+  return <View {...rest} style={[styles.row, gaps[gap], shape, style]} />;
 }
+
+/** For a map, or what lies under the first screenful. It is drawn once the rest has been. */
+export function AfterFirstPaint({ children }: { children: ReactNode }): ReactNode {
+  return useDeferredValue(true, false) && children;
+}
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

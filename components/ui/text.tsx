@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
-import { useTheme } from '@/hooks/use-theme';
+import { makeStyles } from '@/hooks/use-theme';
 import { typography } from '@/lib/theme';
 import { type ColorRole, type Tone, tones } from '@/lib/theme/colors';
 
@@ -21,16 +21,22 @@ export function Text({
   style,
   ...rest
 }: Props): ReactNode {
-  const { colors } = useTheme();
-  const look = {
-    color: colors[tone ? tones[tone].text : color],
-    flexShrink: 1,
-    maxWidth: '100%',
-  } as const;
+  const ink = useInks()[tone ? tones[tone].text : color];
   return (
     <NativeText
       {...rest}
-      style={[typography[variant], look, centred && { textAlign: 'center' }, style]}
+      style={[faces[variant], styles.wrapping, ink, centred && styles.centred, style]}
     />
   );
 }
+
+const faces = StyleSheet.create(typography);
+
+const useInks = makeStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([role, color]) => [role, { color }])),
+);
+
+const styles = StyleSheet.create({
+  wrapping: { flexShrink: 1, maxWidth: '100%' },
+  centred: { textAlign: 'center' },
+});
