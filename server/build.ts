@@ -9,7 +9,7 @@ await build({
   bundle: true,
   sourcemap: true,
   platform: 'node',
-  target: 'node20',
+  target: 'node20.19',
   format: 'esm',
   external: Object.keys(manifest.dependencies),
 });
