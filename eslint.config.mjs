@@ -9,6 +9,9 @@ const LAYERS = ['app', 'components', 'hooks', 'context', 'lib'];
 const PHONE = ['index.ts', ...LAYERS.map((layer) => `${layer}/**/*.{ts,tsx}`)];
 const SOURCE = [...PHONE, '{domain,server,dev,bench,scripts}/**/*.{ts,mts,tsx}'];
 
+/** The compiler, Node and Chromium all know these, so nothing else would catch them. */
+const NOT_IN_HERMES = ['toSorted', 'fromAsync', 'ListFormat', 'RelativeTimeFormat', 'Segmenter'];
+
 /** Each of these folders may import only those before it. */
 const SERVER_FOLDERS = [
   'platform',
@@ -130,6 +133,18 @@ export default defineConfig(
     message: 'domain is pure: no React, Node or I/O.',
   }),
   {
+    files: [...PHONE, 'domain/**/*.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...NOT_IN_HERMES.map((property) => ({
+          property,
+          message: "The phones' engine, Hermes, lacks it.",
+        })),
+      ],
+    },
+  },
+  {
     files: PHONE,
     ignores: ['lib/api/**', 'lib/theme/**', 'lib/clock.ts'],
     rules: {
@@ -139,6 +154,12 @@ export default defineConfig(
         {
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i], Property[key.name="fontSize"]',
           message: 'Colours and type sizes live in lib/theme.',
+        },
+        {
+          selector:
+            'Property[key.name=/Color$/] > Literal, MemberExpression[object.object.name="themes"]',
+          message:
+            'Ask useTheme or makeStyles for a colour by its role, so that it follows the theme.',
         },
         {
           selector:
