@@ -104,6 +104,8 @@ export const themes = {
   dark: { dark: true, colors: dark },
 } satisfies Record<string, Theme>;
 
+export const isDark = (colors: Palette): boolean => colors === dark;
+
 export type ColorRole = keyof Palette;
 
 export interface Look {

@@ -2,7 +2,7 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 
-import { type Palette, type Theme, themes } from './colors';
+import { isDark, type Palette, type Theme } from './colors';
 
 const fonts = configureFonts({ config: { fontFamily: 'Geist_500Medium', fontWeight: 'normal' } });
 
@@ -34,6 +34,6 @@ export function paperTheme({ dark, colors }: Theme): MD3Theme {
 
 export const navigationTheme = (colors: Palette): NavigationTheme => ({
   ...DefaultTheme,
-  dark: colors === themes.dark.colors,
+  dark: isDark(colors),
   colors: { ...DefaultTheme.colors, primary: colors.brand, background: colors.canvas },
 });
