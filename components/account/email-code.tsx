@@ -3,8 +3,9 @@ import { codeInput } from '@racord/domain/schemas/accounts';
 import type { ReactNode } from 'react';
 
 import { type Action, Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
 import { FormField, FormRefusal } from '@/components/ui/form';
-import { Column, Row } from '@/components/ui/layout';
+import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 import { useGo } from '@/hooks/use-go';
@@ -83,13 +84,13 @@ function LiveCodeBox({ email }: { email: string }): ReactNode {
   // Only the code's own screen sends a fresh one, or each look at this box would cost a mail.
   if (!useCodeState().data?.isLive) return <EmailNotice />;
   return (
-    <Column gap="sm">
+    <Card>
       <Text variant="strong">{t('email.whyConfirm')}</Text>
       <Text color="secondary">{t('email.sentTo', { email })}</Text>
       <CodeField {...form} />
       <Button compact needsNetwork {...form.submit} />
       <CodeRemedies />
-    </Column>
+    </Card>
   );
 }
 
