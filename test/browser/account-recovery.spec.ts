@@ -127,3 +127,25 @@ test("the true owner of a mistyped address never sees the stranger's request, an
   await strangersPhone.tap('Save');
   await strangersPhone.see(`We have sent a code to ${email}.`);
 });
+
+test('an open request asks for the code, and looking at it mails none', async ({
+  server,
+  openPhone,
+}) => {
+  const user = await server.client();
+  await user.postRequest();
+  await server.nextCode(user.email);
+  await server.query('UPDATE email_codes SET tries = 5');
+  const phone = await openPhone({ user });
+  await phone.tap('Requests', 'Țeavă spartă în baie');
+  await expect(phone.control('Confirm your e-mail')).toBeVisible();
+  expect(phone.callsTo('PUT /auth/email/code')).toEqual([]);
+  await phone.tap('Confirm your e-mail');
+  const code = await server.nextCode(user.email);
+  await phone.tap('Later');
+  await phone.see(/^Confirm your e-mail, to hear of offers/);
+  await phone.fill({ 'Six-digit code': code });
+  await phone.tap('Confirm');
+  await phone.see('Your e-mail address is confirmed.');
+  await expect(phone.labelled('Six-digit code')).toHaveCount(0);
+});
