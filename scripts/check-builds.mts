@@ -1,4 +1,5 @@
 /** Checks what `expo export --source-maps` and the server build wrote, before anyone ships it. */
+import { spawnSync } from 'node:child_process';
 import { readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
@@ -26,6 +27,14 @@ async function checkSources(bundle: string, base: string, entry: string): Promis
 }
 
 await checkSources('server/dist/main.js', 'server/dist', 'server/src/main.ts');
+
+// It reads its settings only once every module has loaded.
+const { stderr } = spawnSync(process.execPath, ['server/dist/main.js'], {
+  env: {},
+  encoding: 'utf8',
+});
+if (!stderr.includes('DATABASE_URL is missing'))
+  fail(`The server's bundle does not start:\n${stderr}`);
 
 const { fileMetadata } = (await readJson('dist/metadata.json')) as Export;
 for (const [platform, { bundle, assets }] of Object.entries(fileMetadata)) {

@@ -78,8 +78,7 @@ const after = await storedRows();
 const app = await createServer({ config, mailer: smtpMailer(config), clock: () => THAT_DAY });
 const url = await app.listen({ host: '127.0.0.1', port: 0 });
 const db = new Database(databaseUrl, { connections: 1, timeoutMs: 30_000 });
-const runJob = (name, time) =>
-  createTasks({ config, db, clock: () => new Date(time) }, app.log)[name]({});
+const runJob = (name, time) => createTasks({ config, db, clock: () => new Date(time) })[name]({});
 afterAll(async () => {
   await app.close();
   await db.end();
