@@ -1,9 +1,12 @@
 -- Up Migration
 
+DROP INDEX installers_best, installers_top, installers_near, installers_near_thermal,
+  installers_near_sanitary, installers_near_ventilation, installers_near_water,
+  installers_near_electrical, installers_near_renewable, installers_near_post_install_repair;
+
 -- All that decides whether an installer is listed or on duty is kept on their own row, so that a
--- nearest-neighbour scan joins nothing. The spare room lets a use of the app touch no index.
+-- nearest-neighbour scan joins nothing.
 ALTER TABLE installers
-  SET (fillfactor = 90),
   -- A period is stored with its last millisecond, so that periods which touch become one.
   ADD inactive tstzmultirange NOT NULL DEFAULT '{}',
   -- When they are next due the late matches that they missed while inactive.
@@ -13,8 +16,8 @@ ALTER TABLE installers
   -- Installers who were stored before count from the upgrade.
   ADD last_used_at timestamptz NOT NULL DEFAULT now(),
   ADD mail_reaches boolean NOT NULL DEFAULT true,
-  -- No reminder is due before this. Null once it has been sent, until they use the app again.
-  ADD remind_at timestamptz DEFAULT now() + interval '53 days';
+  -- They have been mailed, since their last use, that the profile is about to lapse.
+  ADD reminded boolean NOT NULL DEFAULT false;
 
 -- Minutes since Sunday began. Sunday comes again as the eighth day, so Saturday's night runs into it.
 CREATE FUNCTION weekly_hours(installer uuid) RETURNS int4multirange STABLE PARALLEL SAFE
@@ -71,7 +74,6 @@ BEGIN
 END $$;
 
 DROP FUNCTION is_active;
-DROP INDEX installers_best, installers_top;
 
 ALTER TABLE installers
   DROP inactive_from,
@@ -82,6 +84,23 @@ ALTER TABLE installers
   ADD weekday_span int4range NOT NULL GENERATED ALWAYS AS (daily_span(hours, 1, 5)) STORED,
   ADD saturday_span int4range NOT NULL GENERATED ALWAYS AS (daily_span(hours, 6, 6)) STORED,
   ADD sunday_span int4range NOT NULL GENERATED ALWAYS AS (daily_span(hours, 0, 0)) STORED;
+
+-- Lapsed profiles pile up over the years. With `lapses_at` here, a scan passes over them unread.
+CREATE INDEX installers_near ON installers USING gist (position, lapses_at);
+CREATE INDEX installers_near_thermal ON installers USING gist (position, lapses_at)
+  WHERE categories @> '{thermal}';
+CREATE INDEX installers_near_sanitary ON installers USING gist (position, lapses_at)
+  WHERE categories @> '{sanitary}';
+CREATE INDEX installers_near_ventilation ON installers USING gist (position, lapses_at)
+  WHERE categories @> '{ventilation}';
+CREATE INDEX installers_near_water ON installers USING gist (position, lapses_at)
+  WHERE categories @> '{water}';
+CREATE INDEX installers_near_electrical ON installers USING gist (position, lapses_at)
+  WHERE categories @> '{electrical}';
+CREATE INDEX installers_near_renewable ON installers USING gist (position, lapses_at)
+  WHERE categories @> '{renewable}';
+CREATE INDEX installers_near_post_install_repair ON installers USING gist (position, lapses_at)
+  WHERE categories @> '{post_install_repair}';
 
 -- GiST would index `hours` as one range from Monday morning to Friday evening, nights included.
 -- The daily spans do leave out the nights, so a scan passes over those who are off duty unread.
@@ -98,4 +117,4 @@ CREATE INDEX installers_top ON installers (rating_rank, id) WHERE rating_count >
 CREATE INDEX installers_top_county ON installers (county_code, rating_rank, id) WHERE rating_count >= 3;
 
 CREATE INDEX installers_returns ON installers (returns_at) WHERE returns_at IS NOT NULL;
-CREATE INDEX installers_reminders ON installers (remind_at) WHERE remind_at IS NOT NULL;
+CREATE INDEX installers_reminders ON installers (lapses_at) WHERE mail_reaches AND NOT reminded;

@@ -128,6 +128,12 @@ test('no reminder goes to someone who uses the app, is inactive, or cannot be ma
   expect(await remindersOn(93, busy)).toHaveLength(1);
 });
 
+test('the link of someone who has no profile leads nowhere', async () => {
+  await server.client();
+  const [{ token }] = await server.query('SELECT unsubscribe_token AS token FROM profiles');
+  expect((await guest.call('POST', `/keep/${token}`)).status).toBe(404);
+});
+
 test('sample installers stay published for good, and others in their database do not', async () => {
   const samples = [];
   for (const email of [SAMPLE_LOGINS.installer, 'exemplu-7@example.com'])

@@ -17,13 +17,16 @@ export const opaque = (condition: Sql): Sql => sql`(nullif(${condition}, false) 
 /** Their profile can be opened: they are neither suspended nor being deleted. */
 export const IS_VISIBLE = sql`NOT i.suspended AND NOT i.deleted`;
 
-export const isPublished = (now: Date): Sql => sql`i.lapses_at > ${now}`;
+export const isPublished = (now: Date | Sql): Sql => sql`i.lapses_at > ${now}`;
 
 export const isActive = (now: Date): Sql => sql`NOT i.inactive @> ${now}::timestamptz`;
 
-/** They are in search and Top Rated, and may be alerted and apply. */
-export const isListed = (now: Date): Sql =>
-  opaque(sql`${isPublished(now)} AND ${isActive(now)} AND ${IS_VISIBLE}`);
+/**
+ * They are in search and Top Rated, and may be alerted and apply. The geographic indexes test
+ * `lapses_at`, and the subquery lets one plan serve however many have lapsed.
+ */
+export const isListed = (now: Date): Sql => sql`(${isPublished(sql`(SELECT ${now}::timestamptz)`)}
+  AND ${opaque(sql`${isActive(now)} AND ${IS_VISIBLE}`)})`;
 
 /** Listed now, and not inactive for all of a window. */
 export function isFreeFor(now: Date, windowStart: Sql | string, windowEnd: Sql | string): Sql {

@@ -6,7 +6,6 @@ import { lockMatching } from '../matching/lock';
 import { spend } from '../platform/allowances';
 import { inTransaction, type Scope } from '../platform/services';
 import { changeProfile, lockProfile } from '../profiles/queries';
-import { earliestReminder } from './record-use';
 
 export function publishProfile(outer: Scope, id: string, input: InstallerInput): Promise<void> {
   const { displayName, phone, photoId, lat, lng, radiusKm } = input;
@@ -22,8 +21,8 @@ export function publishProfile(outer: Scope, id: string, input: InstallerInput):
       SELECT FROM installers WHERE id = ${id} AND (lat, lng, radius_km) <> (${lat}, ${lng}, ${radiusKm})`);
     if (moved) await spend(scope, 'area_change', id);
     await scope.db.run(sql`
-      INSERT INTO installers (id, hours, mail_reaches, last_used_at, remind_at, ${columns})
-      VALUES (${id}, weekly_hours(${id}), mail_reaches(${id}), ${scope.now}, ${earliestReminder(scope.now)}, ${values})
+      INSERT INTO installers (id, hours, mail_reaches, last_used_at, ${columns})
+      VALUES (${id}, weekly_hours(${id}), mail_reaches(${id}), ${scope.now}, ${values})
       ON CONFLICT (id) DO UPDATE SET (${columns}) = (${values})`);
     await alertLateMatch(scope, id);
   });

@@ -12,35 +12,29 @@ import { LAPSE_WORDING } from './wording';
 
 const BATCH = 100;
 
-const REMINDER_DUE = sql`after_active_days(i.last_used_at, ${LIMITS.unusedDays.withMail}, i.inactive)
-  - make_interval(hours => ${LIMITS.unusedDays.notice * 24})`;
-
 interface Reminded {
   id: string;
-  /** Null when they need no mail. */
-  lapsesAt: string | null;
+  lapsesAt: string;
   email: string;
   language: Language;
   token: string;
 }
 
-/** Most have used the app since their `remind_at` was set, and it only moves to the true time. */
 function takeBatch({ db, now }: Scope): Promise<Reminded[]> {
   return db.rows(sql`
-    UPDATE installers i SET remind_at = CASE WHEN ${REMINDER_DUE} > ${now} THEN ${REMINDER_DUE} END
-    FROM profiles p
+    UPDATE installers i SET reminded = true FROM profiles p
     WHERE p.id = i.id AND i.id = ANY (ARRAY(
-      SELECT id FROM installers WHERE remind_at <= ${now}
-      ORDER BY remind_at LIMIT ${BATCH} FOR NO KEY UPDATE SKIP LOCKED))
-    RETURNING i.id, p.email, p.language, p.unsubscribe_token AS token,
-      CASE WHEN i.remind_at IS NULL AND ${isPublished(now)} AND ${IS_VISIBLE} THEN i.lapses_at END AS "lapsesAt"`);
+      SELECT id FROM installers i
+      WHERE mail_reaches AND NOT reminded AND ${isPublished(now)} AND ${IS_VISIBLE}
+        AND lapses_at <= ${now}::timestamptz + make_interval(hours => ${LIMITS.unusedDays.notice * 24})
+      ORDER BY lapses_at LIMIT ${BATCH} FOR NO KEY UPDATE SKIP LOCKED))
+    RETURNING i.id, i.lapses_at AS "lapsesAt", p.email, p.language, p.unsubscribe_token AS token`);
 }
 
 async function remind(
   scope: Scope,
   { id, email, language, token, lapsesAt }: Reminded,
 ): Promise<void> {
-  if (!lapsesAt) return;
   const words = LAPSE_WORDING[language];
   const body = [
     words.warning(formatsFor(language).day(lapsesAt, scope.now)),
