@@ -6,7 +6,7 @@ import { AreaMap } from '@/components/places/area-map';
 import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
 import { SectionTitle } from '@/components/ui/labels';
-import { Column, Row } from '@/components/ui/layout';
+import { AfterFirstPaint, Column, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useWords } from '@/hooks/use-words';
@@ -88,13 +88,15 @@ export function ProfileAbout({ installer }: Props): ReactNode {
           </Row>
         ))}
       </Card>
-      <SectionTitle title={t('installer.workArea')} />
-      <Text color="secondary">{area}</Text>
-      <AreaMap label={area} centre={installer} radiusKm={installer.radiusKm} />
-      <SectionTitle title={t('schedule.title')} />
-      <Card>
-        <WeeklyHours slots={installer.schedule} />
-      </Card>
+      <AfterFirstPaint>
+        <SectionTitle title={t('installer.workArea')} />
+        <Text color="secondary">{area}</Text>
+        <AreaMap label={area} centre={installer} radiusKm={installer.radiusKm} />
+        <SectionTitle title={t('schedule.title')} />
+        <Card>
+          <WeeklyHours slots={installer.schedule} />
+        </Card>
+      </AfterFirstPaint>
     </>
   );
 }

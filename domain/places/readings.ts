@@ -4,7 +4,7 @@
  */
 
 import { type Area, isExact, isPartial, type Match, SHORTEST_PART } from './name-index';
-import type { Label, Phrase, Span, Word } from './typed-text';
+import { isLink, type Label, type Phrase, type Span, type Word } from './typed-text';
 
 export interface Mention {
   phrase: Phrase;
@@ -68,11 +68,15 @@ function labelDoubt({ kind }: Area, label: Label | undefined): number {
   return KINDS_BY_LABEL[label].nearly.includes(kind) ? DOUBT.nearlyRightLabel : DOUBT.wrongLabel;
 }
 
-function matchDoubt({ kind }: Area, { match, phrase }: Mention): number {
+/** As "Cluj" is for Cluj-Napoca. */
+const isShortForSeat = ({ place, county }: Area, match: Match): boolean =>
+  match === 'firstWords' && place === county.seat;
+
+function matchDoubt(area: Area, { match, phrase }: Mention): number {
   if (match === 'mistyped') return DOUBT.mistake;
   if (match === 'seat') return DOUBT.seatForCounty;
-  if (isExact(match) || phrase.isLast) return 0;
-  return kind === 'town' && match === 'firstWords' ? DOUBT.shortenedTown : DOUBT.shortenedName;
+  if (isExact(match) || phrase.isLast || isShortForSeat(area, match)) return 0;
+  return area.kind === 'town' && match === 'firstWords' ? DOUBT.shortenedTown : DOUBT.shortenedName;
 }
 
 function mentionDoubt(area: Area | undefined, mention: Mention | undefined): number {
@@ -109,6 +113,7 @@ function repeats(text: Text, area: Area | undefined, run: Span): boolean {
 /** The doubt in taking these words for a locality of the area. */
 function localityDoubt(text: Text, area: Area, run: Span, own: Mention, county?: Mention): number {
   const { label, part } = text.words[run.from] ?? {};
+  if (isLink(text.words[run.from]) || isLink(text.words[run.to - 1])) return Infinity;
   if (area.cityArea || (label ? label !== 'village' : !county && isCounty(text, run)))
     return Infinity;
 
@@ -125,6 +130,13 @@ function localityDoubt(text: Text, area: Area, run: Span, own: Mention, county?:
   );
 }
 
+/** The unknown village "Bogata de Sus" is no part of Vișeu de Sus, nor "Valea Mică" of Valea lui Mihai. */
+function standsBesideUnknown(area: Area, { match, phrase }: Mention): boolean {
+  if (!isPartial(match)) return true;
+  if (phrase.spelling.length < SHORTEST_PART || match === 'laterWord') return false;
+  return phrase.isLast || isShortForSeat(area, match);
+}
+
 function read(text: Text, area: Area, own: Mention, city?: Mention, county?: Mention): Reading {
   const unknown = runsOutside(text.words, [own, city, county]).filter(
     (run) =>
@@ -132,19 +144,19 @@ function read(text: Text, area: Area, own: Mention, city?: Mention, county?: Men
       !(city && repeats(text, area.cityArea, run)) &&
       !(county && isExact(county.match) && repeats(text, area.countyArea, run)),
   );
-  const { match, phrase } = own;
+  const { match } = own;
   let doubt =
     mentionDoubt(area, own) +
     mentionDoubt(area.cityArea, city) +
     mentionDoubt(area.countyArea, county) +
     (county && isPartial(match) ? DOUBT.unfinishedInCounty : 0);
   if (unknown.length === 0) return { area, match, doubt };
-  if (isPartial(match) && phrase.spelling.length < SHORTEST_PART)
-    return { area, match, doubt: Infinity };
+  if (!standsBesideUnknown(area, own)) return { area, match, doubt: Infinity };
 
   const asLocality = unknown.map((run) => localityDoubt(text, area, run, own, county));
   const least = Math.min(...asLocality);
   const locality = least < Infinity ? unknown[asLocality.lastIndexOf(least)] : undefined;
+  if (isPartial(match) && !locality) doubt = Infinity;
   for (const run of unknown)
     doubt +=
       (run === locality ? least : DOUBT.strayWords) + (run.to - run.from) * DOUBT.unknownWord;

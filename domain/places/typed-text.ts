@@ -68,6 +68,10 @@ function isFillerWord(word: string, previous: string, gap: string): boolean {
   return LABELS.has(word) || FILLERS.includes(word) || /\d/.test(word);
 }
 
+/** Such a word stands inside a name, never at its start or end. */
+export const isLink = (word: Word | undefined): boolean =>
+  word !== undefined && ['de', 'din', 'cel', 'cu', 'lui'].includes(word.plain);
+
 /** As "ju" is, on the way to "jud. Cluj". */
 export function isStartOfFiller(word: string): boolean {
   return [...LABELS.keys(), ...FILLERS].some((filler) => filler.startsWith(word));
@@ -99,6 +103,7 @@ export function readWords(text: string): Word[] {
 export function phrasesOf(words: Word[]): Phrase[] {
   const namesEnd = words.findLastIndex(({ isFiller, label }) => !isFiller && label !== 'street');
   return words.flatMap((first, from) => {
+    if (from > 0 && from < words.length - 1 && isLink(first)) return [];
     const label = words[from - 1]?.isFiller ? words[from - 1]?.label : undefined;
     let spelling = '';
     return words.slice(from, from + MOST_WORDS_IN_NAME).flatMap((word, count) => {

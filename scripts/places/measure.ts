@@ -10,7 +10,7 @@ import { countyName, findCity } from '@racord/domain/places/register';
 import { preparePlaceSearch, searchPlaces } from '@racord/domain/places/search';
 import { plain } from '@racord/domain/places/spelling';
 
-import { type Locality, OTHER_WAYS, TUNED_WAYS } from './ways-of-writing';
+import { type Locality, WAYS } from './ways-of-writing';
 
 const EXAMPLE: Locality = {
   name: 'Sălicea',
@@ -72,5 +72,5 @@ function measure(write: (locality: Locality) => string): Record<string, string> 
 }
 
 preparePlaceSearch();
-console.table(TUNED_WAYS.map(measure));
-console.table(OTHER_WAYS.map(measure));
+console.table(WAYS.tuned.map(measure));
+console.table(WAYS.others.map(measure));

@@ -27,16 +27,17 @@ function mistyped(name: string): string {
 }
 
 /** The picker's weights were chosen while looking at these. */
-export const TUNED_WAYS: Way[] = [
+const tuned: Way[] = [
   (l) => `${label(l)} ${l.name}, ${TITLE[l.unitKind]} ${l.unit}, Județul ${l.county}`,
   (l) => `Jud.${l.code} ${label(l)} ${l.name} (${SHORT_TITLE[l.unitKind]}${l.unit})`,
   (l) => [...names(l), l.county].join(', '),
   (l) => plain([...names(l), l.county].join(' ')),
   (l) => [l.county, ...names(l).reverse()].join(', '),
+  (l) => plain([l.county, ...names(l).reverse()].join(' ')),
 ];
 
 /** No weight was chosen for these. */
-export const OTHER_WAYS: Way[] = [
+const others: Way[] = [
   (l) => `jud. ${l.county}, ${SHORT_TITLE[l.unitKind]} ${l.unit}, ${label(l)} ${l.name}`,
   (l) =>
     plain(`${label(l)} ${l.name} ${SHORT_TITLE[l.unitKind]} ${l.unit} ${l.code}`).toUpperCase(),
@@ -46,8 +47,9 @@ export const OTHER_WAYS: Way[] = [
   (l) => `${TITLE[l.unitKind]} ${l.unit} - ${l.name} / ${l.county}`,
   (l) => `${names(l).join(', ')}, ${l.county} County, Romania`,
   (l) => [...names(l), l.county].join(', ').replaceAll('â', 'î').replaceAll('ș', 'ş'),
-  (l) => plain([l.county, ...names(l).reverse()].join(' ')),
   (l) => [...names(l).reverse(), l.county].join(', '),
   (l) => `${label(l)} ${l.name}, ${SHORT_TITLE[l.unitKind]} ${mistyped(l.unit)}, ${l.county}`,
   (l) => `${label(l)} ${l.name}, ${TITLE[l.unitKind]} ${l.unit}`,
 ];
+
+export const WAYS = { tuned, others };

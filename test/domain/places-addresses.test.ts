@@ -38,6 +38,8 @@ const FIRST_BY_TYPED = {
   'jud. Brașov': 'county Brașov',
   Militari: 'Militari, București B',
   'Iasi Copou': 'Copou, Iași IS',
+  'Cluj Borhanci': 'Borhanci, Cluj-Napoca CJ',
+  'cluj vad bogata de sus': 'Bogata de Sus, Vad CJ',
   'Cluj Manastur': 'Mănăștur, Cluj-Napoca CJ',
   Csíkszereda: 'Miercurea Ciuc HR',
   Kolozsvar: 'Cluj-Napoca CJ',
@@ -55,6 +57,14 @@ describe('an address', () => {
   it('gives a bundled village its own position', () => {
     const village = allPlaces().find(({ name, city }) => name === 'Roșu' && city === 'Chiajna');
     expect(searchPlaces('Sat Roșu, Comuna Chiajna')[0]).toBe(village);
+  });
+
+  it('does not cut an unknown village in two', () => {
+    expect(searchPlaces('Zăpodioara de Sus')).toEqual([]);
+    expect(searchPlaces('Ciurila de Sus')[0]).toMatchObject({
+      city: 'Ciurila',
+      locality: undefined,
+    });
   });
 
   it('is read in any order, with a village that is bundled or not', () => {
