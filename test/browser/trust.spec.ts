@@ -117,6 +117,7 @@ test('a flagged group is suspended, reads why, and is let back in', async ({
   await operator.stopAt('flag', 'Titularul Numărului');
   await operator.follow('Suspendă conturile');
   await page.getByLabel('Titularul Numărului').uncheck();
+  await page.getByLabel('Regula încălcată').selectOption('Înșelătorie sau fals');
   await page.getByLabel('Motivul').fill('Folosești numărul altcuiva.');
   await operator.stopAt('suspend-group', 'Conturile de suspendat');
   await operator.press('Suspendă conturile');
