@@ -40,7 +40,7 @@ export function useSubmitDraft(draftId: string): Submission {
       if (profileLacksPhone) await keepOwnPhone(draftId);
       await submitDraft(photoFiles, draftId);
     },
-    invalidates: ['requests'],
+    invalidates: ['requests', 'account'],
   });
   return { post, callOff };
 }

@@ -1,6 +1,4 @@
 /** Pins and places as screens need them. */
-import type { Point } from '@racord/domain/geo';
-import { movePin, type NamedPin } from '@racord/domain/places/moved-pin';
 import { countyName } from '@racord/domain/places/register';
 import type { Pin } from '@racord/domain/schemas/location';
 import { placeName } from '@racord/domain/wording/format';
@@ -17,8 +15,6 @@ export const savedPin = z.object({
 });
 
 export const pinOf = ({ lat, lng, countyCode, city }: Pin): Pin => ({ lat, lng, countyCode, city });
-
-export const pinAt = (point: Point): NamedPin => movePin(undefined, point);
 
 interface Named extends Pick<Pin, 'city' | 'countyCode'> {
   locality?: string | null;

@@ -2,7 +2,9 @@ import { LIMITS } from '@racord/domain/limits';
 import type { ReactNode } from 'react';
 
 import { FormField } from '@/components/ui/form';
+import { Column } from '@/components/ui/layout';
 import { ActionRow, RowGroup } from '@/components/ui/rows';
+import { Text } from '@/components/ui/text';
 import type { ContactForm } from '@/hooks/use-contact-form';
 import { useDraftStep } from '@/hooks/use-draft-step';
 import { useWords } from '@/hooks/use-words';
@@ -11,14 +13,19 @@ export function ContactFields({ control, hasContact, asksPhone }: ContactForm): 
   const { t } = useWords();
   const { change } = useDraftStep();
   const phoneField = (
-    <FormField
-      control={control}
-      name="phone"
-      kind="phone"
-      autoComplete={hasContact ? 'off' : 'tel'}
-      label={t('account.phone')}
-      hint={t('draft.contact.phoneHint')}
-    />
+    <Column gap="xs">
+      <FormField
+        control={control}
+        name="phone"
+        kind="phone"
+        autoComplete={hasContact ? 'off' : 'tel'}
+        label={t('account.phone')}
+      />
+      {/* Not the field's hint, which gives way to an error just when it is needed. */}
+      <Text variant="meta" color="secondary">
+        {t('draft.contact.phoneHint')}
+      </Text>
+    </Column>
   );
   return (
     <>

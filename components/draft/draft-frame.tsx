@@ -1,5 +1,5 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useDeferredValue } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useDeferredValue, useLayoutEffect } from 'react';
 
 import { IconButton } from '@/components/ui/button';
 import { Confirm, ConfirmMutation } from '@/components/ui/confirm';
@@ -12,7 +12,8 @@ import { usePostCheck } from '@/hooks/use-post-check';
 import { useWords } from '@/hooks/use-words';
 import { useApiMutation } from '@/lib/api/mutations';
 import { finishDraft, settleDraft } from '@/lib/draft/settle';
-import { discardDraft, findDraft, useDraft } from '@/lib/draft/state';
+import { discardDraft, findDraft, useDraft, useDrafts } from '@/lib/draft/state';
+import { isStepOf } from '@/lib/draft/steps';
 import { DRAFT_STEPS, type Navigation } from '@/lib/routes';
 
 interface OfDraft {
@@ -22,18 +23,10 @@ interface OfDraft {
 function DiscardButton({ draftId }: OfDraft): ReactNode {
   const { t } = useWords();
   const { photoFiles } = useDevice();
-  const navigation = useNavigation<Navigation>();
   // An edit is discarded by leaving it.
   const isShown = useDraft(draftId, ({ category, editing }) => category !== undefined && !editing);
   const mayBePosted = useDraft(draftId, ({ postKey }) => postKey !== undefined);
-
-  function discard(): Promise<void> {
-    const steps = navigation
-      .getState()
-      .routes.filter(({ name }) => DRAFT_STEPS.some((step) => step === name));
-    if (navigation.isFocused()) navigation.dispatch(StackActions.pop(steps.length));
-    return discardDraft(photoFiles, draftId);
-  }
+  const discard = (): Promise<void> => discardDraft(photoFiles, draftId);
 
   // Discarding a posted draft would leave its request open unseen, so that is shown instead.
   const askThenDiscard = useApiMutation({
@@ -97,8 +90,19 @@ function PostedNotice({ draftId }: OfDraft): ReactNode {
 /** One step of writing a request. */
 export function DraftFrame({ children, ...content }: StepContent): ReactNode {
   const { draftId } = useDraftStep();
+  const navigation = useNavigation<Navigation>();
+  const isGone = useDrafts(({ byId }) => !byId[draftId]);
+
+  // A draft that was posted or discarded takes its steps along, wherever they are in the stack.
+  useLayoutEffect(() => {
+    if (!isGone) return;
+    const state = navigation.getState();
+    const routes = state.routes.filter((route) => !isStepOf(draftId, route));
+    navigation.reset({ ...state, routes, index: routes.length - 1 });
+  }, [isGone, draftId, navigation]);
+
   // Resuming a draft opens its earlier steps too. They are drawn after the one on top.
-  const isDrawn = useDeferredValue(true, useNavigation().isFocused());
+  const isDrawn = useDeferredValue(true, navigation.isFocused());
   return (
     isDrawn && (
       <StepScreen {...content} steps={DRAFT_STEPS} action={<DiscardButton draftId={draftId} />}>

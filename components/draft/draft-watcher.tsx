@@ -8,7 +8,7 @@ import { useWords } from '@/hooks/use-words';
 import { invalidateQueries } from '@/lib/api/cache';
 import { type Finished, useFinished } from '@/lib/draft/settle';
 import { useDrafts } from '@/lib/draft/state';
-import { REQUESTS_TAB } from '@/lib/draft/steps';
+import { isStepOf, REQUESTS_TAB } from '@/lib/draft/steps';
 import type { Navigation } from '@/lib/routes';
 import { showToast } from '@/lib/toasts';
 
@@ -17,7 +17,7 @@ function PostCheck({ draftId }: { draftId: string }): ReactNode {
   return null;
 }
 
-/** Asks after every draft that may have been posted, and closes the screens of one that was. */
+/** Asks after every draft that may have been posted, and opens the request of one that was. */
 export function DraftWatcher(): ReactNode {
   const { t } = useWords();
   const navigation = useNavigation<Navigation>();
@@ -27,16 +27,9 @@ export function DraftWatcher(): ReactNode {
   );
 
   const follow = useEffectEvent(({ draftId, request, late }: Finished) => {
-    const state = navigation.getState();
-    const { routes } = state;
-    const others = routes.filter(
-      ({ params }) => !(params && 'draftId' in params && params.draftId === draftId),
-    );
-    if (others.at(-1) !== routes.at(-1))
-      navigation.reset({ routes: [REQUESTS_TAB, { name: 'Request', params: { id: request.id } }] });
     // If an alert has taken the person to another screen, they stay there.
-    else if (others.length < routes.length)
-      navigation.reset({ ...state, routes: others, index: others.length - 1 });
+    if (isStepOf(draftId, navigation.getState().routes.at(-1)))
+      navigation.reset({ routes: [REQUESTS_TAB, { name: 'Request', params: { id: request.id } }] });
     if (late) {
       showToast(t('draft.posted.toast', { title: request.title }));
       void invalidateQueries('requests');

@@ -137,6 +137,7 @@ export function LocationFields({ pin, radiusKm, showProblem, onChange }: Props):
       {open === 'picker' && (
         <PlacePicker
           lead={doubt && <Notice tone="warning" icon="crosshairs-question" text={doubt.text} />}
+          near={rough ?? pin}
           onPick={moveToCity}
           onClose={close}
         />

@@ -59,12 +59,8 @@ function createFormats(language: Language): Formats {
   const { daysAhead, zone } = TIME_WORDS[language];
   const categories: Record<string, string> = WORDS[language].category;
   const dates = (options: Intl.DateTimeFormatOptions): ((instant: string) => string) => {
-    // Built at first use: each takes tens of milliseconds on a phone, and a start needs none.
-    let format: Intl.DateTimeFormat | undefined;
-    return (instant) => {
-      format ??= new Intl.DateTimeFormat(locale, { timeZone: ZONE, day: 'numeric', ...options });
-      return format.format(new Date(instant));
-    };
+    const format = new Intl.DateTimeFormat(locale, { timeZone: ZONE, day: 'numeric', ...options });
+    return (instant) => format.format(new Date(instant));
   };
   const dayAndMonth = dates({ month: 'long' });
   const fullDate = dates({ month: 'long', year: 'numeric' });

@@ -81,9 +81,11 @@ export async function discardDraft(files: PhotoFiles, id: string): Promise<void>
   await Promise.allSettled(photos.map(({ key }) => files.remove(key)));
 }
 
-/** It holds something that the person chose or typed. */
+/** The person has changed it, and it is more than a category. */
 export const hasWork = (draft: Draft | undefined): draft is Draft & { category: Category } =>
-  draft?.category !== undefined && !saysTheSame(draft, draft.original ?? BLANK);
+  draft?.category !== undefined &&
+  [draft.title, draft.description, draft.address, draft.photos].some(({ length }) => length > 0) &&
+  !saysTheSame(draft, draft.original ?? BLANK);
 
 /** Fills a draft in, unless it is already under way. */
 export function beginDraft(id: string, given: Partial<DraftContent>, links?: Partial<Draft>): void {

@@ -52,6 +52,9 @@ export function draftScreens(draftId: string, step: DraftStep): Destination[] {
   }));
 }
 
+export const isStepOf = (draftId: string, { params }: { params?: object } = {}): boolean =>
+  params !== undefined && 'draftId' in params && params.draftId === draftId;
+
 function beginNewDraft(): string {
   const id = useSession.getState().account ? NEW_DRAFT : GUEST_DRAFT;
   const { category, place } = chosenInSearch();

@@ -151,3 +151,31 @@ test('a guest neither sees nor overwrites the draft of an expired sign-in', asyn
     await phone.page.evaluate(async () => (await (await caches.open(window.name)).keys()).length),
   ).toBe(0);
 });
+
+test('a guest can discard a draft, and a forgotten password leads back to the next one', async ({
+  server,
+  openPhone,
+}) => {
+  const user = await server.client({ phone: undefined });
+  await user.post('/auth/email/confirm', { code: await server.nextCode(user.email) });
+  const phone = await openPhone();
+  await phone.tap('Find an installer');
+  await phone.describeJob('Never mind');
+  await phone.tap('Continue', 'Discard draft');
+  await phone.see('Discard this draft?');
+  await phone.tap('Discard draft');
+  await phone.describeJob();
+  await phone.goToSummary();
+
+  await phone.fill({ 'E-mail': user.email });
+  await phone.tap('I have an account', /^Forgot/, /^Send/);
+  await phone.fill({
+    'Six-digit code': await server.nextCode(user.email),
+    'New password': crypto.randomUUID(),
+  });
+  await phone.labelled('New password').press('Enter');
+  await phone.see('Check your request', 'Burst pipe');
+  await phone.tap('Post request');
+  await expect(phone.text('Fill this in.')).toBeInViewport();
+  expect(await phone.stored()).not.toContain('Never mind');
+});
