@@ -14,6 +14,7 @@ import { CancelSheet, CompleteSheet } from '@/components/requests/step-sheets';
 import { StepMenu, StepRows } from '@/components/requests/steps';
 import { ReviewSheet } from '@/components/reviews/review-sheet';
 import { SectionTitle } from '@/components/ui/labels';
+import { AfterFirstPaint } from '@/components/ui/layout';
 import { useGo } from '@/hooks/use-go';
 import { useWords } from '@/hooks/use-words';
 import { draftFrom } from '@/lib/draft/state';
@@ -37,14 +38,16 @@ function Body({ request, state, onStep, onAccept }: BodyProps): ReactNode {
     <>
       {state.isOpen && <RequestProgress request={request} />}
       {hasChoice && <PendingApplications request={request} onAccept={onAccept} />}
-      {state.isOpen && <EmailCodeBox />}
-      {state.isOpen && !hasChoice && <InstallersToCall request={request} />}
       <SettledApplications applications={applications.filter(isAccepted)} state={state} />
-      <RequestDetails request={request} />
-      <StepRows request={request} steps={state.more} onStep={(step) => onStep(step, request)} />
-      <RequestPlace request={request} />
-      {past.length > 0 && <SectionTitle title={t('application.past')} />}
-      <SettledApplications applications={past} state={state} />
+      <AfterFirstPaint>
+        {state.isOpen && <EmailCodeBox />}
+        {state.isOpen && !hasChoice && <InstallersToCall request={request} />}
+        <RequestDetails request={request} />
+        <StepRows request={request} steps={state.more} onStep={(step) => onStep(step, request)} />
+        <RequestPlace request={request} />
+        {past.length > 0 && <SectionTitle title={t('application.past')} />}
+        <SettledApplications applications={past} state={state} />
+      </AfterFirstPaint>
     </>
   );
 }

@@ -10,6 +10,7 @@ import { RequestFrame } from '@/components/requests/request-frame';
 import { WayOutSheet } from '@/components/requests/step-sheets';
 import { StepRows } from '@/components/requests/steps';
 import { ReportButton } from '@/components/trust/report-button';
+import { AfterFirstPaint } from '@/components/ui/layout';
 import { useDecline } from '@/hooks/use-decline';
 import { useGo } from '@/hooks/use-go';
 import { useWords } from '@/hooks/use-words';
@@ -71,8 +72,10 @@ export default function RequestInstallerScreen({ route }: ScreenProps<'Request'>
             />
           )}
           <RequestDetails request={request} />
-          <StepRows request={request} steps={state.more} onStep={takeStep} />
-          <RequestPlace request={request} />
+          <AfterFirstPaint>
+            <StepRows request={request} steps={state.more} onStep={takeStep} />
+            <RequestPlace request={request} />
+          </AfterFirstPaint>
         </>
       )}
     </RequestFrame>

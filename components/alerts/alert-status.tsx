@@ -58,7 +58,7 @@ export function AlertStatus({ installer }: { installer: InstallerProfile }): Rea
   const go = useGo();
   const [unfolded, setUnfolded] = useState(false);
   const notices = useObstacles();
-  const obstacles = OBSTACLES.filter((name) => notices[name]);
+  const obstacles = OBSTACLES.filter((name) => Boolean(notices[name]));
   const [gravest, ...others] = obstacles;
   const tone = gravest ? 'warning' : 'brand';
 

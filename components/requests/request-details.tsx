@@ -1,6 +1,6 @@
 import { AREA_RADIUS_KM } from '@racord/domain/geo';
 import { formatPhone } from '@racord/domain/phone';
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 
 import { Gallery } from '@/components/photos/gallery';
 import { AreaMap } from '@/components/places/area-map';
@@ -38,9 +38,6 @@ export function RequestDetails({ request }: Props): ReactNode {
 function PlaceMap({ request }: Props): ReactNode {
   const { t } = useWords();
   const label = t('places.mapOf', { place: request.city });
-  // The slowest part of the screen is drawn after the rest.
-  const isDue = useDeferredValue(true, false);
-  if (!isDue) return null;
   if (request.view !== 'area') return <AreaMap label={label} centre={request} />;
   return (
     request.area && (

@@ -56,13 +56,16 @@ export function listenForAlerts(device: DeviceServices, token: string): () => vo
   function onEvent(event: RealtimeEvent): void {
     switch (event.type) {
       case 'ready':
-        return onReady();
+        onReady();
+        break;
       case 'notification.created':
-        return invalidateFor([event.notification]);
+        invalidateFor([event.notification]);
+        break;
       case 'application.updated':
-        return void invalidateQueries('requests');
+        void invalidateQueries('requests');
+        break;
       case 'revoked':
-        return void expireSession(device, token);
+        void expireSession(device, token);
     }
   }
 

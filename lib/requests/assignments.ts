@@ -90,9 +90,10 @@ function learnFromReply([, path, query]: QueryKey, reply: unknown): void {
 }
 
 const hasPages = <Item>(reply: unknown): reply is InfiniteData<Page<Item>> =>
-  'pages' in Object(reply);
+  reply instanceof Object && 'pages' in reply;
 
-const isRequest = (reply: unknown): reply is AnyRequest => 'view' in Object(reply);
+const isRequest = (reply: unknown): reply is AnyRequest =>
+  reply instanceof Object && 'view' in reply;
 
 /** Follows every reply that the app loads, until the returned function is called. */
 export function keepAssignmentsSaved(): () => void {
