@@ -4,7 +4,7 @@ import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import MapView, { Circle, type LatLng, Marker, type Region } from 'react-native-maps';
 
 import { radii, sizes, typography } from '../theme';
-import { themes } from '../theme/colors';
+import { isDark } from '../theme/colors';
 import { type MapProps, markerColors, zoomAt } from './map';
 
 const MOVE_MS = 250;
@@ -29,7 +29,7 @@ export function PhoneMap({
 }: MapProps): ReactNode {
   const map = useRef<MapView>(null);
   const { width } = useWindowDimensions();
-  const scheme = colors === themes.dark.colors ? 'dark' : 'light';
+  const scheme = isDark(colors) ? 'dark' : 'light';
   const [initialRegion] = useState(() => toRegion(bounds));
   const [readyScheme, setReadyScheme] = useState<string>();
   const ready = readyScheme === scheme;
