@@ -1,4 +1,4 @@
-import { readEmail } from '@racord/domain/email';
+import { emailWithin } from '@racord/domain/email';
 import type { Operator } from '@racord/domain/schemas/accounts';
 import type { Section } from '@racord/domain/wording/document';
 import { COMMON_QUESTIONS } from '@racord/domain/wording/help';
@@ -21,7 +21,7 @@ import { showToast } from '@/lib/toasts';
 
 function ContactRow({ name, contact }: Operator): ReactNode {
   const { t } = useWords();
-  const address = readEmail(contact);
+  const address = emailWithin(contact);
   const showContact = (): void => void showToast(t('help.reachUs', { contact }));
   return (
     <ActionRow
@@ -30,9 +30,7 @@ function ContactRow({ name, contact }: Operator): ReactNode {
       label={t('help.write')}
       detail={`${name}\n${contact}`}
       onPress={
-        'value' in address
-          ? () => void Linking.openURL(`mailto:${address.value}`).catch(showContact)
-          : showContact
+        address ? () => void Linking.openURL(`mailto:${address}`).catch(showContact) : showContact
       }
     />
   );

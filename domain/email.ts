@@ -37,3 +37,11 @@ export function addressToProve(account: Addresses): string | null {
   const isProved = account.emailConfirmed && !account.mailboxMissing;
   return account.pendingEmail ?? (isProved ? null : account.email);
 }
+
+/** The first address in free text, such as an operator's contact. */
+export function emailWithin(text: string): string | undefined {
+  return text
+    .split(/[\s,;()]+/)
+    .map(readEmail)
+    .find((reading) => 'value' in reading)?.value;
+}

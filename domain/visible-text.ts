@@ -7,9 +7,11 @@ const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
 export const withoutInvisibles = (text: string): string => text.replace(INVISIBLE, '');
 
-/** Text as its writer saw it. It is empty if they saw nothing. */
+/** Text as its writer saw it, a line break being one character. It is empty if they saw nothing. */
 export function asSeen(text: string): string {
-  return withoutInvisibles(text).trim() ? text.replace(STRAY_MARKS, '').trim() : '';
+  return withoutInvisibles(text).trim()
+    ? text.replace(STRAY_MARKS, '').replace(/\r\n/g, '\n').trim()
+    : '';
 }
 
 /**

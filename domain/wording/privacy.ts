@@ -28,7 +28,7 @@ export const PRIVACY_NOTICE: InEachLanguage<LegalDocument> = {
       },
       {
         heading: 'Sesizări și suspendări',
-        body: 'Pentru siguranța serviciului și pentru că legea o cere, o sesizare păstrează o copie a textului și a fotografiilor raportate, motivul, detaliile și cine a trimis-o. Cel raportat nu află cine a fost. Sesizările și deciziile se șterg la 12 luni de la decizie, chiar dacă între timp contul a fost șters. O suspendare păstrează motivul și o amprentă a e-mailului până este ridicată, cel mult 3 ani. Serverul semnalează automat conturile cu același telefon sau aceeași căsuță de e-mail și recenziile repetate ale unui client pentru același instalator; decizia o ia întotdeauna un om.',
+        body: 'Pentru siguranța serviciului și pentru că legea o cere, o sesizare păstrează o copie a textului și a fotografiilor raportate, motivul, detaliile și cine a trimis-o. Cel raportat nu află cine a fost. Sesizările și deciziile se șterg la 12 luni de la decizie, chiar dacă între timp contul a fost șters. O suspendare păstrează motivul și o amprentă a e-mailului până este ridicată; după ștergerea contului, cel mult 3 ani de la începutul ei. Serverul semnalează automat conturile cu același telefon sau aceeași căsuță de e-mail și recenziile repetate ale unui client pentru același instalator; decizia o ia întotdeauna un om.',
       },
       {
         heading: 'Cât timp',
@@ -61,7 +61,7 @@ export const PRIVACY_NOTICE: InEachLanguage<LegalDocument> = {
       },
       {
         heading: 'Reports and suspensions',
-        body: 'To keep the service safe, and because the law requires it, a report keeps a copy of the reported text and photos, its reason and details, and who sent it. The reported person is never told who that was. Reports and decisions are erased 12 months after the decision, even if the account was deleted meanwhile. A suspension keeps its reason and a hash of the e-mail address until it is lifted, for at most 3 years. The server automatically flags accounts that share a phone or a mailbox, and repeated reviews of one installer by one client; a person takes every decision.',
+        body: 'To keep the service safe, and because the law requires it, a report keeps a copy of the reported text and photos, its reason and details, and who sent it. The reported person is never told who that was. Reports and decisions are erased 12 months after the decision, even if the account was deleted meanwhile. A suspension keeps its reason and a hash of the e-mail address until it is lifted; once the account is deleted, for at most 3 years from its start. The server automatically flags accounts that share a phone or a mailbox, and repeated reviews of one installer by one client; a person takes every decision.',
       },
       {
         heading: 'For how long',

@@ -1,4 +1,4 @@
-import { readEmail } from '@racord/domain/email';
+import { emailWithin, readEmail } from '@racord/domain/email';
 import { monogram, reviewSignature } from '@racord/domain/names';
 import { readPhone } from '@racord/domain/phone';
 import { readPrice } from '@racord/domain/price';
@@ -148,6 +148,11 @@ test.each(['a&b@example.com', "o'neil+x@example.co.uk", 'ana@instalații.example
     expect(readEmail(value)).toEqual({ value });
   },
 );
+
+test('an address is found beside a phone number', () => {
+  expect(emailWithin('0722 123 456 (ajutor@example.com)')).toBe('ajutor@example.com');
+  expect(emailWithin('0722 123 456')).toBeUndefined();
+});
 
 test('any plain address reads as itself', () => {
   const plain = fc.emailAddress().filter(({ length }) => length <= 254);

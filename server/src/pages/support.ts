@@ -1,4 +1,4 @@
-import { readEmail } from '@racord/domain/email';
+import { emailWithin } from '@racord/domain/email';
 import { COMMON_QUESTIONS } from '@racord/domain/wording/help';
 import type { Language } from '@racord/domain/wording/languages';
 import { MODERATION } from '@racord/domain/wording/moderation';
@@ -42,7 +42,7 @@ function reportForm(language: Language, form: Partial<RefusedForm>): Html {
 
 export const supportPages: Routes = async (app, { config }) => {
   const contact = config.OPERATOR_CONTACT;
-  const address = readEmail(contact);
+  const address = emailWithin(contact);
 
   const querystring = z.object({ location: z.string().optional() });
   app.get('/support', { config: PAGE, schema: { querystring } }, (request, reply) => {
@@ -62,7 +62,7 @@ export const supportPages: Routes = async (app, { config }) => {
           <h2>${support.contact}</h2>
           <p>
             ${support.operator(config.OPERATOR_NAME)}
-            ${'value' in address ? html`<a href="mailto:${address.value}">${contact}</a>` : contact}
+            ${address ? html`<a href="mailto:${address}">${contact}</a>` : contact}
           </p>
         </section>
         <h2>${support.questions}</h2>
