@@ -70,7 +70,9 @@ export function useSubmit<Data, Variables, Args extends unknown[] = []>(
   function submit(...args: Args): void {
     if (busy.current || !onScreen.current) return;
     busy.current = true;
-    void send(onScreen.current, args).finally(() => (busy.current = false));
+    void send(onScreen.current, args)
+      .catch(toastFailure)
+      .finally(() => (busy.current = false));
   }
 
   return submit;

@@ -29,6 +29,7 @@ interface CallOptions {
 
 const TIMEOUT_MS = 15_000;
 const UPGRADE_REQUIRED = 426;
+const PROXY_REFUSALS: Record<number, ErrorReply['code']> = { 413: 'too_large', 429: 'too_often' };
 
 /** True once the server has said that it no longer serves this version. */
 export const useUpdateRequired = create(() => false);
@@ -36,7 +37,14 @@ export const useUpdateRequired = create(() => false);
 let connection: Connection;
 const underWay = new Set<AbortController>();
 
-/** Rejects unless our server answered: a hotel's sign-in page is no answer, and a proxy's 502 is. */
+/** A proxy in front of the server refuses with pages of its own. Any other page, such as a hotel's, throws. */
+function readReply(status: number, text: string): unknown {
+  if (status === 204 || status >= 500) return undefined;
+  const code = PROXY_REFUSALS[status];
+  return code && !text.startsWith('{') ? { code } : JSON.parse(text);
+}
+
+/** Rejects unless our server, or its proxy, answered. */
 async function exchange(
   path: string,
   init: RequestInit,
@@ -48,8 +56,7 @@ async function exchange(
   try {
     const response = await fetch(connection.url + path, { ...init, signal: attempt.signal });
     const { status } = response;
-    const text = await response.text();
-    const reply: unknown = status === 204 || status >= 500 ? undefined : JSON.parse(text);
+    const reply = readReply(status, await response.text());
     const serverTime = response.headers.get(TIME_HEADER);
     if (serverTime) learnServerTime(Number(serverTime), sentAt);
     reportAnswer();

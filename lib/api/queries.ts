@@ -27,6 +27,10 @@ type ApiQueryOptions<Data> = Omit<UseQueryOptions<Data>, 'queryKey'> & { query?:
 function useRefetchOnScreen(key: QueryKey): void {
   const screen = use(NavigationContext);
   const refetch = useEffectEvent(() => {
+    const { data, dataUpdatedAt = 0 } = queryClient.getQueryState<{ pages?: unknown[] }>(key) ?? {};
+    // Each page is a call, so a list that was scrolled far is left alone for longer.
+    const laterPages = (data?.pages?.length ?? 1) - 1;
+    if (Date.now() - dataUpdatedAt < laterPages * REFETCH_MS) return;
     void queryClient.refetchQueries(
       { queryKey: key, exact: true, type: 'active' },
       { cancelRefetch: false },
