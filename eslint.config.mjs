@@ -95,7 +95,7 @@ export default defineConfig(
       'import/order': [
         'error',
         {
-          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling', 'index'],
           pathGroups: [
             { pattern: '@racord/**', group: 'external' },
             { pattern: '@/**', group: 'internal' },

@@ -120,7 +120,12 @@ const ROWS = {
     unless: ({ hasPendingApplication }) => ({ already_done: hasPendingApplication }),
     tells: { owner: 'no_offers_yet' },
   },
-  ask_outcome: { by: ['system'], from: ['assigned'], tells: { owner: 'window_ended' } },
+  ask_outcome: {
+    by: ['system'],
+    from: ['assigned'],
+    unless: ({ backedOut }) => ({ already_done: backedOut }),
+    tells: { owner: 'window_ended' },
+  },
 } satisfies Record<string, Transition>;
 
 export type RequestAction = keyof typeof ROWS;

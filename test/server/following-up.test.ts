@@ -41,6 +41,17 @@ test('silence is broken once: after 15 minutes if urgent, and 4 hours otherwise'
   }
 });
 
+test('silence is also broken when the only application is withdrawn later', async () => {
+  const installer = await server.installer();
+  const client = await server.client();
+  const request = await client.postRequest({ urgent: true });
+  const { id } = await installer.apply(request);
+  await followUpAt(1);
+  await installer.post(`/applications/${id}/withdraw`);
+  await followUpAt(1.1);
+  expect(await alerted(client, 'no_offers_yet')).toEqual([request.id]);
+});
+
 test('the client hears at once when all who were alerted have declined, and not again', async () => {
   const [first, second] = await times(2, () => server.installer());
   const client = await server.client();
@@ -61,6 +72,7 @@ test('two servers that find the same requests due send each timed alert once', a
   const silent = await client.postRequest({ windowEnd: hoursFromNow(48) });
   const assigned = await server.assignedJob(client, installer);
   await server.completedJob(client, installer);
+  await installer.post(`/requests/${(await server.assignedJob(client, installer)).id}/back-out`);
   await server.assignedJob(client, installer, { windowEnd: hoursFromNow(48) });
   await overlapping(server, beforeWriting('notifications'), [
     () => followUpAt(6),

@@ -1,10 +1,10 @@
 /** What becomes of requests and applications when someone leaves, is suspended or blocks another. */
 import sql, { type Sql } from 'sql-template-tag';
 
-import { type LockedRequest, lockRequests, takeActionIfOpen } from './transition';
 import { removeAlerts } from '../alerts/changes';
 import { dropUnfitCandidates } from '../matching/candidates';
 import type { Scope } from '../platform/services';
+import { type LockedRequest, lockRequests, takeActionIfOpen } from './transition';
 
 async function endApplicationOf(
   scope: Scope,
@@ -52,7 +52,7 @@ export function blankRequests({ db }: Scope, condition: Sql, more = sql``): Prom
 
 /**
  * Settles and erases a person's part in requests, before their profile is deleted.
- * A request of theirs stays, blank, only where it is part of an installer's own history.
+ * An open request that nobody applied to goes. The others stay, blank, in installers' histories.
  */
 export async function eraseFromRequests(scope: Scope, userId: string): Promise<void> {
   const { db } = scope;

@@ -126,6 +126,11 @@ export async function takeAction(
       UPDATE requests SET status = ${to}, assigned_installer_id = ${assigneeId}, cancel_reason = ${cancelReason},
         follow_up_at = CASE WHEN ${to === 'assigned'} THEN window_end END
       WHERE id = ${id}`);
+  } else if (application && application !== 'pending') {
+    // That may have been the last application, and the one reason why its client was told nothing.
+    await scope.db.run(
+      sql`UPDATE requests SET follow_up_at = ${scope.now} WHERE id = ${id} AND follow_up_at IS NULL`,
+    );
   }
 
   const people = { owner: [clientId], assignee: [assigneeId], applicants };
