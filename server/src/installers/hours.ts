@@ -5,21 +5,26 @@ import sql, { raw, type Sql } from 'sql-template-tag';
 
 import { isListed, opaque } from './conditions';
 
-/** The minute at which the index `installers_near_at_night` ends. */
-const DAWN = 300;
+/** The small hours, which `installers_near_at_night` holds, and the heart of the working day. */
+const STEADY_HOURS = [
+  { startMin: 0, endMin: 300 },
+  { startMin: 540, endMin: 960 },
+];
 
 const IN_BUCHAREST = raw(`AT TIME ZONE '${ZONE}'`);
 
 /**
- * An index tests the day's span, and the hours decide. The planner is shown the minute only in a
- * query that is planned afresh anyway, since it would never settle on one plan for noon and night.
+ * An index tests the day's span, and the hours decide. Steady hours are spelled out, so that a
+ * prepared plan knows how many work then. Otherwise the planner is shown the minute only in a query
+ * that is planned afresh anyway, since it would never settle on one plan for all minutes.
  */
 export function isOnDuty(now: Date, { replan = false } = {}): Sql {
   const { weekday, minute } = wallClock(now);
   const span = raw({ 0: 'i.sunday_span', 6: 'i.saturday_span' }[weekday] ?? 'i.weekday_span');
-  const moment = replan ? sql`${minute}::int` : sql`(SELECT ${minute}::int)`;
-  const mayWork =
-    minute < DAWN ? sql`${span} && ${raw(`'[0,${DAWN})'`)}` : sql`${span} @> ${moment}`;
+  const steady = STEADY_HOURS.find(({ startMin, endMin }) => startMin <= minute && minute < endMin);
+  const mayWork = steady
+    ? sql`${span} && ${raw(`'[${steady.startMin},${steady.endMin})'`)}`
+    : sql`${span} @> ${replan ? sql`${minute}::int` : sql`(SELECT ${minute}::int)`}`;
   return sql`${mayWork} AND ${opaque(sql`i.hours @> ${weekday * MINUTES_PER_DAY + minute}::int`)}`;
 }
 
