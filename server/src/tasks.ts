@@ -34,7 +34,7 @@ const CRONTAB = `
 
 type Tasks = { [Name in keyof JobPayloads]: (payload: JobPayloads[Name]) => Promise<void> };
 
-export function createTasks(services: Services, log: FastifyBaseLogger): Tasks {
+export function createTasks(services: Services): Tasks {
   const tasks: Tasks = {
     erase_closed_accounts: () => eraseClosedAccounts(scopeOf(services)),
     queue_alert_mail: ({ batch }) => queueAlertMail(scopeOf(services), batch),
@@ -67,7 +67,7 @@ export async function runJobs(
 ): Promise<void> {
   const runner = await run({
     pgPool: services.db.pool,
-    taskList: createTasks(services, log) as TaskList,
+    taskList: createTasks(services) as TaskList,
     crontab: CRONTAB,
     // Of the pool's five connections, one listens for new jobs and one is left for mail.
     concurrency: 3,

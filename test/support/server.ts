@@ -46,7 +46,7 @@ export async function serverForTests(settings = {}) {
     /** For calling the server's functions directly. */
     scope: () => scopeOf({ ...given, db }),
     /** Runs a timed job now. */
-    runJob: (name) => createTasks({ ...given, db }, app.log)[name]({}),
+    runJob: (name) => createTasks({ ...given, db })[name]({}),
     confirm,
     /** The account that is being made, once its address is confirmed. */
     confirmed: (made) => made.then(confirm).then(() => made),
