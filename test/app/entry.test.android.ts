@@ -5,7 +5,7 @@ import MapView from 'react-native-maps';
 
 import { serve } from './support/network';
 import { keepSaved, launch, loadEntry, settle } from './support/phone';
-import { newInstaller } from './support/replies';
+import { GUEST_START, newInstaller } from './support/replies';
 
 const App = loadEntry({ hasAndroidMaps: false });
 const installer = newInstaller();
@@ -17,6 +17,8 @@ async function pressBack() {
 
 beforeEach(async () => {
   serve({
+    ...GUEST_START,
+    [`GET /installers/${installer.id}/reviews`]: { items: [], nextCursor: null },
     'GET /installers': { items: [installer], nextCursor: null },
     [`GET /installers/${installer.id}`]: installer,
   });

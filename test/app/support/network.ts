@@ -1,16 +1,30 @@
 /** Replaces `fetch` and `WebSocket`, so that no test reaches a real network. */
+import { afterEach, expect } from '@jest/globals';
+
 export const API_URL = 'https://racord.example';
 
-const EMPTY_PAGE = { items: [], nextCursor: null, unreadCount: 0 };
+const unexpected = [];
+// The app takes a thrown `fetch` for a bad line, so the test has to be failed from here.
+afterEach(() =>
+  expect({ unexpected: [...new Set(unexpected.splice(0))] }).toEqual({ unexpected: [] }),
+);
 
-/** Answers by "METHOD /path", and with an empty page otherwise. Gives the calls made to a route. */
+/**
+ * Answers by "METHOD /path", with 204 for `null`. Any other call fails the test.
+ * Gives the calls made to a route.
+ */
 export function serve(replies) {
   const calls = [];
   globalThis.fetch = async (url, request) => {
     const route = `${request.method} ${url.replace(API_URL, '').split('?')[0]}`;
     calls.push({ route, url, ...request });
-    const reply = JSON.stringify(replies[route] ?? EMPTY_PAGE);
-    return { status: 200, headers: new Map(), text: async () => reply };
+    const reply = replies[route];
+    if (reply === undefined) {
+      unexpected.push(route);
+      throw new Error(`No reply was given for ${route}.`);
+    }
+    const [status, body] = reply === null ? [204, ''] : [200, JSON.stringify(reply)];
+    return { status, headers: new Map(), text: async () => body };
   };
   return (route) => calls.filter((call) => call.route === route);
 }

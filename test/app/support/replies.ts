@@ -92,3 +92,23 @@ export const alertAbout = (request) => ({
   isNews: true,
   requestStatus: request.status,
 });
+
+const EMPTY_PAGE = { items: [], nextCursor: null };
+
+/** The calls of a guest's start, with nobody to find. */
+export const GUEST_START = { 'GET /installers': EMPTY_PAGE, 'GET /installers/top': EMPTY_PAGE };
+
+/** The calls of a start for an account that has nothing yet. */
+export const startOf = ({ profile }) => ({
+  'GET /me': profile,
+  'GET /notices': EMPTY_PAGE,
+  'GET /notifications': { ...EMPTY_PAGE, unreadCount: 0 },
+  'POST /devices': null,
+  ...(profile.role === 'client'
+    ? { ...GUEST_START, 'GET /favourites': EMPTY_PAGE }
+    : {
+        [`GET /installers/${profile.id}`]: newInstaller(),
+        'GET /requests/open': EMPTY_PAGE,
+        'GET /applications/mine': EMPTY_PAGE,
+      }),
+});
