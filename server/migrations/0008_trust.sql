@@ -203,8 +203,10 @@ CREATE TABLE console_tokens (
   expires_at timestamptz NOT NULL
 );
 
--- For the console's overview of the last few weeks. What the operator removed was never demand.
-CREATE INDEX requests_by_day ON requests (created_at) WHERE cancel_reason IS DISTINCT FROM 'removed';
+-- For the console's overview of the last few weeks. What the operator removed was never demand,
+-- but an assigned request also reads as removed when its installer is suspended.
+CREATE INDEX requests_by_day ON requests (created_at)
+  WHERE cancel_reason IS DISTINCT FROM 'removed' OR assigned_installer_id IS NOT NULL;
 
 -- For finding a person in the console: a name's words, without Romanian accents.
 CREATE FUNCTION name_words(name text) RETURNS tsvector IMMUTABLE PARALLEL SAFE

@@ -46,6 +46,7 @@ test('a suspension ends sign-ins and open work, hides the profile, and can be li
   expect((await client.get(`/requests/${request.id}`)).applications[0].status).toBe('withdrawn');
   const missed = await client.postRequest();
   expect(missed.notifiedCount).toBe(0);
+  expect((await operator.open('/console/overview')).text).toContain('5 / 6');
 
   await lift(operator, installer);
   const back = [installer.id];

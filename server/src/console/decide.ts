@@ -20,11 +20,7 @@ const params = z.object({ action: z.enum(Object.keys(ACTIONS) as ActionName[]), 
 const querystring = z.object({ report: id.optional() });
 const body = z.object({
   ground: ground.optional(),
-  // A browser sends each line break as two characters, but counted it as one.
-  reason: z
-    .string()
-    .overwrite((typed) => typed.replaceAll('\r\n', '\n'))
-    .default(''),
+  reason: z.string().default(''),
   person: z.union([id.transform((one) => [one]), z.array(id)]).default([]),
 });
 const validReason = requiredText(LIMITS.reportDetails);

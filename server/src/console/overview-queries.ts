@@ -25,8 +25,8 @@ interface Daily {
   count: number;
 }
 
-export const total = (rows: { count: number }[]): number =>
-  rows.reduce((sum, { count }) => sum + count, 0);
+export const sum = (numbers: number[]): number => numbers.reduce((one, other) => one + other, 0);
+export const total = (rows: { count: number }[]): number => sum(rows.map(({ count }) => count));
 
 export interface Overview {
   days: Day[];
@@ -39,7 +39,8 @@ export async function readOverview({ db, now }: Scope): Promise<Overview> {
   const starts = Array.from({ length: OVERVIEW_DAYS }, (_, place) =>
     toInstant(today.minus({ days: OVERVIEW_DAYS - 1 - place })),
   );
-  const isRecent = sql`created_at >= ${starts[0]} AND cancel_reason IS DISTINCT FROM 'removed'`;
+  const isRecent = sql`created_at >= ${starts[0]}
+    AND (cancel_reason IS DISTINCT FROM 'removed' OR assigned_installer_id IS NOT NULL)`;
   const day = sql`width_bucket(created_at, ${starts}::timestamptz[]) - 1 AS day`;
   const [posted, unanswered, installers] = await Promise.all([
     db.rows<Daily>(sql`SELECT ${day}, count(*) FROM requests WHERE ${isRecent} GROUP BY 1`, {

@@ -11,6 +11,7 @@ import {
   type Overview,
   OVERVIEW_DAYS,
   readOverview,
+  sum,
   type Tally,
   total,
 } from './overview-queries';
@@ -18,8 +19,6 @@ import { badge } from './parts';
 import { sendConsolePage, type View, viewOf } from './view';
 
 const LATE_MAIL_SECONDS = 300;
-
-const sum = (numbers: number[]): number => numbers.reduce((total, one) => total + one, 0);
 
 const tile = (label: string, figure: Content, note: Content): Html =>
   html`<div class="card">

@@ -1,7 +1,7 @@
 import type { Role } from '@racord/domain/schemas/accounts';
 import { idParams } from '@racord/domain/schemas/fields';
 import type { Subject } from '@racord/domain/schemas/trust';
-import sql, { type Sql } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import { z } from 'zod';
 
 import { selectReports } from '../moderation/reports';
@@ -32,7 +32,7 @@ const TABS: Record<Role, [Tab, ...Tab[]]> = {
 function history(view: View, { id, role }: Person, show: Tab, cursor?: string): Promise<Html> {
   const page = pageAt(cursor);
   const nextUrl = (next: string): string => view.url(`/people/${id}`, { show, cursor: next });
-  const writings = (subject: Subject, whose: Sql = sql`author_id`): Promise<Html> => {
+  const writings = (subject: Subject, whose = sql`author_id`): Promise<Html> => {
     const query = selectWritings(subject, sql`${whose} = ${id} ${newestFirst('w', page)}`);
     return pagedCards(view, { query, card: writingCard }, nextUrl);
   };

@@ -102,7 +102,7 @@ async function choices(view: View, report: StoredReport, current?: Writing): Pro
   );
 }
 
-export const reportRoutes: Routes = async (app) => {
+export const reportPageRoutes: Routes = async (app) => {
   app.get('/reports/:id', { schema: { params: idParams } }, async ({ params }, reply) => {
     const view = viewOf(reply);
     const { db } = view.scope;

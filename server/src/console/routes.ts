@@ -15,7 +15,7 @@ import { overviewRoutes } from './overview';
 import { peopleRoutes } from './people';
 import { personRoutes } from './person';
 import { queueRoutes } from './queue';
-import { reportRoutes } from './report';
+import { reportPageRoutes } from './report';
 import { signInRoutes } from './sign-in';
 import { findOperator, spendToken } from './tokens';
 import { consolePath, sendConsolePage, viewOf } from './view';
@@ -29,7 +29,7 @@ declare module 'fastify' {
 
 const PAGES = [
   queueRoutes,
-  reportRoutes,
+  reportPageRoutes,
   flagRoutes,
   peopleRoutes,
   personRoutes,

@@ -99,11 +99,6 @@ export const CONSOLE_STYLES = html`<style>
     height: 24px;
     accent-color: var(--brand);
   }
-  summary {
-    padding: 10px 0;
-    color: var(--link);
-    cursor: pointer;
-  }
 
   .figure {
     font-size: 24px;

@@ -1,4 +1,5 @@
 /** Mails the operator what is new in the queue: at once, and then no more often than every 15 minutes. */
+import { emailWithin } from '@racord/domain/email';
 import { MODERATION } from '@racord/domain/wording/moderation';
 import sql, { type Sql } from 'sql-template-tag';
 
@@ -20,7 +21,7 @@ const words = REPORT_WORDING[language];
 /** `OPERATOR_CONTACT` is free text, which may hold a phone number beside its address, or in place of one. */
 function recipients({ OPERATOR_EMAILS, OPERATOR_CONTACT, MAIL_FROM }: Config): string[] {
   if (OPERATOR_EMAILS.length > 0) return OPERATOR_EMAILS;
-  return /[\w.+-]+@[\p{L}\d.-]*\p{L}/u.exec(`${OPERATOR_CONTACT} ${MAIL_FROM}`) ?? [];
+  return [emailWithin(`${OPERATOR_CONTACT} ${MAIL_FROM}`) ?? []].flat();
 }
 
 /** In full, because the mail is all that an operator without a console gets. */
@@ -56,7 +57,7 @@ export async function announceQueue(outer: Scope): Promise<void> {
     await db.run(sql`UPDATE queue_announcement SET sent_at = ${now}`);
     const subject = words.toCheck(news.length);
     const button = { button: words.openConsole, url: `${config.PUBLIC_URL}/console` };
-    const body = config.OPERATOR_EMAILS.length > 0 ? [...news, button] : news;
+    const body = [...news, config.OPERATOR_EMAILS.length > 0 ? button : { note: words.noConsole }];
     for (const to of recipients(config))
       await queueMail(scope, { to, language, subject, body }, { priority: 'urgent' });
   });

@@ -2,7 +2,7 @@
 import { deleteAccount } from '../account/delete-account';
 import { exportAccount } from '../account/export-account';
 import { inTransaction, type Scope } from '../platform/services';
-import { recordDecision, type Ruling } from './record-decision';
+import { findAddressee, mailNotice, recordDecision, type Ruling } from './record-decision';
 
 export function exportPerson(outer: Scope, ruling: Ruling, personId: string): Promise<object> {
   return inTransaction(outer, async (scope) => {
@@ -11,8 +11,12 @@ export function exportPerson(outer: Scope, ruling: Ruling, personId: string): Pr
   });
 }
 
-/** They are told first, while their address is still known. */
 export async function erasePerson(outer: Scope, ruling: Ruling, personId: string): Promise<void> {
-  await inTransaction(outer, (scope) => recordDecision(scope, 'erase', ruling, { personId }));
+  const addressee = await findAddressee(outer, personId);
   await deleteAccount(outer, personId);
+  await inTransaction(outer, async (scope) => {
+    await recordDecision(scope, 'erase', ruling);
+    const facts = { audience: 'author', action: 'erase', label: '', ground: null } as const;
+    if (addressee) await mailNotice(scope, addressee, { ...facts, reason: ruling.reason });
+  });
 }

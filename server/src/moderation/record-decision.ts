@@ -29,7 +29,7 @@ interface Addressee {
   language: Language;
 }
 
-async function mailNotice(
+export async function mailNotice(
   scope: Scope,
   { to, language }: Addressee,
   facts: NoticeFacts,
@@ -44,7 +44,13 @@ async function mailNotice(
   });
 }
 
-/** An address that was never confirmed may be a stranger's, so its account reads this in the app alone. */
+/** An address that was never confirmed may be a stranger's, so its account is told in the app alone. */
+export function findAddressee({ db }: Scope, userId: string): Promise<Addressee | undefined> {
+  return db.first(
+    sql`SELECT email AS to, language FROM profiles WHERE id = ${userId} AND email_confirmed`,
+  );
+}
+
 async function tell(
   scope: Scope,
   userId: string,
@@ -54,8 +60,7 @@ async function tell(
   await scope.db.run(sql`
     INSERT INTO notices (user_id, decision_id, audience, label, ground, reason)
     VALUES (${userId}, ${decisionId}, ${facts.audience}, ${facts.label}, ${facts.ground}, ${facts.reason})`);
-  const addressee = await scope.db.first<Addressee>(sql`
-    SELECT email AS to, language FROM profiles WHERE id = ${userId} AND email_confirmed`);
+  const addressee = await findAddressee(scope, userId);
   if (addressee) await mailNotice(scope, addressee, facts);
 }
 

@@ -16,6 +16,7 @@ const ro = {
   },
   toCheck: (count: number): string => `De verificat în Racord: ${count}`,
   openConsole: 'Deschide consola',
+  noConsole: 'Ca să vezi autorii și să iei măsuri, pune adresa ta în setarea OPERATOR_EMAILS.',
   receipt: {
     subject: 'Am primit sesizarea ta',
     body: 'O citește un om din echipa Racord, apoi îți scriem ce am decis. Dacă nu ai trimis tu sesizarea, poți ignora acest mesaj.',
@@ -32,6 +33,7 @@ const en: typeof ro = {
   },
   toCheck: (count) => `To check in Racord: ${count}`,
   openConsole: 'Open the console',
+  noConsole: 'To see the authors and take action, put your address in the OPERATOR_EMAILS setting.',
   receipt: {
     subject: 'We have received your report',
     body: 'Someone at Racord will read it, and we will write to say what we decided. If you did not send a report, you can ignore this message.',
