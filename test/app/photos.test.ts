@@ -10,7 +10,7 @@ import { getDraft, NEW_DRAFT } from '@/lib/draft/state';
 
 import { catchSockets, serve } from './support/network';
 import { keepSaved, keepSignedIn, launch, loadEntry, settle } from './support/phone';
-import { newSession } from './support/replies';
+import { newSession, startOf } from './support/replies';
 
 jest.mock('expo-image-picker', () => ({ getPendingResultAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
@@ -38,7 +38,7 @@ function noisyPhoto() {
 test('a photo that comes back after Android closed the screen is fitted, kept and uploaded', async () => {
   const session = newSession('client');
   const photoId = randomUUID();
-  const callsTo = serve({ 'GET /me': session.profile, 'POST /photos': { id: photoId } });
+  const callsTo = serve({ ...startOf(session), 'POST /photos': { id: photoId } });
   catchSockets();
   const photo = noisyPhoto();
   ImageManipulator.manipulate.mockReturnValue(photo);
