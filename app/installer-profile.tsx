@@ -15,7 +15,7 @@ import { Screen } from '@/components/ui/screen';
 import { Scroller } from '@/components/ui/scroller';
 import { Segments } from '@/components/ui/segments';
 import { EmptyState } from '@/components/ui/states';
-import { useIsListed } from '@/hooks/use-is-listed';
+import { useIsInactive } from '@/hooks/use-is-inactive';
 import { useNow } from '@/hooks/use-now';
 import { useWords } from '@/hooks/use-words';
 import { codeOf } from '@/lib/api/failure';
@@ -88,7 +88,7 @@ export default function InstallerProfileScreen({
   // With a voice signal but no data, a saved card is enough to call.
   const saved = useSavedCard(id);
   const card = installer ?? (codeOf(query.error) === 'not_found' ? undefined : saved);
-  const isListed = useIsListed(card);
+  const isInactive = useIsInactive(card);
   const isOwn = useAccount()?.id === id;
 
   function leaveBlocked(): void {
@@ -101,8 +101,8 @@ export default function InstallerProfileScreen({
   );
   const footer = card && (
     <Row gap="md">
-      <HeartButton id={id} saveOnArrival={saveOnArrival} />
-      <CallButton phone={card.phone} disabled={!isListed} />
+      <HeartButton installer={card} saveOnArrival={saveOnArrival} />
+      <CallButton phone={card.phone} disabled={isInactive} />
     </Row>
   );
   return (

@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { followPosition, stopFollowingPosition, useSearch } from '@/lib/search/state';
+import { followPosition, isChosen, losePosition, useSearch } from '@/lib/search/state';
 
 import { type Locator, useLocate } from './use-locate';
 
@@ -20,14 +20,14 @@ export function useOriginChoice(): OriginChoice {
   const { locating, problem, startUnasked } = useLocate(followPosition, (cause) => {
     const { origin } = useSearch.getState();
     if (!origin || (origin.fromDevice && cause === 'denied')) setAsking(true);
-    if (cause !== 'silent') stopFollowingPosition();
+    if (cause !== 'silent') losePosition();
   });
 
   const locate = useEffectEvent(() => {
     if (!locating) startUnasked();
   });
   useEffect(() => {
-    if (useSearch.getState().origin?.fromDevice !== false) locate();
+    if (!isChosen(useSearch.getState().origin)) locate();
     return focusManager.subscribe((inFront) => {
       if (inFront && useSearch.getState().origin?.fromDevice) locate();
     });

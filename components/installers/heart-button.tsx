@@ -1,3 +1,4 @@
+import type { InstallerCard } from '@racord/domain/schemas/installers';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 
 import { IconButton } from '@/components/ui/button';
@@ -10,18 +11,19 @@ import { useAccount } from '@/lib/session';
 
 /** `saveOnArrival` finishes the tap of a guest who has just signed in. */
 export function HeartButton({
-  id,
+  installer,
   saveOnArrival,
 }: {
-  id: string;
+  installer: InstallerCard;
   saveOnArrival?: boolean;
 }): ReactNode {
   const { t } = useWords();
+  const { id } = installer;
   const go = useGo();
   const role = useAccount()?.role;
   const lastKnown = useSavedFavourites(({ cards }) => cards.some((card) => card.id === id));
   const stored = useFavourite(id).data?.saved ?? (role === 'client' && lastKnown);
-  const mutation = useSetFavourite(id);
+  const mutation = useSetFavourite(installer);
   const save = useSubmit(mutation, (wanted: boolean) => wanted);
   const saved = mutation.isPending ? mutation.variables : stored;
 

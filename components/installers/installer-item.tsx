@@ -10,7 +10,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 import { useGo } from '@/hooks/use-go';
-import { useIsListed } from '@/hooks/use-is-listed';
+import { useIsInactive } from '@/hooks/use-is-inactive';
 import { makeStyles } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
 import { dial } from '@/lib/dial';
@@ -60,7 +60,7 @@ export const InstallerItem = memo(function InstallerItem({ installer, onOpen }: 
   const { t } = useWords();
   const go = useGo();
   const { id, displayName: name, phone } = installer;
-  const isListed = useIsListed(installer);
+  const isInactive = useIsInactive(installer);
   return (
     <View>
       <Card
@@ -72,7 +72,7 @@ export const InstallerItem = memo(function InstallerItem({ installer, onOpen }: 
       >
         <InstallerSummary installer={installer} />
       </Card>
-      {isListed && phone && (
+      {!isInactive && phone && (
         <Tappable
           aria-label={t('installer.call', { name })}
           onPress={() => dial(phone)}

@@ -47,7 +47,7 @@ export function FilterSheet({
       <PlacePicker
         countyCode={staged.countyCode}
         onPick={(place) => stage({ countyCode: place.countyCode, place })}
-        onPickCounty={(countyCode) => stage({ countyCode, place: undefined })}
+        onPickCounty={(countyCode) => stage({ ...ANY_PLACE, countyCode })}
         onClose={() => setPicking(false)}
       />
     );

@@ -9,13 +9,16 @@ import { Text } from '@/components/ui/text';
 import { useWords } from '@/hooks/use-words';
 import { useNearestOfEach } from '@/lib/api/installers';
 import { radiusOf, type Search } from '@/lib/search/filters';
-import { useSearch } from '@/lib/search/state';
+import { applyFilters, useSearch } from '@/lib/search/state';
 import { waysOut, worthOffering } from '@/lib/search/ways-out';
 
 /** Names the filter in the way, and offers only steps that are known to have results. */
 export function NoResults({ search }: { search: Search }): ReactNode {
   const { t } = useWords();
-  const ways = waysOut(search);
+  const ways = waysOut(
+    search,
+    useSearch(({ origin }) => origin),
+  );
   const probes = useNearestOfEach(ways);
   const unanswered = probes.find(({ data }) => !data);
   if (unanswered) return <Awaiting query={unanswered} />;
@@ -23,6 +26,7 @@ export function NoResults({ search }: { search: Search }): ReactNode {
   const offers = worthOffering(
     ways,
     probes.map(({ data }) => data?.items[0]),
+    search.filters,
   );
   const [gentlest] = offers;
   if (!gentlest)
@@ -42,7 +46,7 @@ export function NoResults({ search }: { search: Search }): ReactNode {
       <Text role="heading" variant="cardTitle">
         {t(`search.inTheWay.${gentlest.step}`, names)}
       </Text>
-      {offers.map(({ step, origin, filters }) => (
+      {offers.map(({ step, filters }) => (
         <Button
           key={step}
           compact
@@ -52,7 +56,7 @@ export function NoResults({ search }: { search: Search }): ReactNode {
               ? t('search.widerTo', { km: filters.radiusKm })
               : t(`search.wayOut.${step}`, names)
           }
-          onPress={() => useSearch.setState(step === 'fromCity' ? { origin } : { filters })}
+          onPress={() => applyFilters(filters)}
         />
       ))}
     </Card>

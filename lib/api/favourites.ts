@@ -7,7 +7,7 @@ import type {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useSavedFavourites } from '../search/saved-cards';
+import { saveFavourite, useSavedFavourites } from '../search/saved-cards';
 import { useAccount } from '../session';
 import { setQueryData } from './cache';
 import { call } from './client';
@@ -35,12 +35,15 @@ export function useFavourite(installerId: string): UseQueryResult<FavouriteState
   });
 }
 
-export function useSetFavourite(installerId: string): UseMutationResult<unknown, Error, boolean> {
-  const path = `/favourites/${installerId}`;
+export function useSetFavourite(
+  installer: InstallerCard,
+): UseMutationResult<unknown, Error, boolean> {
+  const path = `/favourites/${installer.id}`;
   return useApiMutation({
     mutationFn: async (saved) => {
       await call(saved ? 'PUT' : 'DELETE', path);
       setQueryData('favourites', path, { saved });
+      saveFavourite(installer, saved);
     },
     invalidates: ['favourites'],
   });

@@ -9,7 +9,7 @@ export function isInactiveAt({ inactiveUntil }: InstallerCard, now: Date): boole
   return inactiveUntil !== null && now.getTime() <= Date.parse(inactiveUntil);
 }
 
-/** Only such an installer is found by a search, or can be called. */
+/** Only such an installer is found by a search. */
 export function isListedAt(card: InstallerCard, now: Date): boolean {
   return card.isPublished && !isInactiveAt(card, now);
 }

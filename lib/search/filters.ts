@@ -13,6 +13,8 @@ export const savedOrigin = point.extend({
   name: z.string(),
   locality: z.string().optional(),
   fromDevice: z.boolean(),
+  /** It is where the phone last was, and stands in until the phone can be located again. */
+  isLastPosition: z.boolean().optional(),
 });
 export type Origin = z.output<typeof savedOrigin>;
 
@@ -29,6 +31,8 @@ export const savedFilters = z.object({
       population: z.number(),
     })
     .optional(),
+  /** The person asked to measure from `place`, though the phone has a position. */
+  fromPlace: z.literal(true).optional(),
   availableNow: z.literal(true).optional(),
   coversOrigin: z.literal(true).optional(),
   sort: z.enum(SORTS),
@@ -47,7 +51,11 @@ const BEST_RATED_KM = 50;
 
 export const NO_FILTERS: Filters = { categories: [], sort: 'distance' };
 
-export const ANY_PLACE: Partial<Filters> = { countyCode: undefined, place: undefined };
+export const ANY_PLACE: Partial<Filters> = {
+  countyCode: undefined,
+  place: undefined,
+  fromPlace: undefined,
+};
 
 export const originAt = ({ lat, lng, name, locality }: Place): Origin => ({
   lat,
@@ -58,8 +66,11 @@ export const originAt = ({ lat, lng, name, locality }: Place): Origin => ({
 });
 
 /** Without a device position, a town filter measures from that town for as long as it is on. */
-export function originOf(own: Origin | undefined, place: Place | undefined): Origin | undefined {
-  return place && !own?.fromDevice ? originAt(place) : own;
+export function originOf(
+  own: Origin | undefined,
+  { place, fromPlace }: Pick<Filters, 'place' | 'fromPlace'>,
+): Origin | undefined {
+  return place && (fromPlace ?? !own?.fromDevice) ? originAt(place) : own;
 }
 
 /** The cap that applies while none is chosen. It is never stored, so it goes with its cause. */

@@ -35,6 +35,11 @@ export function saveAnswer(answer: Answer, listing: Listing): void {
   useLastResults.setState({ cards: [...fresh, ...kept].slice(0, MOST_CARDS.inAll) });
 }
 
+export function saveFavourite(card: InstallerCard, isFavourite: boolean): void {
+  const others = useSavedFavourites.getState().cards.filter(({ id }) => id !== card.id);
+  useSavedFavourites.setState({ cards: isFavourite ? [card, ...others] : others });
+}
+
 /** Brings every saved card of this installer up to date, or removes them if none is given. */
 export function replaceSavedCard(id: string, fresh?: InstallerCard): void {
   const replacement = savedCard.safeParse(fresh).data ?? [];

@@ -34,7 +34,8 @@ export const useSearch = createSavedStore(
 export function useOrigin(): Origin | undefined {
   const own = useSearch(({ origin }) => origin);
   const place = useSearch(({ filters }) => filters.place);
-  return originOf(own, place);
+  const fromPlace = useSearch(({ filters }) => filters.fromPlace);
+  return originOf(own, { place, fromPlace });
 }
 
 /** The county of the person's own place, whatever town they filter by. */
@@ -71,23 +72,28 @@ export function choosePosition(position: Point): void {
   chooseOrigin(deviceOrigin(position, place), place.countyCode);
 }
 
+export const isChosen = (origin: Origin | undefined): boolean =>
+  origin !== undefined && !origin.fromDevice && !origin.isLastPosition;
+
 /** For a position that nobody asked for. It never replaces a chosen place. */
 export function followPosition(position: Point): void {
   const { origin } = useSearch.getState();
-  if (origin && (!origin.fromDevice || haversineKm(origin, position) < DRIFT_KM)) return;
+  if (isChosen(origin) || (origin?.fromDevice && haversineKm(origin, position) < DRIFT_KM)) return;
   useSearch.setState({ origin: deviceOrigin(position, suggestPlace(position)) });
 }
 
 /** The last position stays, as a place that no longer claims to be where the phone is. */
-export function stopFollowingPosition(): void {
-  useSearch.setState(({ origin }) => ({ origin: origin && { ...origin, fromDevice: false } }));
+export function losePosition(): void {
+  const { origin } = useSearch.getState();
+  if (origin?.fromDevice)
+    useSearch.setState({ origin: { ...origin, fromDevice: false, isLastPosition: true } });
 }
 
 /** What a new request can start from. A device position is not a chosen place. */
 export function chosenInSearch(): { category?: Category; place?: Place } {
   const { origin, filters } = useSearch.getState();
   const [only, another] = filters.categories;
-  const own = origin?.fromDevice === false ? suggestPlace(origin) : undefined;
+  const own = origin && isChosen(origin) ? suggestPlace(origin) : undefined;
   return {
     category: another ? undefined : only,
     place: filters.place ?? (own && { ...own, locality: origin?.locality ?? own.locality }),

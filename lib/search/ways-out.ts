@@ -9,7 +9,8 @@ import {
   type Filters,
   impliedRadiusKm,
   NO_FILTERS,
-  originAt,
+  type Origin,
+  originOf,
   radiusOf,
   type Search,
 } from './filters';
@@ -31,20 +32,23 @@ function atAnyDistance(filters: Filters): Partial<Filters> {
   return { radiusKm: undefined, sort: impliedRadiusKm(filters) ? 'distance' : filters.sort };
 }
 
-export function waysOut({ origin, filters }: Search): WayOut[] {
+/** Each way is measured from where the search would be once it is taken. */
+export function waysOut({ origin, filters }: Search, own: Origin | undefined): WayOut[] {
   const { radiusKm, place, countyCode, categories, availableNow, coversOrigin } = filters;
   const ways: WayOut[] = [];
-  const offer = (step: WayOut['step'], changes: Partial<Filters>, from = origin): unknown =>
-    ways.push({ step, origin: from, filters: { ...filters, ...changes } });
+  const offer = (step: WayOut['step'], changes: Partial<Filters>, base = filters): void => {
+    const loosened = { ...base, ...changes };
+    ways.push({ step, origin: originOf(own, loosened) ?? origin, filters: loosened });
+  };
   if (place && origin.fromDevice && (radiusKm ?? coversOrigin))
-    offer('fromCity', {}, originAt(place));
+    offer('fromCity', { fromPlace: true });
   if (radiusOf(filters)) offer('wider', atAnyDistance(filters));
-  if (place) offer('wholeCounty', { place: undefined });
+  if (place) offer('wholeCounty', { ...ANY_PLACE, countyCode, radiusKm: undefined });
   if (availableNow) offer('anyTime', { availableNow: undefined });
   if (coversOrigin) offer('anyArea', { coversOrigin: undefined });
   if (countyCode) offer('anyPlace', ANY_PLACE);
   if (categories.length > 0) offer('anyCategory', { categories: [] });
-  if (countFilters(filters) > 1) ways.push({ step: 'noFilters', origin, filters: NO_FILTERS });
+  if (countFilters(filters) > 1) offer('noFilters', {}, NO_FILTERS);
   return ways;
 }
 
@@ -52,12 +56,15 @@ export function waysOut({ origin, filters }: Search): WayOut[] {
 export function worthOffering(
   ways: WayOut[],
   nearestOfEach: (InstallerCard | undefined)[],
+  { sort }: Filters,
 ): WayOut[] {
   const working = ways.flatMap((way, index) => {
     const nearest = nearestOfEach[index];
     if (!nearest) return [];
     const radiusKm = DISTANCE_CAPS_KM.find((cap) => cap > haversineKm(way.origin, nearest));
-    return way.step === 'wider' ? { ...way, filters: { ...way.filters, radiusKm } } : way;
+    return way.step === 'wider' && radiusKm
+      ? { ...way, filters: { ...way.filters, radiusKm, sort } }
+      : way;
   });
   return working.length > 1 ? working.filter(({ step }) => step !== 'noFilters') : working;
 }

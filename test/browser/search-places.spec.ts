@@ -104,6 +104,20 @@ test('a slow position closes no picker, and clears neither the list nor a sheet'
   await phone.see('From your position · Cluj-Napoca', 'Up to 25 km', 'Ion Instalatorul');
 });
 
+test('abroad, the last position stands in until the phone is back', async ({ openPhone }) => {
+  const phone = await openPhone();
+  const reopenAt = async ({ lat: latitude, lng: longitude }) => {
+    await phone.page.context().setGeolocation({ latitude, longitude });
+    await phone.page.reload();
+  };
+  await phone.tap('Find an installer');
+  await phone.see('From your position · Cluj-Napoca');
+  await reopenAt({ lat: 48.2, lng: 16.37 });
+  await phone.see('Distances from Cluj-Napoca');
+  await reopenAt(BRASOV);
+  await phone.see('From your position · Brașov');
+});
+
 test('from far away, the map frames a town and tells its own installers from visitors', async ({
   server,
   openPhone,

@@ -63,10 +63,11 @@ test('an empty result names the filter in the way and offers a step that works',
   await server.installer({ displayName: 'Nearby', ...northOf(CLUJ, 18), radiusKm: 5 });
   await server.installer({ displayName: 'Brașovean', ...BRASOV, radiusKm: 5 });
   const phone = await openPhone();
-  await phone.tap('Find an installer', 'Filters', '5 km', 'Apply');
+  await phone.tap('Find an installer', 'Filters', 'Best rated', '5 km', 'Apply');
   await phone.see('No installer within 5 km');
   await phone.tap('Search up to 25 km');
   await expect(phone.cards).toHaveText([/Nearby/]);
+  await phone.see('Best rated');
 
   await filterByPlace(phone, 'brasov', 'Brașov');
   await phone.see('Installers in Brașov are over 25 km from Cluj-Napoca');
@@ -77,6 +78,7 @@ test('an empty result names the filter in the way and offers a step that works',
   await phone.see('No matching installer is based in Codlea');
   await phone.tap('Search all of Brașov county');
   await expect(phone.cards).toHaveText([/Brașovean/]);
+  await phone.see('From your position · Cluj-Napoca');
 });
 
 test('the list pages, and installers who share a point on the map can each be reached', async ({

@@ -117,7 +117,7 @@ export const finding: Translated<typeof romanian> = {
     unavailableUntil: 'Unavailable until {{day}}',
     unpublished: 'Profile not published',
     unpublishedHint:
-      'This installer has not used Racord for a while, so they are left out of searches. You can call them again once they are back.',
+      'This installer has not used Racord for a while, so they are left out of searches. Their details may be out of date.',
     call: 'Call {{name}}',
     covers: 'Covers your area',
     doesNotCover: 'Does not cover your area',

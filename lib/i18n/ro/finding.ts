@@ -117,7 +117,7 @@ export const finding = {
     unavailableUntil: 'Indisponibil până pe {{day}}',
     unpublished: 'Profil nepublicat',
     unpublishedHint:
-      'Acest instalator nu a mai folosit Racord de ceva timp, așa că nu apare în căutări. Îl poți suna din nou când revine.',
+      'Acest instalator nu a mai folosit Racord de ceva timp, așa că nu apare în căutări. Datele lui pot fi vechi.',
     call: 'Sună: {{name}}',
     covers: 'Vine în zona ta',
     doesNotCover: 'Nu acoperă zona ta',
