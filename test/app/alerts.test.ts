@@ -13,7 +13,7 @@ import { openInMaps } from '@/lib/requests/map-link';
 import { API_URL, serve } from './support/network';
 import { notificationCentre } from './support/notification-centre';
 import { keepSignedIn, launch, moveApp, quit, settle } from './support/phone';
-import { alertAbout, newInstaller, newRequest, newSession } from './support/replies';
+import { alertAbout, newRequest, newSession, startOf } from './support/replies';
 import { localRealtime, scriptedPush } from './support/scripted-alerts';
 
 const device = {
@@ -42,8 +42,9 @@ beforeEach(async () => {
   const session = newSession('installer');
   alert = alertAbout(request);
   callsTo = serve({
-    'GET /me': session.profile,
-    [`GET /installers/${session.profile.id}`]: newInstaller(),
+    ...startOf(session),
+    'POST /notifications/delivered': null,
+    'POST /notifications/read': null,
     [`GET /requests/${request.id}`]: request,
   });
   await keepSignedIn(session);
