@@ -8,7 +8,7 @@ import {
   SettledApplications,
 } from '@/components/applications/received-applications';
 import { RequestDetails, RequestPlace } from '@/components/requests/request-details';
-import { RequestFrame } from '@/components/requests/request-frame';
+import { RequestFrame, type Shown } from '@/components/requests/request-frame';
 import { InstallersToCall, RequestProgress } from '@/components/requests/request-progress';
 import { CancelSheet, CompleteSheet } from '@/components/requests/step-sheets';
 import { StepMenu, StepRows } from '@/components/requests/steps';
@@ -19,17 +19,14 @@ import { useGo } from '@/hooks/use-go';
 import { useWords } from '@/hooks/use-words';
 import { draftFrom } from '@/lib/draft/state';
 import { isAccepted, isPending } from '@/lib/requests/applications';
-import { type RequestState, type Step, stepUnderWay } from '@/lib/requests/state';
+import type { Step } from '@/lib/requests/state';
 import type { ScreenProps } from '@/lib/routes';
 
-interface BodyProps {
-  request: ClientRequest;
-  state: RequestState;
-  onStep: (step: Step, request: ClientRequest) => void;
+interface BodyProps extends Shown<ClientRequest> {
   onAccept: (seen: ReceivedApplication) => void;
 }
 
-function Body({ request, state, onStep, onAccept }: BodyProps): ReactNode {
+function Body({ request, state, takeStep, onAccept }: BodyProps): ReactNode {
   const { t } = useWords();
   const { applications } = request;
   const hasChoice = state.isOpen && applications.some(isPending);
@@ -43,7 +40,7 @@ function Body({ request, state, onStep, onAccept }: BodyProps): ReactNode {
         {state.isOpen && <EmailCodeBox />}
         {state.isOpen && !hasChoice && <InstallersToCall request={request} />}
         <RequestDetails request={request} />
-        <StepRows request={request} steps={state.more} onStep={(step) => onStep(step, request)} />
+        <StepRows request={request} steps={state.more} onStep={takeStep} />
         <RequestPlace request={request} />
         {past.length > 0 && <SectionTitle title={t('application.past')} />}
         <SettledApplications applications={past} state={state} />
@@ -54,24 +51,19 @@ function Body({ request, state, onStep, onAccept }: BodyProps): ReactNode {
 
 export default function RequestClientScreen({ route }: ScreenProps<'Request'>): ReactNode {
   const go = useGo();
-  const [chosen, setChosen] = useState<Step>();
   const [accepting, setAccepting] = useState<ReceivedApplication>();
 
-  function takeStep(step: Step, request: ClientRequest): void {
+  function onStep(step: Step, request: ClientRequest): void {
     if (step === 'edit') go.openDraft(draftFrom(request, 'edit'));
-    else if (step === 'repost' || step === 'replace') go.openDraft(draftFrom(request, 'repost'));
-    else setChosen(step);
+    if (step === 'repost' || step === 'replace') go.openDraft(draftFrom(request, 'repost'));
   }
 
-  function onClose(): void {
-    setChosen(undefined);
-    setAccepting(undefined);
-  }
-
-  function sheet(request: ClientRequest, state: RequestState): ReactNode {
+  function sheet({ request, state, step, closeSheet: onClose }: Shown<ClientRequest>): ReactNode {
     if (accepting && state.isOpen)
-      return <AcceptSheet request={request} seen={accepting} onClose={onClose} />;
-    switch (stepUnderWay(chosen, state)) {
+      return (
+        <AcceptSheet request={request} seen={accepting} onClose={() => setAccepting(undefined)} />
+      );
+    switch (step) {
       case 'complete':
         return <CompleteSheet request={request} onClose={onClose} />;
       case 'review':
@@ -86,15 +78,13 @@ export default function RequestClientScreen({ route }: ScreenProps<'Request'>): 
   return (
     <RequestFrame<ClientRequest>
       id={route.params.id}
-      onStep={takeStep}
+      onStep={onStep}
       sheet={sheet}
-      headerAction={(request, { more }) => (
-        <StepMenu request={request} steps={more} onStep={(step) => takeStep(step, request)} />
+      headerAction={({ request, state, takeStep }) => (
+        <StepMenu request={request} steps={state.more} onStep={takeStep} />
       )}
     >
-      {(request, state) => (
-        <Body request={request} state={state} onStep={takeStep} onAccept={setAccepting} />
-      )}
+      {(shown) => <Body {...shown} onAccept={setAccepting} />}
     </RequestFrame>
   );
 }

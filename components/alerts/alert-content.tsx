@@ -48,7 +48,7 @@ export function AlertContent({ alert, leadsWith, footnote }: Props): ReactNode {
         <Text variant="strong">{first}</Text>
         <Row wrap>
           {isUrgent && <UrgentBadge />}
-          <Text numberOfLines={2}>{second}</Text>
+          <Text numberOfLines={leadsWith === 'headline' ? 2 : undefined}>{second}</Text>
         </Row>
         <Text variant="meta" color="secondary">
           {format.alertFacts(alert)}

@@ -4,7 +4,7 @@ import type { ClientRequest, ReceivedApplication } from '@racord/domain/schemas/
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
-import { SendingSheet } from '@/components/requests/sending-sheet';
+import { FormSheet } from '@/components/requests/form-sheet';
 import type { SheetProps } from '@/components/requests/step-sheets';
 import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form';
@@ -36,7 +36,7 @@ function AcceptForm({ request, seen, onClose }: Props): ReactNode {
     { address: '' },
   );
   return (
-    <SendingSheet
+    <FormSheet
       form={form}
       mutation={{
         isPending: accept.isPending,
@@ -61,7 +61,7 @@ function AcceptForm({ request, seen, onClose }: Props): ReactNode {
         {seen.priceEstimateRon !== null && `${t('accept.estimate')} `}
         {t('accept.text')}
       </Text>
-    </SendingSheet>
+    </FormSheet>
   );
 }
 

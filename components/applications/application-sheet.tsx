@@ -3,7 +3,7 @@ import { typedApplication } from '@racord/domain/schemas/applications';
 import type { InstallerRequest } from '@racord/domain/schemas/requests';
 import type { ReactNode } from 'react';
 
-import { SendingSheet } from '@/components/requests/sending-sheet';
+import { FormSheet } from '@/components/requests/form-sheet';
 import type { SheetProps } from '@/components/requests/step-sheets';
 import { FormField } from '@/components/ui/form';
 import { Notice } from '@/components/ui/notice';
@@ -21,7 +21,7 @@ export function ApplicationSheet({ request, onClose }: SheetProps<InstallerReque
     priceEstimateRon: String(written?.priceEstimateRon ?? ''),
   });
   return (
-    <SendingSheet
+    <FormSheet
       form={form}
       mutation={useSendApplication(request)}
       words={{
@@ -48,6 +48,6 @@ export function ApplicationSheet({ request, onClose }: SheetProps<InstallerReque
         inputMode="numeric"
         label={t('application.price')}
       />
-    </SendingSheet>
+    </FormSheet>
   );
 }

@@ -18,6 +18,17 @@ interface Props {
   request: ContactRequest;
 }
 
+/** Who answers the call, unless that is the client. A client abroad has no number but the request's. */
+function useOtherContact({
+  contactName,
+  contactPhone,
+  clientPhone,
+}: ContactRequest): string | null {
+  const { t } = useWords();
+  const isOtherNumber = contactPhone && clientPhone && contactPhone !== clientPhone;
+  return contactName ?? (isOtherNumber ? t('contact.unnamed') : null);
+}
+
 function MapButton({ request }: Props): ReactNode {
   const { t } = useWords();
   return (
@@ -36,11 +47,10 @@ function MapButton({ request }: Props): ReactNode {
 export function ContactShortcuts({ request }: Props): ReactNode {
   const { t } = useWords();
   const phone = phoneToCall(request);
+  const name = useOtherContact(request) ?? request.clientName;
   return (
     <>
-      <Fact icon="account-outline">
-        {[request.contactName ?? request.clientName, request.address].filter(Boolean).join(' · ')}
-      </Fact>
+      <Fact icon="account-outline">{[name, request.address].filter(Boolean).join(' · ')}</Fact>
       <Row wrap>
         <MapButton request={request} />
         {phone && (
@@ -60,7 +70,8 @@ export function ContactShortcuts({ request }: Props): ReactNode {
 /** On Request Detail, whose main button calls the contact. The client may be someone else. */
 export function ClientContact({ request }: Props): ReactNode {
   const { t } = useWords();
-  const { contactName, clientName, clientPhone } = request;
+  const { clientName, clientPhone } = request;
+  const contactName = useOtherContact(request);
   return (
     <Card>
       <Column gap="xs">

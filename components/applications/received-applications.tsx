@@ -13,6 +13,7 @@ import { Segments } from '@/components/ui/segments';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 import { useGo } from '@/hooks/use-go';
+import { useIsListed } from '@/hooks/use-is-listed';
 import { useWords } from '@/hooks/use-words';
 import { dial } from '@/lib/dial';
 import {
@@ -77,6 +78,25 @@ function ApplicationCard({
   );
 }
 
+function CallApplicant({ installer }: Pick<ReceivedApplication, 'installer'>): ReactNode {
+  const { t } = useWords();
+  const isListed = useIsListed(installer);
+  const { phone } = installer;
+  return (
+    phone && (
+      <Button
+        grow
+        compact
+        kind="secondary"
+        icon={isListed ? 'phone-outline' : 'phone-off-outline'}
+        label={t(isListed ? 'step.call' : 'application.unavailable')}
+        disabled={!isListed}
+        onPress={() => dial(phone)}
+      />
+    )
+  );
+}
+
 /** Applications that have had their answer. */
 export function SettledApplications({
   applications,
@@ -124,33 +144,20 @@ export function PendingApplications({
           onChange={setSort}
         />
       )}
-      {pending.map((application) => {
-        const { phone, inactiveUntil } = application.installer;
-        return (
-          <ApplicationCard key={application.id} application={application}>
-            {phone && (
-              <Button
-                grow
-                compact
-                kind="secondary"
-                icon="phone-outline"
-                label={t('step.call')}
-                disabled={inactiveUntil !== null}
-                onPress={() => dial(phone)}
-              />
-            )}
-            {request.actions.includes('accept') && (
-              <Button
-                grow
-                compact
-                needsNetwork
-                label={t('accept.yes')}
-                onPress={() => onAccept(application)}
-              />
-            )}
-          </ApplicationCard>
-        );
-      })}
+      {pending.map((application) => (
+        <ApplicationCard key={application.id} application={application}>
+          <CallApplicant installer={application.installer} />
+          {request.actions.includes('accept') && (
+            <Button
+              grow
+              compact
+              needsNetwork
+              label={t('accept.yes')}
+              onPress={() => onAccept(application)}
+            />
+          )}
+        </ApplicationCard>
+      ))}
     </Column>
   );
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { Awaiting } from '@/components/data/awaiting';
 import { BackHeader } from '@/components/ui/header';
@@ -10,18 +10,29 @@ import { useWords } from '@/hooks/use-words';
 import { readAlertsAbout } from '@/lib/alerts/on-screen';
 import { stillThere } from '@/lib/api/queries';
 import { type AnyRequest, useRequest } from '@/lib/api/requests';
-import { type RequestState, resolveRequest, type Step } from '@/lib/requests/state';
+import { type RequestState, resolveRequest, type Step, stepUnderWay } from '@/lib/requests/state';
 
 import { RequestHeading } from './request-heading';
 import { StepButtons } from './steps';
 
-type Part<View> = (request: View, state: RequestState) => ReactNode;
+export interface Shown<View> {
+  request: View;
+  state: RequestState;
+  /** The step whose sheet is open. */
+  step: Step | undefined;
+  takeStep: (step: Step) => void;
+  closeSheet: () => void;
+}
+
+type Part<View> = (shown: Shown<View>) => ReactNode;
 
 interface Props<View> {
   id: string;
   /** The phone's own copy, shown until the server's has come. */
   saved?: View;
-  busy?: Step;
+  /** The last step pressed is on its way to the server. */
+  busy?: boolean;
+  /** Carries out the steps that have no sheet. */
   onStep: (step: Step, request: View) => void;
   headerAction: Part<View>;
   sheet: Part<View>;
@@ -43,38 +54,49 @@ export function RequestFrame<View extends AnyRequest>({
   const isOnScreen = useIsFocused();
   const query = useRequest<View>(id, isOnScreen);
   const request = stillThere(query) ?? saved;
+  const [chosen, setChosen] = useState<Step>();
   const state = request && resolveRequest(request, now);
+  const shown: Shown<View> | undefined = state && {
+    request,
+    state,
+    step: stepUnderWay(chosen, state),
+    takeStep(step) {
+      setChosen(step);
+      onStep(step, request);
+    },
+    closeSheet: () => setChosen(undefined),
+  };
+  // A sheet that closed by itself must not come back when its step does.
+  if (chosen && shown && !shown.step) setChosen(undefined);
 
   const isBeingRead = isOnScreen && query.isSuccess && !query.isPlaceholderData;
   useEffect(() => (isBeingRead ? readAlertsAbout(id) : undefined), [isBeingRead, id]);
 
-  const buttons = state && state.buttons.length > 0 && (
+  const buttons = shown && shown.state.buttons.length > 0 && (
     <StepButtons
-      request={request}
-      steps={state.buttons}
-      busy={busy}
-      onStep={(step) => onStep(step, request)}
+      request={shown.request}
+      steps={shown.state.buttons}
+      busy={busy ? chosen : undefined}
+      onStep={shown.takeStep}
     />
   );
   return (
     <Screen
-      header={
-        <BackHeader title={t('request.title')} action={state && headerAction(request, state)} />
-      }
+      header={<BackHeader title={t('request.title')} action={shown && headerAction(shown)} />}
       footer={buttons}
     >
       {/* A new heading starts again from the top, where it can be read. */}
       <Scroller key={state?.heading}>
-        {state ? (
+        {shown ? (
           <>
-            <RequestHeading request={request} state={state} />
-            {children(request, state)}
+            <RequestHeading request={shown.request} state={shown.state} />
+            {children(shown)}
           </>
         ) : (
           <Awaiting query={query} gone={t('request.gone', { returnObjects: true })} />
         )}
       </Scroller>
-      {state && sheet(request, state)}
+      {shown && sheet(shown)}
     </Screen>
   );
 }

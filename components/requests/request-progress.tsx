@@ -3,6 +3,7 @@ import type { ClientRequest } from '@racord/domain/schemas/requests';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Awaiting } from '@/components/data/awaiting';
 import { InstallerItem } from '@/components/installers/installer-item';
 import { SectionTitle } from '@/components/ui/labels';
 import { Column, Row } from '@/components/ui/layout';
@@ -80,9 +81,10 @@ export function InstallersToCall({ request }: Props): ReactNode {
     [onDuty, nearest].flatMap(({ data }) => data?.items ?? []),
   );
   return (
-    installers.length > 0 && (
+    (installers.length > 0 || nearest.isError) && (
       <Column gap="md">
         <SectionTitle title={t('progress.whomToCall')} />
+        {installers.length === 0 && <Awaiting query={nearest} />}
         {installers.map((installer) => (
           <InstallerItem key={installer.id} installer={installer} />
         ))}

@@ -4,7 +4,7 @@ import { reviewInput } from '@racord/domain/schemas/reviews';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 
-import { SendingSheet } from '@/components/requests/sending-sheet';
+import { FormSheet } from '@/components/requests/form-sheet';
 import type { SheetProps } from '@/components/requests/step-sheets';
 import { Field } from '@/components/ui/field';
 import { FormField } from '@/components/ui/form';
@@ -18,7 +18,7 @@ export function ReviewSheet({ request, onClose }: SheetProps<ClientRequest>): Re
   const { t } = useWords();
   const form = useSavedForm(`review:${request.id}`, reviewInput, { comment: '' });
   return (
-    <SendingSheet
+    <FormSheet
       form={form}
       mutation={useWriteReview(request.id)}
       words={{ title: t('step.review'), send: t('review.send') }}
@@ -41,6 +41,6 @@ export function ReviewSheet({ request, onClose }: SheetProps<ClientRequest>): Re
         label={t('review.comment')}
         hint={t('review.isPublic')}
       />
-    </SendingSheet>
+    </FormSheet>
   );
 }

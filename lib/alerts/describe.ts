@@ -9,6 +9,7 @@ interface AlertDescription {
   type: AlertType | undefined;
   /** What has happened. */
   headline: string;
+  /** The request is urgent, and this person can still do something about it. */
   isUrgent: boolean;
 }
 
@@ -20,6 +21,7 @@ export function describeAlert(t: TFunction, alert: Alert, now: Date): AlertDescr
   return {
     type,
     headline: t(type ? `alertType.${type}` : 'otherAlert'),
-    isUrgent: alert.urgent && isUnderWay(requestStatus),
+    isUrgent:
+      alert.urgent && alert.isNews && isUnderWay(requestStatus) && type !== 'application_rejected',
   };
 }

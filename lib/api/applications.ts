@@ -43,7 +43,7 @@ export function useSendApplication({
         : call<Application>('POST', `/requests/${id}/applications`, { body }),
     async recover(body) {
       const { myApplication: stored } = await call<InstallerRequest>('GET', `/requests/${id}`);
-      if (!stored) return undefined;
+      if (stored?.status !== 'pending' && stored?.status !== 'accepted') return undefined;
       if (says(stored, body)) return stored;
       // An earlier try got through, and the text has been edited since.
       return myApplication ? undefined : revise(stored, body);

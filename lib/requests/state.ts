@@ -31,6 +31,7 @@ export interface RequestState extends Layout {
   more: Step[];
   /** It takes applications. */
   isOpen: boolean;
+  /** It is urgent, and this person can still do something about it. */
   isUrgent: boolean;
 }
 
@@ -171,12 +172,13 @@ export function resolveRequest(reply: AnyRequest, now: Date): RequestState {
   const layout =
     request.view === 'owner' ? layoutForClient(request, now) : layoutForInstaller(request);
   const offered = (steps: Step[] = []): Step[] => steps.filter((step) => isOffered(step, request));
+  const [buttons, more] = [offered(layout.buttons), offered(layout.more)];
   return {
     ...layout,
-    buttons: offered(layout.buttons),
-    more: offered(layout.more),
+    buttons,
+    more,
     isOpen: request.status === 'open',
-    isUrgent: request.urgent && isUnderWay(request.status),
+    isUrgent: request.urgent && isUnderWay(request.status) && buttons.length + more.length > 0,
   };
 }
 

@@ -133,6 +133,7 @@ test('an application says that its request fell through, and urgency ends with t
   expect(seen('expired', 'rejected')).toEqual(['expired', false]);
   expect(seen('cancelled', 'withdrawn')).toEqual(['withdrawn', false]);
   expect(seen('open', 'shortlisted')).toEqual(['unknown', true]);
+  expect(resolveRequest(reply('applicant', 'assigned'), BEFORE).isUrgent).toBe(false);
 });
 
 test('a sheet closes with its step, or goes on to the one that follows', () => {

@@ -49,6 +49,7 @@ export const requests: Translated<typeof romanian> = {
   contact: {
     client: 'Client',
     person: 'Whom to call',
+    unnamed: 'Someone on site',
     named: 'Whom to call: {{contact}}',
     postedBy: 'Posted by {{name}}',
     callClient: 'Call the client: {{phone}}',
@@ -100,6 +101,7 @@ export const requests: Translated<typeof romanian> = {
     sort: { price: 'Price', rating: 'Rating', distance: 'Distance' },
     past: 'Closed offers',
     yours: 'Your application',
+    unavailable: 'Unavailable',
     noPrice: 'No price',
     removed: 'Racord removed this message.',
     message: 'Message',

@@ -55,6 +55,7 @@ export const requests = {
   contact: {
     client: 'Client',
     person: 'Persoana de contact',
+    unnamed: 'Cineva de la fața locului',
     named: 'Persoana de contact: {{contact}}',
     postedBy: 'Cerere publicată de {{name}}',
     callClient: 'Sună clientul: {{phone}}',
@@ -110,6 +111,7 @@ export const requests = {
     sort: { price: 'Preț', rating: 'Notă', distance: 'Distanță' },
     past: 'Oferte încheiate',
     yours: 'Oferta ta',
+    unavailable: 'Indisponibil',
     noPrice: 'Fără preț',
     removed: 'Racord a șters acest mesaj.',
     message: 'Mesaj',

@@ -19,7 +19,7 @@ interface Props<Typed extends FieldValues, Valid> {
 }
 
 /** A short form in a sheet. Its text is saved, so closing it loses nothing. */
-export function SendingSheet<Typed extends FieldValues, Valid>({
+export function FormSheet<Typed extends FieldValues, Valid>({
   form,
   mutation,
   words,
