@@ -41,6 +41,18 @@ test('only someone whose alert was neither shown nor read, at a confirmed and su
   expect(await page.text()).toContain(`href="racord://requests/${request.id}?`);
 });
 
+test('an account that is suspended before its mail leaves gets none', async () => {
+  const installer = await confirmed(server.installer());
+  await server.rate(installer, [5]);
+  await server.query(
+    `WITH s AS (INSERT INTO suspensions (ground, reason, created_at) VALUES ('spam', '', now()) RETURNING id)
+     UPDATE profiles SET suspension_id = (TABLE s) WHERE id = $1`,
+    [installer.id],
+  );
+  await letMailGoOut();
+  expect(server.alertMails(installer)).toEqual([]);
+});
+
 test('one mail carries all waiting alerts, in their language, without requests that have closed', async () => {
   const installer = await confirmed(server.installer({}, { language: 'en' }));
   const client = await confirmed(server.client());

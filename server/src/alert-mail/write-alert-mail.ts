@@ -7,7 +7,8 @@ import type { Scope } from '../platform/services';
 import { alertLetter, type Details, type Recipient } from './letter';
 
 /** Over `profiles p`. */
-export const WANTS_ALERT_MAIL = sql`p.email_confirmed AND p.email_alerts AND NOT p.mailbox_missing`;
+export const WANTS_ALERT_MAIL = sql`
+  p.email_confirmed AND p.email_alerts AND NOT p.mailbox_missing AND p.suspension_id IS NULL`;
 
 /** Written as it leaves, so it has only the alerts that are still unseen and still news. */
 export async function writeAlertMail(

@@ -2,9 +2,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { FastifyBaseLogger } from 'fastify';
+import pLimit, { type LimitFunction } from 'p-limit';
 
 import { isOutage } from '../platform/errors';
-import type { Failure } from '../platform/mail';
+import type { Failure, Mail } from '../platform/mail';
 import { type Scope, scopeOf, type Services } from '../platform/services';
 import {
   LEASE_SECONDS,
@@ -20,6 +21,8 @@ import { ConnectionLimit } from './connection-limit';
 import type { Letter } from './letter';
 import { render } from './render';
 
+/** A few mails are written ahead, so that no connection waits for the database. */
+const MAILS_PER_CONNECTION = 1.25;
 const POLL_MS = 200;
 const RENEWAL_MS = (LEASE_SECONDS * 1000) / 6;
 const OUTAGE_PAUSE_MS = 1000;
@@ -32,6 +35,7 @@ type WriteAlerts = (scope: Scope, alerts: WaitingAlerts) => Promise<Letter | und
 export class MailSender {
   private readonly inFlight = new Map<string, Promise<void>>();
   private readonly limit: ConnectionLimit;
+  private readonly onConnection: LimitFunction;
   private readonly renewal: NodeJS.Timeout;
   private readonly running: Promise<void>;
   private isStopping = false;
@@ -43,6 +47,7 @@ export class MailSender {
     private readonly log: FastifyBaseLogger,
   ) {
     this.limit = new ConnectionLimit(services.config.SMTP_CONNECTIONS);
+    this.onConnection = pLimit(services.config.SMTP_CONNECTIONS);
     this.renewal = setInterval(() => void this.renew().catch(this.warn), RENEWAL_MS);
     this.running = this.run();
   }
@@ -76,7 +81,9 @@ export class MailSender {
   }
 
   private async fillConnections(): Promise<void> {
-    const free = this.limit.current - this.inFlight.size;
+    const connections = this.limit.current;
+    this.onConnection.concurrency = Math.max(connections, 1);
+    const free = Math.floor(connections * MAILS_PER_CONNECTION) - this.inFlight.size;
     if (free <= 0) return;
     for (const mail of await leaseMail(scopeOf(this.services), free, [...this.inFlight.keys()])) {
       const done = this.deliver(mail)
@@ -94,31 +101,43 @@ export class MailSender {
       await renewLeases(scopeOf(this.services), [...this.inFlight.keys()]);
   }
 
-  private async deliver(mail: LeasedMail): Promise<void> {
-    const failure = await this.attempt(mail).catch((err: unknown): Failure => {
+  private async deliver(leased: LeasedMail): Promise<void> {
+    let mail: Mail | undefined;
+    try {
+      mail = await this.write(leased);
+    } catch (err) {
       this.log.error({ err }, 'mail could not be written');
-      return { kind: 'deferred', reason: 'not written' };
-    });
-    if (failure) this.log.warn(failure, 'mail was not sent');
-    await this.store((scope) =>
-      failure?.kind === 'deferred' || failure?.kind === 'no_connection'
-        ? putBack(scope, mail.id, failure)
-        : settle(scope, mail.id),
-    );
+      return this.record(leased.id, { kind: 'deferred', reason: 'not written' });
+    }
+    return mail ? this.onConnection((ready) => this.send(ready), mail) : this.record(leased.id);
   }
 
-  private async attempt(mail: LeasedMail): Promise<Failure | undefined> {
-    if (mail.isTooOld) return { kind: 'undeliverable', reason: 'too old' };
-    if (mail.hasNoMailbox) return undefined;
+  /** Gives nothing for a mail that is not to be sent after all. */
+  private async write(leased: LeasedMail): Promise<Mail | undefined> {
+    if (leased.isTooOld) this.log.warn('mail was given up for its age');
+    if (leased.isTooOld || leased.hasNoMailbox) return undefined;
     const letter =
-      mail.letter === null ? await this.writeAlerts(scopeOf(this.services), mail) : mail.letter;
-    if (!letter) return undefined;
+      leased.letter === null
+        ? await this.writeAlerts(scopeOf(this.services), leased)
+        : leased.letter;
+    return letter && { ...render(letter), id: leased.id };
+  }
 
-    const message = { ...render(letter), id: mail.id };
-    const failure = await this.limit.watch(this.services.mailer.send(message));
+  /** The outcome is stored before the connection's next mail, so a crash repeats only one on each. */
+  private async send(mail: Mail): Promise<void> {
+    const failure = await this.limit.watch(this.services.mailer.send(mail));
     if (failure?.kind === 'no_mailbox')
-      await this.store((later) => markMailboxMissing(later, letter.to));
-    return failure;
+      await this.store((scope) => markMailboxMissing(scope, mail.to));
+    await this.record(mail.id, failure);
+  }
+
+  private record(id: string, failure?: Failure): Promise<void> {
+    if (failure) this.log.warn(failure, 'mail was not sent');
+    return this.store((scope) =>
+      failure?.kind === 'deferred' || failure?.kind === 'no_connection'
+        ? putBack(scope, id, failure)
+        : settle(scope, id),
+    );
   }
 
   /** Outwaits the database, since a sent mail that is not stored as such goes out again. */
