@@ -15,7 +15,7 @@ import { Button } from '@/components/ui/button';
 import { ChoiceCard } from '@/components/ui/card';
 import { type IconName, IconTile } from '@/components/ui/icon';
 import { SectionTitle } from '@/components/ui/labels';
-import { Column } from '@/components/ui/layout';
+import { AfterFirstPaint, Column } from '@/components/ui/layout';
 import { useDraftStep } from '@/hooks/use-draft-step';
 import { useNow } from '@/hooks/use-now';
 import { useWords } from '@/hooks/use-words';
@@ -90,27 +90,31 @@ export default function DraftWindowScreen(): ReactNode {
           <PresetCard key={preset} preset={preset} now={now} />
         ))}
       </Column>
-      <SectionTitle title={t('draft.window.custom')} />
-      <MomentField
-        edge="start"
-        value={window.windowStart}
-        now={now}
-        onChange={(windowStart) =>
-          change({
-            preset: undefined,
-            window: timing.endIsSet ? { ...window, windowStart } : shiftWindow(window, windowStart),
-          })
-        }
-      />
-      <MomentField
-        edge="end"
-        value={window.windowEnd}
-        now={now}
-        problem={problem}
-        onChange={(windowEnd) =>
-          change({ preset: undefined, window: { ...window, windowEnd }, endIsSet: true })
-        }
-      />
+      <AfterFirstPaint>
+        <SectionTitle title={t('draft.window.custom')} />
+        <MomentField
+          edge="start"
+          value={window.windowStart}
+          now={now}
+          onChange={(windowStart) =>
+            change({
+              preset: undefined,
+              window: timing.endIsSet
+                ? { ...window, windowStart }
+                : shiftWindow(window, windowStart),
+            })
+          }
+        />
+        <MomentField
+          edge="end"
+          value={window.windowEnd}
+          now={now}
+          problem={problem}
+          onChange={(windowEnd) =>
+            change({ preset: undefined, window: { ...window, windowEnd }, endIsSet: true })
+          }
+        />
+      </AfterFirstPaint>{' '}
     </DraftFrame>
   );
 }

@@ -16,6 +16,7 @@ const DETECTOR = '(detect(or|oare)\\w*|sen[sz]or\\w*|alarm\\w*)';
 const SOUNDING =
   '(suna\\w*|piuie|tiuie|bipaie|declans\\w+|pornit|beep\\w*|ring\\w*|sound\\w*|triggered|(going|gone|goes|went) off)';
 const FITTING = '(mont\\w+|instal\\w+|inlocui\\w*|schimb\\w*|fit\\w*|replac\\w+|new)';
+const WIRING = '(priz|tablo|cablu|prelungitor|socket|cable|wir(e|ing)|fuse bo)\\w*';
 const MONOXIDE = '((carbon )?monoxid\\w*|co)';
 
 const detectorOf = (what: string): string =>
@@ -24,10 +25,17 @@ const detectorOf = (what: string): string =>
 const sounding = (what: string): string =>
   `${detectorOf(what)} … ${SOUNDING}|${SOUNDING} ${detectorOf(what)}`;
 
+/** Each is read as the one word "gasappliance", so that a gas boiler that leaks is no gas leak. */
+const GAS_APPLIANCE = anyOf(
+  '(central|cazan|boiler|sob|plit|cuptor|instant|convector)\\w*( termic[ae]?)?( pe| cu| de)? gaze?',
+  `(?<!(${SMELL}|leak\\w*)( of| like)? )gas (boiler|heater|heating|furnace|cooker|stove|hob|oven)s?`,
+);
+
 /** These name a thing or a job, although they hold a word of danger. They are read past. */
 const HARMLESS = anyOf(
-  '(central|cazan|boiler|sob|plit|cuptor|instant|convector)\\w*( termic[ae]?)? (pe|cu|de) gaze?',
-  `(?<!(${SMELL}|leak\\w*)( of| like)? )gas (boiler|heater|heating|furnace|cooker|stove|hob|oven)s?`,
+  `${DETECTOR}( de| pentru)? ${ESCAPE}( de)? ${GAS}(?! … ${SOUNDING})`,
+  `(gas )?leak ${DETECTOR}(?! … ${SOUNDING})`,
+  '(hidrant|instalat|sistem|senzor|detect|alarm|robinet)\\w*( de| la)? incendiu',
   '(cos|horn|burlan|tub|racord|evacuar|extractor)\\w*( de| a)? fum\\w*',
   `(?<!${SOUNDING} )${detectorOf('(fum|smoke)')}(?! … ${SOUNDING})`,
   `${FITTING} … ${detectorOf(MONOXIDE)}(?! … ${SOUNDING})`,
@@ -44,6 +52,7 @@ const SIGNS: Record<Danger, RegExp> = {
     `(simt\\w*|iese)( a)? ${GAS}`,
     `(teava|conducta|furtun\\w*) de ${GAS} … ${BROKEN}|${BROKEN}( o)? (teava|conducta|furtun\\w*) de ${GAS}`,
     `${BROKEN} gas (pipe|line|hose)|gas (pipe|line|hose) … ${BROKEN}`,
+    `${SMELL} … gasappliance|gasappliance( \\w+)? ${SMELL}`,
     sounding(GAS),
   ),
   monoxide: anyOf(
@@ -54,9 +63,10 @@ const SIGNS: Record<Danger, RegExp> = {
   smoke: anyOf(
     'fum|fumul|fumeg\\w+|smok(e|es|ed|ing|y)',
     `${SMELL} … (ars|arsa|topit|burning|burnt|burned)|(burning|burnt)( \\w+)? ${SMELL}`,
-    '(luat|ia) foc|in flacari|(on|caught) fire|in flames',
+    '(luat|ia) foc|incendiu|in flacari|(on|caught) fire|in flames',
+    `(arde|topit[ae]?|melted) ${WIRING}|${WIRING}( \\w+){0,2}? (arde|topit[ae]?|melted|burning)`,
   ),
-  sparks: anyOf('sc[ai]nte(i|ie|ile|iaza|iat)|spark(s|ed|ing)?|arcing'),
+  sparks: anyOf('sc[ai]nte(i|ie|ile|iaza|iat)|spark(s|ed|ing)?|arcing|flama'),
   leak: anyOf(
     'curge|curg|picura|tasneste|inund\\w*|leak\\w*|flood\\w*|drip\\w*|gushing|burst',
     `${ESCAPE}( de)? apa`,
@@ -70,6 +80,8 @@ const NOT =
 const LINKING =
   'se|mai|am|a|are|au|e|este|sunt|exista|simt\\w*|vad|vede|vazut|iese|ies|scoate|face|da|sau|urme|de|' +
   'fum|scantei|any|visible|signs?|of|see|seen|smell|or|smoke|sparks|gas|water';
+/** In "miroase ciudat, cred că e gaz" the comma ends nothing. */
+const COMMA_BEFORE_GAS = new RegExp(`(${SMELL}( \\w+){0,2}),(?=( ?\\w+ ){0,4}? ?${GAS}\\b)`, 'g');
 const DENIAL_BEFORE = new RegExp(`\\b(${NOT})( (${LINKING}))* $`);
 const DENIAL_WITHIN = new RegExp(`\\b(${NOT})\\b`);
 
@@ -79,14 +91,22 @@ const clausesOf = (text: string): string[] =>
     .normalize('NFD')
     .toLowerCase()
     .replace(/[\u0300-\u036f'’]/g, '')
+    .replace(COMMA_BEFORE_GAS, '$1 ')
     .split(/[.,;!?\n]|\b(?:dar|insa|but)\b/)
-    .map((clause) => clause.replace(/\W+/g, ' ').replace(HARMLESS, '_'));
+    .map((clause) =>
+      clause.replace(/\W+/g, ' ').replace(GAS_APPLIANCE, 'gasappliance').replace(HARMLESS, '_'),
+    );
 
-const affirms = (clause: string, signs: RegExp): boolean =>
-  [...clause.matchAll(signs)].some(
-    ({ 0: sign, index }) =>
-      !DENIAL_WITHIN.test(sign) && !DENIAL_BEFORE.test(clause.slice(0, index)),
-  );
+/** After a denied sign it goes on from that sign's second word, where a real one may begin. */
+function affirms(clause: string, signs: RegExp): boolean {
+  signs.lastIndex = 0;
+  for (let sign = signs.exec(clause); sign; sign = signs.exec(clause)) {
+    if (!DENIAL_WITHIN.test(sign[0]) && !DENIAL_BEFORE.test(clause.slice(0, sign.index)))
+      return true;
+    signs.lastIndex = sign.index + 1;
+  }
+  return false;
+}
 
 /** The gravest danger that the text speaks of, if any. */
 export function dangerIn(text: string): Danger | undefined {

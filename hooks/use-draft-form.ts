@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { DefaultValues, FieldValues, Path, PathValue } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { changeDraft, type Draft, getDraft, useDrafts } from '@/lib/draft/state';
+import { changeDraft, getDraft, useDrafts } from '@/lib/draft/state';
 
 import { type SchemaForm, useSchemaForm } from './use-schema-form';
 

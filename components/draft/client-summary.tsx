@@ -2,6 +2,7 @@ import { skipToken } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 
 import { Button } from '@/components/ui/button';
+import { AfterFirstPaint } from '@/components/ui/layout';
 import { LeaveGuard } from '@/components/ui/leave-guard';
 import { Notice } from '@/components/ui/notice';
 import { useDevice } from '@/context/DeviceContext';
@@ -101,7 +102,7 @@ export function ClientSummary({ sendAtOnce }: { sendAtOnce?: boolean }): ReactNo
       {!target.id && <ReachPreview draftId={draftId} />}
       {profileLacksPhone && <ContactFields {...contact} />}
       <SummaryRows />
-      {!profileLacksPhone && <ContactFields {...contact} />}
+      <AfterFirstPaint>{!profileLacksPhone && <ContactFields {...contact} />}</AfterFirstPaint>
       {editing && <LeaveGuard when={isChanged} onLeave={() => discardDraft(photoFiles, draftId)} />}
       {post.isPending && <SendingSheet draftId={draftId} onClose={callOff} />}
     </DraftFrame>

@@ -1,8 +1,9 @@
 import { boundsAround } from '@racord/domain/geo';
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
+import { AfterFirstPaint } from '@/components/ui/layout';
 import { useDevice } from '@/context/DeviceContext';
 import { makeStyles, useTheme } from '@/hooks/use-theme';
 import type { MapCircle } from '@/lib/device/map';
@@ -33,19 +34,17 @@ export function AreaMap({ label, centre, radiusKm, approximate }: Props): ReactN
   const { colors } = useTheme();
   const styles = useStyles();
   const { Map } = useDevice();
-  // A map is slow to start, so the screen is painted first with its empty frame.
-  const isDrawn = useDeferredValue(true, false);
   if (!Map) return null;
   return (
     <View accessible role="img" aria-label={label} style={styles.frame}>
-      {isDrawn && (
+      <AfterFirstPaint>
         <Map
           colors={colors}
           still
           bounds={boundsAround(centre, Math.max(1.5, (radiusKm ?? 0) * 1.15))}
           circles={radiusKm ? [{ centre, radiusKm }] : []}
         />
-      )}
+      </AfterFirstPaint>
       {!approximate && <CentrePin />}
     </View>
   );

@@ -9,6 +9,9 @@ import {
 
 export type LocationProblem = 'denied' | 'abroad' | 'silent';
 
+/** A position that does not say how good it is counts as rough. */
+const UNSTATED_ACCURACY_M = 1000;
+
 export interface Position extends Point {
   /** How far off it may be. */
   accuracyM: number;
@@ -42,7 +45,9 @@ export async function readPosition({
       mayShowUserSettingsDialog: askedFor,
     });
     const point = { lat: coords.latitude, lng: coords.longitude };
-    return isInRomania(point) ? { ...point, accuracyM: coords.accuracy ?? 0 } : 'abroad';
+    return isInRomania(point)
+      ? { ...point, accuracyM: coords.accuracy ?? UNSTATED_ACCURACY_M }
+      : 'abroad';
   } catch {
     return 'silent';
   }

@@ -10,6 +10,7 @@ import {
   fetchPosted,
   postRequest,
 } from '../api/posting';
+import { requestIf } from '../api/requests';
 import { serverNow } from '../clock';
 import type { PhotoFiles } from '../device/types';
 import { contentOf, draftContent, inputOf, saysTheSame } from './content';
@@ -26,7 +27,7 @@ export async function finishUploads(files: PhotoFiles, draftId: string): Promise
   if (failed) throw new CallFailure(codeOf(useUploads.getState()[failed.key]?.error));
 }
 
-/** When a call gets no clear answer, `ask` gives the request if the call did its work after all. */
+/** A mutation's `recover` for one call of several: `ask` gives the request if it did its work. */
 function orAsk(
   attempt: Promise<ClientRequest>,
   ask: () => Promise<ClientRequest | undefined>,
@@ -38,18 +39,14 @@ function orAsk(
   });
 }
 
-const requestIf = (id: string, holds: (request: ClientRequest) => boolean) => async () => {
-  const request = await fetchOwnRequest(id);
-  return holds(request) ? request : undefined;
-};
-
-/** A job that is posted again while it is still someone's is taken from them first. */
+/** A request that is posted again while it is still someone's is taken from them first. */
 async function cancelIfAssigned(id: string): Promise<void> {
-  const { status, backedOut } = await fetchOwnRequest(id);
+  const { status, backedOut, windowStart } = await fetchOwnRequest(id);
   if (status !== 'assigned') return;
-  await orAsk(
-    cancelRequest(id, { reason: backedOut ? 'backed_out' : 'no_show' }),
-    requestIf(id, (request) => request.status === 'cancelled'),
+  // Nobody has failed to come before the window has begun.
+  const reason = backedOut || new Date(windowStart) > serverNow() ? 'backed_out' : 'no_show';
+  await orAsk(cancelRequest(id, { reason }), () =>
+    requestIf<ClientRequest>(id, (request) => request.status === 'cancelled'),
   );
 }
 
@@ -85,9 +82,8 @@ async function send(files: PhotoFiles, draftId: string): Promise<void> {
   const draft = getDraft(draftId);
   const id = draft.editing ?? draft.postedAs;
   if (!id) return post(files, draftId);
-  const edited = await orAsk(
-    editRequest(id, inputOf(draft)),
-    requestIf(id, (request) => saysTheSame(draft, contentOf(request))),
+  const edited = await orAsk(editRequest(id, inputOf(draft)), () =>
+    requestIf<ClientRequest>(id, (request) => saysTheSame(draft, contentOf(request))),
   );
   await finishDraft(files, { draftId, request: edited });
 }

@@ -6,6 +6,7 @@ import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { getPendingResultAsync } from 'expo-image-picker';
 
+import { phonePhotoFiles } from '@/lib/device/phone-photo-files';
 import { getDraft, NEW_DRAFT } from '@/lib/draft/state';
 
 import { catchSockets, serve } from './support/network';
@@ -64,4 +65,15 @@ test('a photo that comes back after Android closed the screen is fitted, kept an
   expect(part.name).toBe(`${draft.photos[0].key}.jpg`);
   expect(part.uri).toContain(Paths.document.uri);
   expect((await part.bytes()).length).toBeLessThanOrEqual(LIMITS.photoBytes);
+});
+
+test("erasing another account's photos spares the guest's", async () => {
+  for (const name of ['theirs', 'guests']) {
+    const picked = new File(Paths.cache, name);
+    await picked.write(name);
+    await phonePhotoFiles.keep(name, picked.uri);
+  }
+  await phonePhotoFiles.removeAll(['guests']);
+  const isKept = async (name) => new File(await phonePhotoFiles.uriOf(name)).exists;
+  expect([await isKept('theirs'), await isKept('guests')]).toEqual([false, true]);
 });

@@ -39,7 +39,7 @@ test('from a fresh install, a flood is posted with a photo and an address in twe
   await phone.tap('Continue', 'As soon as possible');
   await typeFrom(phone, 'First and last name', ['Ana Pop', email, password, '0722 123 456']);
   await phone.tap('Post request');
-  await phone.see('Open', '1 installer was alerted');
+  await phone.see('Open', '1 installer was alerted', 'Six-digit code');
   expect(phone.taps).toBe(12);
 
   const [{ targetId }] = await installer.alerts();

@@ -160,19 +160,19 @@ export const posting = {
   danger: {
     gas: {
       title: 'Miroase a gaz? Părăsește locuința',
-      text: 'Nu aprinde nimic și nu atinge întrerupătoarele. Dacă poți, deschide geamurile și închide gazul. Apoi ieșiți cu toții și sună la 112 de afară.',
+      text: 'Nu aprinde nimic și nu atinge întrerupătoarele. Dacă poți, deschide geamurile și închide gazul. Apoi ieși cu toți ai casei și sună la 112 de afară.',
     },
     monoxide: {
       title: 'Monoxid de carbon? Mergi la aer curat',
-      text: 'Deschide geamurile, ieșiți cu toții și sună la 112. Durerea de cap, amețeala și greața sunt semne de intoxicație.',
+      text: 'Deschide geamurile, ieși cu toți ai casei și sună la 112. Durerea de cap, amețeala și greața sunt semne de intoxicație.',
     },
     smoke: {
       title: 'Fum sau miros de ars? Nu aștepta',
-      text: 'Oprește curentul de la tablou doar dacă poți fără risc. Nu turna apă pe nimic electric. Dacă e fum sau foc, ieșiți cu toții și sună la 112.',
+      text: 'Oprește curentul de la tablou doar dacă poți fără risc. Nu turna apă pe nimic electric. Dacă e fum sau foc, ieși cu toți ai casei și sună la 112.',
     },
     sparks: {
       title: 'Ies scântei? Oprește curentul',
-      text: 'Oprește-l de la tablou, doar dacă poți fără risc. Nu atinge locul și nu turna apă. Dacă apare fum sau foc, ieșiți cu toții și sună la 112.',
+      text: 'Oprește-l de la tablou, doar dacă poți fără risc. Nu atinge locul și nu turna apă. Dacă apare fum sau foc, ieși cu toți ai casei și sună la 112.',
     },
     leak: {
       title: 'Curge apă? Închide robinetul principal',
