@@ -33,7 +33,11 @@ export default function SetupServicesScreen({
       hint={t('setup.servicesHint')}
       footer={<Button label={t('common.next')} onPress={next} />}
     >
-      <Field label={t('filters.categories')} problem={fieldState.error?.message}>
+      <Field
+        label={t('filters.categories')}
+        hint={t('search.waterOrSanitary')}
+        problem={fieldState.error?.message}
+      >
         <CategoryChips chosen={field.value} onChange={field.onChange} />
       </Field>
       <FormField

@@ -54,9 +54,10 @@ export function mergePeriods(periods: InactivePeriod[]): InactivePeriod[] {
   return merged;
 }
 
-function periodProblem({ from, until }: InactivePeriod, now: Date): FieldCode | undefined {
-  const start = inBucharest(from ?? now);
-  const end = inBucharest(until);
+/** A period that is under way is judged by what is left of it. */
+function periodProblem(period: InactivePeriod, now: Date): FieldCode | undefined {
+  const start = inBucharest(new Date(Math.max(startOf(period), now.getTime())));
+  const end = inBucharest(period.until);
   if (end.toMillis() <= now.getTime()) return 'ends_in_past';
   if (end <= start) return 'ends_before_start';
   if (end > start.plus({ years: 1 }).endOf('day')) return 'period_too_long';

@@ -22,7 +22,7 @@ export function dayProblem(ranges: MinuteRange[]): FieldCode | undefined {
   return overlap ? 'ranges_overlap' : undefined;
 }
 
-/** Each day's ranges as people think of them: one that ends before it starts runs past midnight. */
+/** Each day's ranges as people think of them: one that does not end later than it starts runs past midnight. */
 export type Week<Range = MinuteRange> = Record<Weekday, Range[]>;
 
 type DayRange = MinuteRange & { weekday: number };
@@ -33,7 +33,7 @@ export function weekOf<Range>(rangesOn: (day: Weekday) => Range[]): Week<Range> 
 
 const dayAfter = (day: number): Weekday => ((day + 1) % 7) as Weekday;
 
-export const isOvernight = ({ startMin, endMin }: MinuteRange): boolean => endMin < startMin;
+export const isOvernight = ({ startMin, endMin }: MinuteRange): boolean => endMin <= startMin;
 
 /** The ranges as they are stored, each within one day. */
 export function splitAtMidnight(week: Partial<Week>): DayRange[] {
@@ -49,7 +49,7 @@ export function splitAtMidnight(week: Partial<Week>): DayRange[] {
   );
 }
 
-/** Joins an evening to the next morning, if together they last less than a day. */
+/** Joins an evening to the next morning, if together they last a day at most. */
 export function joinAtMidnight(slots: DayRange[]): Week {
   const morningAfter = (evening: DayRange): DayRange | undefined =>
     slots.find(
@@ -57,7 +57,7 @@ export function joinAtMidnight(slots: DayRange[]): Week {
         evening.endMin === MINUTES_PER_DAY &&
         weekday === dayAfter(evening.weekday) &&
         startMin === 0 &&
-        endMin < evening.startMin,
+        endMin <= evening.startMin,
     );
   const mornings = slots.map(morningAfter);
   return weekOf((day) =>

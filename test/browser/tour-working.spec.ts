@@ -55,3 +55,15 @@ tour('hours and inactive periods', async ({ server, openPhone, w, visit }) => {
     ['schedule', [w.common.notNow, w.schedule.change], w.schedule.typingHint],
   ]);
 });
+
+tour('keeping a profile published', async ({ server, openPhone, visit }) => {
+  const phone = await openPhone();
+  await server.installer();
+  const [{ token }] = await server.query('SELECT unsubscribe_token AS token FROM profiles');
+  await phone.page.goto(`${server.url}/keep/${token}`);
+  const button = 'Păstrează-mi profilul publicat';
+  await visit(phone, [
+    ['keep-profile', [], button],
+    ['profile-kept', [button], 'Profilul tău este publicat'],
+  ]);
+});

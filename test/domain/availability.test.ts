@@ -28,6 +28,8 @@ test('a period may run to the same date next year and no further', () => {
       const problemUntil = (last) => periodsProblem([periodOfDays(undefined, last)], now);
       const nextYear = inBucharest(now).plus({ years: 1 });
       expect(problemUntil(nextYear)).toBeUndefined();
+      const underWay = periodOfDays(inBucharest(now).minus({ months: 8 }), nextYear);
+      expect(periodsProblem([underWay], now)).toBeUndefined();
       expect(problemUntil(nextYear.plus({ days: 1 }))).toBe('period_too_long');
     }),
   );
@@ -46,12 +48,12 @@ test.each([
 });
 
 test('a night is stored as an evening and a morning, and shown as one range again', () => {
-  const week = weekWith({ 1: [hours(22, 6)], 6: [hours(20, 2)] });
+  const week = weekWith({ 1: [hours(22, 6)], 6: [hours(8, 8)] });
   expect(splitAtMidnight(week)).toEqual([
     { weekday: 1, ...hours(22, 24) },
     { weekday: 2, ...hours(0, 6) },
-    { weekday: 6, ...hours(20, 24) },
-    { weekday: 0, ...hours(0, 2) },
+    { weekday: 6, ...hours(8, 24) },
+    { weekday: 0, ...hours(0, 8) },
   ]);
   expect(joinAtMidnight(splitAtMidnight(week))).toEqual(week);
 });

@@ -45,8 +45,8 @@ export const working: Translated<typeof romanian> = {
     endsNextDay: 'Ends the next day, at {{hour}}.',
   },
   inactive: {
-    title: 'Inactive period',
-    list: 'Inactive periods',
+    title: 'Time off',
+    list: 'Time off',
     hint: 'While inactive you are hidden from search and get no new requests. Then you return automatically.',
     plan: 'Plan time off',
     untilDay: 'Until {{last}}',

@@ -43,8 +43,8 @@ export const working = {
     endsNextDay: 'Se termină a doua zi, la {{hour}}.',
   },
   inactive: {
-    title: 'Perioadă inactivă',
-    list: 'Perioade inactive',
+    title: 'Pauză',
+    list: 'Pauze și concedii',
     hint: 'Cât ești inactiv nu apari în căutări și nu primești cereri noi. Apoi revii automat.',
     plan: 'Planifică o pauză',
     untilDay: 'Până pe {{last}}',
@@ -66,7 +66,7 @@ export const working = {
     chooseDay: 'Alege ultima zi',
     quick: {
       today: 'Doar azi',
-      tomorrow: 'Mâine',
+      tomorrow: 'Azi și mâine',
       oneDay: 'O zi',
       week: 'O săptămână',
       fortnight: 'Două săptămâni',
