@@ -13,7 +13,7 @@ import { Segments } from '@/components/ui/segments';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 import { useGo } from '@/hooks/use-go';
-import { useIsListed } from '@/hooks/use-is-listed';
+import { useNow } from '@/hooks/use-now';
 import { useWords } from '@/hooks/use-words';
 import { dial } from '@/lib/dial';
 import {
@@ -24,6 +24,7 @@ import {
   sortApplications,
 } from '@/lib/requests/applications';
 import { applicationBadge, type RequestState } from '@/lib/requests/state';
+import { isListedAt } from '@/lib/search/availability';
 import { replaceSavedCard } from '@/lib/search/saved-cards';
 import { space } from '@/lib/theme';
 
@@ -80,7 +81,7 @@ function ApplicationCard({
 
 function CallApplicant({ installer }: Pick<ReceivedApplication, 'installer'>): ReactNode {
   const { t } = useWords();
-  const isListed = useIsListed(installer);
+  const isListed = isListedAt(installer, useNow());
   const { phone } = installer;
   return (
     phone && (
