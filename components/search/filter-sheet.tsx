@@ -10,16 +10,26 @@ import { Row } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/overlay';
 import { Segments } from '@/components/ui/segments';
 import { useWords } from '@/hooks/use-words';
+import { useInstallerSearch, useVisitingInstallers } from '@/lib/api/installers';
 import {
   ANY_PLACE,
   DISTANCE_CAPS_KM,
   type Filters,
   impliedRadiusKm,
   NO_FILTERS,
+  originOf,
+  type Search,
 } from '@/lib/search/filters';
-import { applyFilters } from '@/lib/search/state';
+import { applyFilters, useSearch } from '@/lib/search/state';
 
 import { placeFilterLabel } from './filter-chips';
+
+/** Fetches the results of the staged choices, so that Apply has nothing to wait for. */
+function Prefetch({ search }: { search: Search }): ReactNode {
+  useInstallerSearch(search);
+  useVisitingInstallers(search);
+  return null;
+}
 
 /** Choices are staged until Apply. */
 export function FilterSheet({
@@ -33,6 +43,10 @@ export function FilterSheet({
   const [staged, setStaged] = useState(filters);
   const [picking, setPicking] = useState(false);
   const stage = (changes: Partial<Filters>): void => setStaged({ ...staged, ...changes });
+  const origin = originOf(
+    useSearch((search) => search.origin),
+    staged,
+  );
   const place = placeFilterLabel(t, staged);
   const impliedKm = impliedRadiusKm(staged);
   const noCap = impliedKm ? t('filters.nearby', { km: impliedKm }) : t('filters.anyDistance');
@@ -69,6 +83,7 @@ export function FilterSheet({
         </>
       }
     >
+      {origin && staged !== filters && <Prefetch search={{ origin, filters: staged }} />}
       <Segments
         options={SORTS}
         value={staged.sort}

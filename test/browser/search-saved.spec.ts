@@ -100,13 +100,12 @@ test('a failed list of those who also come to a town says so', async ({ server, 
   await server.installer({ displayName: 'Local', ...FLORESTI });
   await server.installer({ displayName: 'Visitor' });
   const phone = await openPhone();
-  await phone.page.route(/based=elsewhere/, (route) => route.fulfill({ status: 503 }), {
-    times: 2,
-  });
+  await phone.page.route(/based=elsewhere/, (route) => route.fulfill({ status: 503 }));
   await phone.tap('Find an installer');
   await filterByPlace(phone, 'floresti', 'Florești');
   const failure = phone.text('We could not find out who else works in Florești.');
   await expect(failure).toBeVisible();
+  await phone.page.unroute(/based=elsewhere/);
   await phone.control('Retry').first().click();
   await expect(failure).toHaveCount(0);
   await expect(phone.cards).toHaveText([/Local/, /Visitor/]);
