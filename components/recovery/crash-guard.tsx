@@ -62,20 +62,20 @@ function CrashScreen({ again, retry }: { again: boolean; retry: () => void }): R
   }
 
   return (
-    <MessageScreen
-      drawing="pipes"
-      title={t('crash.title')}
-      hint={t(again ? 'crash.again' : 'crash.hint')}
-    >
-      <Button label={t('common.retry')} onPress={retry} />
-      {navigation?.canGoBack() && (
-        <Button kind="secondary" label={t('common.back')} onPress={() => navigation.goBack()} />
+    <Confirm danger words={t('crash.reset', { returnObjects: true })} action={startAfresh}>
+      {(ask) => (
+        <MessageScreen
+          drawing="pipes"
+          title={t('crash.title')}
+          hint={t(again ? 'crash.again' : 'crash.hint')}
+          action={again ? { label: t('crash.reset.yes'), onPress: ask } : undefined}
+        >
+          <Button label={t('common.retry')} onPress={retry} />
+          {navigation?.canGoBack() && (
+            <Button kind="secondary" label={t('common.back')} onPress={() => navigation.goBack()} />
+          )}
+        </MessageScreen>
       )}
-      {again && (
-        <Confirm danger words={t('crash.reset', { returnObjects: true })} action={startAfresh}>
-          {(ask) => <Button kind="link" label={t('crash.reset.yes')} onPress={ask} />}
-        </Confirm>
-      )}
-    </MessageScreen>
+    </Confirm>
   );
 }

@@ -61,6 +61,6 @@ export function Wordmark(): ReactNode {
 
 const useStyles = makeStyles(({ colors }) => ({
   drawing: { alignSelf: 'center', maxWidth: '100%', aspectRatio: 4 / 3 },
-  markTile: { padding: space.sm, borderRadius: radii.md, backgroundColor: colors.brand },
+  markTile: { padding: space.sm, borderRadius: radii.md, backgroundColor: colors.mark },
   mark: { width: 28, height: 28 },
 }));

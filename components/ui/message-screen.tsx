@@ -1,18 +1,15 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type DrawingName, Wordmark } from './drawings';
+import { Wordmark } from './drawings';
 import { HeaderBar } from './header';
 import { Column } from './layout';
 import { Screen } from './screen';
 import { Scroller } from './scroller';
 import { EmptyState } from './states';
 
-interface Props {
-  drawing: DrawingName;
-  title: string;
-  hint: string;
-  /** The buttons. */
+interface Props extends ComponentProps<typeof EmptyState> {
+  /** The footer's buttons. */
   children: ReactNode;
 }
 

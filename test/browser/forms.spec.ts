@@ -61,3 +61,23 @@ test('a toast covers neither the field nor the main button', async ({ server, op
   await phone.labelled(/price/i).fill('100');
   await expectUncovered(/price/i, /^Send/);
 });
+
+test('in a sheet too, a blocked press brings its error into view', async ({
+  server,
+  openPhone,
+}) => {
+  const user = await server.installer();
+  const request = await (await server.client()).postRequest();
+  await user.post('/notifications/read');
+  const phone = await openPhone({ user, viewport: SHORT });
+  await phone.tap(request.title, 'Apply');
+  await phone.labelled(/price/i).fill('a lot');
+  await phone.fill({ Message: 'On my way' });
+  const error = phone.inView(phone.page.getByRole('alert'));
+  for (let press = 0; press < 2; press++) {
+    await phone.text('Message').scrollIntoViewIfNeeded();
+    await expect(error).not.toBeInViewport();
+    await phone.tap('Send application');
+    await expect(error).toBeInViewport({ ratio: 1 });
+  }
+});

@@ -53,7 +53,7 @@ test('an edit outlasts an alert and a restart, and leaving it asks and discards'
   await phone.tap(request.title, 'Edit request');
   await phone.see('Check your request', request.title);
   await phone.tap('Back');
-  await phone.see('Applications');
+  await phone.see('Pot veni azi.');
 });
 
 test('an alert about another request opens over the one on screen', async ({

@@ -1,4 +1,4 @@
-import { expect } from '../support/browser';
+import { expect, test } from '../support/browser';
 import { tour } from '../support/tour';
 
 tour('loading, failed and offline', async ({ server, openPhone, w, visit }) => {
@@ -11,4 +11,19 @@ tour('loading, failed and offline', async ({ server, openPhone, w, visit }) => {
   await visit(phone, [['failed', [], w.common.loadFailed]]);
   await phone.setOffline(true);
   await visit(phone, [['offline', [], w.common.needsNetwork]]);
+});
+
+test('the theme follows the phone until one is chosen', async ({ server, openPhone }) => {
+  const phone = await openPhone({ user: await server.client(), colorScheme: 'light' });
+  const [light, dark] = ['rgb(249, 249, 251)', 'rgb(16, 16, 24)'];
+  const expectCanvas = (color) =>
+    expect(phone.page.locator('body')).toHaveCSS('background-color', color);
+  await expectCanvas(light);
+  await phone.page.emulateMedia({ colorScheme: 'dark' });
+  await expectCanvas(dark);
+  await phone.tap('Account', 'Light');
+  await expectCanvas(light);
+  await phone.page.reload();
+  await phone.see('Account');
+  await expectCanvas(light);
 });
