@@ -10,7 +10,7 @@ import { countyName, findCity } from '@racord/domain/places/register';
 import { preparePlaceSearch, searchPlaces } from '@racord/domain/places/search';
 import { plain } from '@racord/domain/places/spelling';
 
-import { type Locality, WAYS } from './ways-of-writing';
+import { type Locality, otherWays, tunedWays } from './ways-of-writing';
 
 const EXAMPLE: Locality = {
   name: 'Sălicea',
@@ -72,5 +72,5 @@ function measure(write: (locality: Locality) => string): Record<string, string> 
 }
 
 preparePlaceSearch();
-console.table(WAYS.tuned.map(measure));
-console.table(WAYS.others.map(measure));
+for (const ways of [tunedWays, otherWays])
+  console.table(ways(EXAMPLE).map((_, way) => measure((row) => ways(row)[way] ?? '')));

@@ -10,8 +10,6 @@ export interface Locality {
   code: string;
 }
 
-type Way = (locality: Locality) => string;
-
 const TITLE = { municipiu: 'Municipiul', oras: 'Oraș', comuna: 'Comuna' };
 const SHORT_TITLE = { municipiu: 'Mun.', oras: 'Or.', comuna: 'Com.' };
 
@@ -27,29 +25,28 @@ function mistyped(name: string): string {
 }
 
 /** The picker's weights were chosen while looking at these. */
-const tuned: Way[] = [
-  (l) => `${label(l)} ${l.name}, ${TITLE[l.unitKind]} ${l.unit}, Județul ${l.county}`,
-  (l) => `Jud.${l.code} ${label(l)} ${l.name} (${SHORT_TITLE[l.unitKind]}${l.unit})`,
-  (l) => [...names(l), l.county].join(', '),
-  (l) => plain([...names(l), l.county].join(' ')),
-  (l) => [l.county, ...names(l).reverse()].join(', '),
-  (l) => plain([l.county, ...names(l).reverse()].join(' ')),
+export const tunedWays = (row: Locality): string[] => [
+  `${label(row)} ${row.name}, ${TITLE[row.unitKind]} ${row.unit}, Județul ${row.county}`,
+  `Jud.${row.code} ${label(row)} ${row.name} (${SHORT_TITLE[row.unitKind]}${row.unit})`,
+  [...names(row), row.county].join(', '),
+  plain([...names(row), row.county].join(' ')),
+  [row.county, ...names(row).reverse()].join(', '),
+  plain([row.county, ...names(row).reverse()].join(' ')),
 ];
 
 /** No weight was chosen for these. */
-const others: Way[] = [
-  (l) => `jud. ${l.county}, ${SHORT_TITLE[l.unitKind]} ${l.unit}, ${label(l)} ${l.name}`,
-  (l) =>
-    plain(`${label(l)} ${l.name} ${SHORT_TITLE[l.unitKind]} ${l.unit} ${l.code}`).toUpperCase(),
-  (l) => `${l.name} (${l.unit}) [${l.code}]`,
-  (l) => `Str. Mihai Eminescu nr. 12, ${names(l).join(', ')}, ${l.county}, 407280, România`,
-  (l) => `Localitate: ${l.name}; ${TITLE[l.unitKind]}: ${l.unit}; Județ: ${l.county}`,
-  (l) => `${TITLE[l.unitKind]} ${l.unit} - ${l.name} / ${l.county}`,
-  (l) => `${names(l).join(', ')}, ${l.county} County, Romania`,
-  (l) => [...names(l), l.county].join(', ').replaceAll('â', 'î').replaceAll('ș', 'ş'),
-  (l) => [...names(l).reverse(), l.county].join(', '),
-  (l) => `${label(l)} ${l.name}, ${SHORT_TITLE[l.unitKind]} ${mistyped(l.unit)}, ${l.county}`,
-  (l) => `${label(l)} ${l.name}, ${TITLE[l.unitKind]} ${l.unit}`,
+export const otherWays = (row: Locality): string[] => [
+  `jud. ${row.county}, ${SHORT_TITLE[row.unitKind]} ${row.unit}, ${label(row)} ${row.name}`,
+  plain(
+    `${label(row)} ${row.name} ${SHORT_TITLE[row.unitKind]} ${row.unit} ${row.code}`,
+  ).toUpperCase(),
+  `${row.name} (${row.unit}) [${row.code}]`,
+  `Str. Mihai Eminescu nr. 12, ${names(row).join(', ')}, ${row.county}, 407280, România`,
+  `Localitate: ${row.name}; ${TITLE[row.unitKind]}: ${row.unit}; Județ: ${row.county}`,
+  `${TITLE[row.unitKind]} ${row.unit} - ${row.name} / ${row.county}`,
+  `${names(row).join(', ')}, ${row.county} County, Romania`,
+  [...names(row), row.county].join(', ').replaceAll('â', 'î').replaceAll('ș', 'ş'),
+  [...names(row).reverse(), row.county].join(', '),
+  `${label(row)} ${row.name}, ${SHORT_TITLE[row.unitKind]} ${mistyped(row.unit)}, ${row.county}`,
+  `${label(row)} ${row.name}, ${TITLE[row.unitKind]} ${row.unit}`,
 ];
-
-export const WAYS = { tuned, others };
