@@ -2,12 +2,13 @@ import { LIMITS } from '@racord/domain/limits';
 import { formatPhone } from '@racord/domain/phone';
 import { profile, profileChanges } from '@racord/domain/schemas/accounts';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 
 import { AvatarField } from '@/components/photos/avatar-field';
 import { FormField, FormRefusal } from '@/components/ui/form';
 import { FormScreen } from '@/components/ui/form-screen';
 import { LeaveGuard } from '@/components/ui/leave-guard';
+import { Notice } from '@/components/ui/notice';
 import { useAvatarUpload } from '@/hooks/use-avatar-upload';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 import { useSavedForm } from '@/hooks/use-saved-form';
@@ -29,7 +30,9 @@ export default function AccountEditScreen({ route }: ScreenProps<'AccountEdit'>)
   const { control, setValue } = form;
   const submit = useFormSubmit(form, save);
   const photoUrl = useWatch({ control, name: 'photoUrl' });
+  const isPhotoGone = useFormState({ control }).errors.photoId !== undefined;
   const avatar = useAvatarUpload((choice) => {
+    form.clearErrors('photoId');
     setValue('photoId', choice.photoId);
     setValue('photoUrl', choice.photoUrl);
   });
@@ -45,6 +48,9 @@ export default function AccountEditScreen({ route }: ScreenProps<'AccountEdit'>)
       <LeaveGuard when={form.hasInput} done={save.isSuccess} onLeave={form.forget} />
       <FormRefusal control={control} />
       <AvatarField person={{ displayName, photoUrl }} avatar={avatar} />
+      {isPhotoGone && (
+        <Notice blocking tone="danger" icon="image-off-outline" text={t('field.unknown_photo')} />
+      )}
       <FormField
         control={control}
         name="displayName"

@@ -13,10 +13,8 @@ import { useReleaseAddress, useRequestReset, useResetPassword } from '@/lib/api/
 import { codeOf } from '@/lib/api/failure';
 import { beginSession } from '@/lib/auth/lifecycle';
 import type { ScreenProps } from '@/lib/routes';
+import { startSignUpWith } from '@/lib/sign-up-form';
 import { showToast } from '@/lib/toasts';
-import { saveUnsent } from '@/lib/unsent-forms';
-
-import { SIGN_UP_FORM } from './sign-up-details';
 
 export default function PasswordResetScreen({
   navigation,
@@ -34,7 +32,7 @@ export default function PasswordResetScreen({
   });
   const release = useSubmit(useReleaseAddress(), () => ({ email, code: getValues('code') }), {
     onSuccess() {
-      saveUnsent(SIGN_UP_FORM, { email });
+      startSignUpWith(email);
       navigation.replace('SignUpRole');
       showToast(t('password.release.done'));
     },

@@ -13,8 +13,7 @@ import { useWords } from '@/hooks/use-words';
 import { useSignUp } from '@/lib/api/auth';
 import { beginSession } from '@/lib/auth/lifecycle';
 import type { ScreenProps } from '@/lib/routes';
-
-export const SIGN_UP_FORM = 'sign-up';
+import { SIGN_UP_FORM } from '@/lib/sign-up-form';
 
 const typedFields = signUpInput.omit({ role: true, language: true });
 

@@ -81,8 +81,10 @@ export function CodeRemedies(): ReactNode {
 function LiveCodeBox({ email }: { email: string }): ReactNode {
   const { t } = useWords();
   const form = useCodeForm();
+  const code = useCodeState();
+  if (code.isLoading) return null;
   // Only the code's own screen sends a fresh one, or each look at this box would cost a mail.
-  if (!useCodeState().data?.isLive) return <EmailNotice />;
+  if (!code.data?.isLive) return <EmailNotice />;
   return (
     <Card>
       <Text variant="strong">{t('email.whyConfirm')}</Text>

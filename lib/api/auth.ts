@@ -19,6 +19,15 @@ type OnSession = (session: Session) => Promise<void>;
 const signIn = ({ email, password }: Credentials): Promise<Session> =>
   call('POST', '/auth/login', { body: { email, password } });
 
+/** Gives a test of whether this failure, or an earlier one of the same screen, left its outcome unknown. */
+function useWentUnanswered(): (failure: unknown) => boolean {
+  const unanswered = useRef(false);
+  return (failure) => {
+    if (isWorthRetrying(failure)) unanswered.current = true;
+    return unanswered.current;
+  };
+}
+
 export function useSignIn(onSuccess: OnSession): UseMutationResult<Session, Error, Credentials> {
   return useApiMutation({ onSuccess, mutationFn: signIn });
 }
@@ -27,6 +36,7 @@ export function useSignUp(onSuccess: OnSession): UseMutationResult<Session, Erro
   return useApiMutation<Session, SignUpInput>({
     onSuccess,
     mutationFn: (body) => call('POST', '/auth/signup', { body }),
+    // Also at a first "taken": the try that got through may have come before a restart.
     async recover(input) {
       const session = await signIn(input);
       return session.profile.role === input.role ? session : undefined;
@@ -48,19 +58,18 @@ export function useResetPassword(
       await call('POST', '/auth/password/reset', { body });
       return signIn(body);
     },
+    // A wrong code costs a wrong password too, but the reset clears that count.
     recover: signIn,
   });
 }
 
 export function useReleaseAddress(): UseMutationResult<unknown, Error, MailedSecret> {
-  const wentUnanswered = useRef(false);
+  const wentUnanswered = useWentUnanswered();
   return useApiMutation<unknown, MailedSecret>({
     mutationFn: (body) => call('POST', '/auth/email/release', { body }),
     // No call tells whether an address is free. A code that is used up after a lost reply does.
-    async recover(_secret, failure) {
-      wentUnanswered.current ||= isWorthRetrying(failure);
-      return wentUnanswered.current && codeOf(failure) === 'wrong_code' ? true : undefined;
-    },
+    recover: async (_secret, failure) =>
+      wentUnanswered(failure) && codeOf(failure) === 'wrong_code' ? true : undefined,
   });
 }
 
@@ -68,10 +77,12 @@ const changePassword = (body: PasswordChange): Promise<boolean> =>
   call('PUT', '/me/password', { body }).then(() => true);
 
 export function useChangePassword(): UseMutationResult<unknown, Error, PasswordChange> {
+  const wentUnanswered = useWentUnanswered();
   return useApiMutation<unknown, PasswordChange>({
     mutationFn: changePassword,
     // This goes through only if the new password is the account's already.
-    recover: ({ newPassword }) => changePassword({ password: newPassword, newPassword }),
+    recover: async ({ newPassword }, failure) =>
+      wentUnanswered(failure) ? changePassword({ password: newPassword, newPassword }) : undefined,
   });
 }
 

@@ -46,7 +46,14 @@ test('an edit outlasts an ended sign-in, and only a choice changes the language 
   await phone.fill({ 'First and last name': 'Ioana Pop', Phone: '0264 591 234' });
   await server.query('DELETE FROM sessions');
   await phone.signIn(user);
-  await phone.tap('Account', 'Edit profile', 'Save', 'E-mail alerts');
+  await phone.refuse('PATCH /me', {
+    status: 400,
+    code: 'invalid_input',
+    fields: { photoId: 'unknown_photo' },
+  });
+  await phone.tap('Account', 'Edit profile', 'Save');
+  await phone.see(/photo is no longer on the server/);
+  await phone.tap('Save', 'E-mail alerts');
   await expect(phone.control('E-mail alerts')).not.toBeChecked();
   expect(await stored()).toMatchObject({
     display_name: 'Ioana Pop',

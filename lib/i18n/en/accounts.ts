@@ -129,7 +129,7 @@ export const accounts: Translated<typeof romanian> = {
     },
     delete: {
       title: 'Delete your account for good?',
-      text: 'Your profile, favourites, open requests, applications and photos are removed. Jobs under way are cancelled. Reviews you wrote stay, without your name.',
+      text: 'Your profile, favourites, applications and photos are removed, and so are the text, address and contact details of all your requests. Jobs under way are cancelled. Reviews you wrote stay, without your name.',
       yes: 'Delete account',
     },
   },

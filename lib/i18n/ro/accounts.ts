@@ -71,7 +71,7 @@ export const accounts = {
       'Nu afli de cereri cât timp aplicația este închisă, iar după {{LIMITS.unusedDays.withoutMail}} zile în care nu o deschizi, profilul tău nu mai apare în căutări.',
     resend: 'Trimite alt cod',
     resent: 'Un cod nou este pe drum.',
-    resendAt: 'Ai ajuns la limita de coduri. Poți cere altul de {{time}}.',
+    resendAt: 'Ai ajuns la limita de coduri. Poți cere altul începând de {{time}}.',
     wrongAddress: 'Corectează adresa',
     change: 'Schimbă e-mailul',
     changeHint: 'Trimitem un cod de confirmare la noua adresă.',
@@ -123,7 +123,7 @@ export const accounts = {
     },
     delete: {
       title: 'Ștergi contul definitiv?',
-      text: 'Se șterg profilul, favoriții, cererile deschise, ofertele și fotografiile tale. Lucrările în curs se anulează. Recenziile scrise de tine rămân, fără numele tău.',
+      text: 'Se șterg profilul, favoriții, ofertele și fotografiile tale, precum și textul, adresa și datele de contact din toate cererile. Lucrările în curs se anulează. Recenziile scrise de tine rămân, fără numele tău.',
       yes: 'Șterge contul',
     },
   },
