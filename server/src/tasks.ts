@@ -12,6 +12,7 @@ import { removeIdleSessions } from './auth/sessions';
 import { welcomeBack } from './availability/inactive-periods';
 import { removeSettledMail } from './mail/outbox';
 import { announceQueue } from './moderation/announce-queue';
+import { replaceSuspended } from './moderation/replace-suspended';
 import { removeOldDecisions } from './moderation/reports';
 import { sweepPhotos } from './photos/sweep-photos';
 import { removeOldUses } from './platform/allowances';
@@ -44,6 +45,7 @@ export function createTasks(services: Services): Tasks {
     remind_before_lapse: () => remindBeforeLapse(scopeOf(services)),
     remove_ownerless_photos: () => sweepPhotos(scopeOf(services), 'ownerless'),
     announce_queue: () => announceQueue(scopeOf(services)),
+    replace_suspended: ({ personId }) => replaceSuspended(scopeOf(services), personId),
     tidy_up: async () => {
       const scope = scopeOf(services);
       await removeIdleSessions(scope);
