@@ -6,6 +6,7 @@ import { holdLock } from '../support/locks';
 import { CLUJ, hoursFromNow } from '../support/places';
 import { serverForTests } from '../support/server';
 import { openSocket, signedInSocket } from '../support/socket';
+import { eventually } from '../support/surroundings';
 
 const server = await serverForTests({ OPERATOR_EMAILS: OPERATOR });
 
@@ -130,6 +131,20 @@ test('profiles that share a phone number are flagged, and the ticked ones suspen
   expect((await listed()).sort()).toEqual(idsOf([owner, outsider]).sort());
   await owner.publish({ description: 'Același număr' });
   expect(await operator.queued('flags')).toEqual([]);
+});
+
+test('the alerts that a suspended group had taken go to the installers behind it', async () => {
+  const copies = await times(20, () => server.installer());
+  const honest = await server.installer({ phone: '0755000111', lat: CLUJ.lat + 0.02 });
+  const client = await server.client();
+  const request = await client.postRequest();
+  expect(await honest.alerts()).toEqual([]);
+
+  const operator = await signInOperator(server);
+  const [flag] = await operator.queued('flags');
+  await operator.decide('suspend-group', flag, { person: idsOf(copies) });
+  await eventually(async () => (await client.get(`/requests/${request.id}`)).notifiedCount === 1);
+  expect(await honest.alertTypes()).toEqual(['new_request_nearby']);
 });
 
 test('a dismissed flag comes back when its group grows, and goes when the group does', async () => {

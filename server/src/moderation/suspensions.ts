@@ -3,6 +3,7 @@ import sql from 'sql-template-tag';
 import { endAllSessions } from '../auth/sessions';
 import { alertLateMatch } from '../matching/alert-late-match';
 import { lockMatching } from '../matching/lock';
+import { addJob } from '../platform/jobs';
 import { inTransaction, type Scope } from '../platform/services';
 import { lockAccount } from '../profiles/locks';
 import { settleRequestsOf } from '../requests/endings';
@@ -25,6 +26,8 @@ export function suspend(outer: Scope, ruling: Ruling, personId: string): Promise
     if (!suspended) return;
     await endAllSessions(scope, personId);
     await settleRequestsOf(scope, personId, 'removed');
+    // The wait lets the rest of a group go first, or they would take each other's places.
+    await addJob(scope, 'replace_suspended', { personId }, { delaySeconds: 3 });
     await recordDecision(scope, 'suspend', ruling, { personId, subjectId: personId });
   });
 }
