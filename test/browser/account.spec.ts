@@ -83,6 +83,7 @@ test('an installer edits their profile in the setup steps', async ({ server, ope
     '50 km',
     'Save',
     'Opportunities',
+    'Your e-mail is not confirmed',
   );
   await phone.see('Sanitary and Water, within 50 km of Cluj-Napoca');
 });
