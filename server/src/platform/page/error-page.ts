@@ -1,9 +1,9 @@
 /** What a browser shows in place of an error's JSON. */
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
+import { html } from '../html';
 import { pageLanguage, pageUrl, sendPage } from './frame';
 import { FRAME_WORDING } from './wording';
-import { html } from '../html';
 
 /** A link that was cut off may match no route, so a browser is also known by what it accepts. */
 export function wantsPage({ routeOptions, headers }: FastifyRequest): boolean {
