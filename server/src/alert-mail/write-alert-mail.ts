@@ -19,10 +19,10 @@ export async function writeAlertMail(
   const recipient = await db.first<Recipient>(sql`
     SELECT email, language, unsubscribe_token AS "unsubscribeToken"
     FROM profiles p WHERE id = ${userId} AND ${WANTS_ALERT_MAIL}`);
-  // `IS FALSE` keeps the planner off the indexes of unread alerts, which can hold millions.
+  // `IS NOT TRUE` keeps the planner off the indexes of unread alerts, which can hold millions.
   const unseen = await alertRows(
     scope,
-    sql`n.id = ANY (${alertIds}) AND (n.read OR n.delivered) IS FALSE`,
+    sql`n.id = ANY (${alertIds}) AND (n.read OR n.delivered) IS NOT TRUE`,
   );
   const news = unseen.map(toAlert).filter(({ isNews }) => isNews);
   if (!recipient) return undefined;
