@@ -79,7 +79,7 @@ ALTER TABLE notifications DROP opened;
 
 CREATE UNIQUE INDEX notifications_timed_once ON notifications (request_id, type)
   WHERE type IN ('no_offers_yet', 'window_ended');
-CREATE INDEX notifications_unseen ON notifications (user_id, seq) WHERE NOT read AND NOT delivered;
+CREATE INDEX notifications_unseen ON notifications (user_id, seq) WHERE (read OR delivered) IS FALSE;
 CREATE INDEX notifications_age ON notifications (created_at);
 
 ALTER TABLE applications ADD revision integer NOT NULL DEFAULT 1;

@@ -51,7 +51,8 @@ export async function listAlerts(
   userId: string,
   query: AlertsQuery,
 ): Promise<AlertPage> {
-  const unseen = query.unseen ? sql`AND NOT n.read AND NOT n.delivered` : empty;
+  // Spelled as its own index is. `NOT read` would let the planner gather and sort all unread alerts.
+  const unseen = query.unseen ? sql`AND (n.read OR n.delivered) IS FALSE` : empty;
   const rows = await alertRows(
     scope,
     sql`n.user_id = ${userId} ${unseen} ${newestFirst('n', query)}`,
