@@ -16,6 +16,8 @@ export interface AlertRule {
   isNews: (facts: AlertFacts) => boolean;
   /** A second one adds nothing while the first is unread. */
   onceWhileUnread?: true;
+  /** It asks for no haste, even about an urgent request. */
+  neverUrgent?: true;
 }
 
 const ON_REQUEST: AlertRule = { leadsTo: 'requests', refreshes: ['requests'], isNews: () => true };
@@ -33,7 +35,7 @@ const ROWS = {
   new_application: { ...ON_REQUEST, isNews: awaitsAnswer },
   application_updated: { ...ON_REQUEST, isNews: awaitsAnswer, onceWhileUnread: true },
   application_accepted: { ...ON_REQUEST, isNews: isAssigned },
-  application_rejected: ON_REQUEST,
+  application_rejected: { ...ON_REQUEST, neverUrgent: true },
   request_cancelled: ON_REQUEST,
   request_updated: {
     ...ON_REQUEST,
@@ -46,7 +48,7 @@ const ROWS = {
     isNews: ({ status, hasPendingApplication }) => status === 'open' && !hasPendingApplication,
   },
   installer_backed_out: { ...ON_REQUEST, isNews: isAssigned },
-  window_ended: { ...ON_REQUEST, isNews: isAssigned },
+  window_ended: { ...ON_REQUEST, isNews: isAssigned, neverUrgent: true },
   review_received: { ...ON_REQUEST, leadsTo: 'installers', refreshes: ['requests', 'installers'] },
 } satisfies Record<string, AlertRule>;
 
@@ -71,6 +73,17 @@ export function shownAlertType(alert: {
   requestStatus: RequestStatus;
 }): AlertType {
   return ENDINGS[alert.requestStatus] ?? alert.type;
+}
+
+/** Once a request has ended, or gone to someone else, nothing about it is pressing. */
+export function isStillUrgent(alert: {
+  type: AlertType;
+  requestStatus: RequestStatus;
+  urgent: boolean;
+  isNews: boolean;
+}): boolean {
+  const isUnderWay = alert.requestStatus === 'open' || alert.requestStatus === 'assigned';
+  return alert.urgent && alert.isNews && isUnderWay && !alertRule(alert.type).neverUrgent;
 }
 
 export const APP_LINK_PREFIX = 'racord://';

@@ -14,6 +14,8 @@ import { fullAddress } from '@/lib/places';
 import { phoneToCall } from '@/lib/requests/contact';
 import { openInMaps } from '@/lib/requests/map-link';
 
+import { CompactCallButton } from './compact-call-button';
+
 interface Props {
   request: ContactRequest;
 }
@@ -53,15 +55,7 @@ export function ContactShortcuts({ request }: Props): ReactNode {
       <Fact icon="account-outline">{[name, request.address].filter(Boolean).join(' · ')}</Fact>
       <Row wrap>
         <MapButton request={request} />
-        {phone && (
-          <Button
-            grow
-            compact
-            icon="phone-outline"
-            label={t('step.call')}
-            onPress={() => dial(phone)}
-          />
-        )}
+        <CompactCallButton phone={phone} />
       </Row>
     </>
   );

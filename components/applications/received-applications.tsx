@@ -15,7 +15,6 @@ import { Text } from '@/components/ui/text';
 import { useGo } from '@/hooks/use-go';
 import { useNow } from '@/hooks/use-now';
 import { useWords } from '@/hooks/use-words';
-import { dial } from '@/lib/dial';
 import {
   APPLICATION_SORTS,
   type ApplicationSort,
@@ -29,6 +28,7 @@ import { replaceSavedCard } from '@/lib/search/saved-cards';
 import { space } from '@/lib/theme';
 
 import { FoldedMessage, Price } from './application-text';
+import { CompactCallButton } from './compact-call-button';
 
 function ApplicationCard({
   application,
@@ -83,19 +83,12 @@ function CallApplicant({ installer }: Pick<ReceivedApplication, 'installer'>): R
   const { t } = useWords();
   const isListed = isListedAt(installer, useNow());
   const { phone } = installer;
-  return (
-    phone && (
-      <Button
-        grow
-        compact
-        kind="secondary"
-        icon={isListed ? 'phone-outline' : 'phone-off-outline'}
-        label={t(isListed ? 'step.call' : 'application.unavailable')}
-        disabled={!isListed}
-        onPress={() => dial(phone)}
-      />
-    )
-  );
+  const unavailable = {
+    disabled: true,
+    icon: 'phone-off-outline',
+    label: t('application.unavailable'),
+  } as const;
+  return <CompactCallButton phone={phone} kind="secondary" {...(!isListed && unavailable)} />;
 }
 
 /** Applications that have had their answer. */

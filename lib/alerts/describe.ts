@@ -1,8 +1,13 @@
-import { type AlertType, isKnownAlertType, shownAlertType } from '@racord/domain/alerts';
+import {
+  type AlertType,
+  isKnownAlertType,
+  isStillUrgent,
+  shownAlertType,
+} from '@racord/domain/alerts';
 import type { Alert } from '@racord/domain/schemas/alerts';
 import type { TFunction } from 'i18next';
 
-import { isUnderWay, statusAt } from '../requests/state';
+import { statusAt } from '../requests/state';
 
 interface AlertDescription {
   /** Undefined for a type that only a newer server knows. */
@@ -21,7 +26,6 @@ export function describeAlert(t: TFunction, alert: Alert, now: Date): AlertDescr
   return {
     type,
     headline: t(type ? `alertType.${type}` : 'otherAlert'),
-    isUrgent:
-      alert.urgent && alert.isNews && isUnderWay(requestStatus) && type !== 'application_rejected',
+    isUrgent: isStillUrgent({ ...alert, requestStatus }),
   };
 }

@@ -1,4 +1,5 @@
 /** The applications to a request, as its client compares them. */
+import { byRating } from '@racord/domain/rating';
 import type { Application } from '@racord/domain/schemas/applications';
 import type { ReceivedApplication } from '@racord/domain/schemas/requests';
 
@@ -11,8 +12,7 @@ const LAST = Number.MAX_SAFE_INTEGER;
 
 const COMPARISONS: Record<ApplicationSort, Comparison> = {
   price: (a, b) => (a.priceEstimateRon ?? LAST) - (b.priceEstimateRon ?? LAST),
-  rating: ({ installer: a }, { installer: b }) =>
-    (b.ratingAvg ?? 0) - (a.ratingAvg ?? 0) || b.ratingCount - a.ratingCount,
+  rating: (a, b) => byRating(a.installer, b.installer),
   distance: ({ installer: a }, { installer: b }) => (a.distanceKm ?? LAST) - (b.distanceKm ?? LAST),
 };
 

@@ -51,7 +51,7 @@ export const requestStates = {
     },
     reviewed: { title: 'Mulțumim!', text: 'Ai lăsat o recenzie pentru această lucrare.' },
     completedInstallerLeft: {
-      title: 'Instalatorul a plecat de pe Racord',
+      title: 'Instalatorul nu mai este pe Racord',
       text: 'Lucrarea rămâne finalizată, dar contul lui a fost șters.',
     },
     cancelledNoShow: {
@@ -63,7 +63,7 @@ export const requestStates = {
       text: 'Ai anulat cererea. Dacă o publici din nou, el nu o va primi.',
     },
     cancelledInstallerLeft: {
-      title: 'Instalatorul a plecat de pe Racord',
+      title: 'Instalatorul nu mai este pe Racord',
       text: 'Și-a șters contul, așa că lucrarea s-a anulat. Poți căuta pe altcineva.',
     },
 

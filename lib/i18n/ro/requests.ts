@@ -33,7 +33,7 @@ export const requests = {
     urgentWait: '{{LIMITS.silentMinutes.urgent}} minute',
     wait: 'câteva ore',
     tooLong:
-      'Încă nu ai nicio ofertă. Cererea rămâne deschisă, dar cu un telefon poți rezolva mai repede.',
+      'Încă nu ai nicio ofertă. Cererea rămâne deschisă, dar poți rezolva mai repede dacă suni.',
     allDeclined:
       'Niciunul dintre cei anunțați nu o poate lua. Cererea rămâne deschisă, iar între timp poți suna pe altcineva.',
     nobodyFits:
