@@ -18,7 +18,7 @@ import {
 
 type StepMutation<Body = void> = UseMutationResult<unknown, Error, Body>;
 
-const takeStep = (id: string, step: string, body?: object): Promise<AnyRequest> =>
+export const takeStep = (id: string, step: string, body?: object): Promise<AnyRequest> =>
   call<AnyRequest>('POST', `/requests/${id}/${step}`, { body }).then(cacheRequest);
 
 export function useAccept(id: string): StepMutation<AcceptInput> {

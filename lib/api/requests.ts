@@ -14,7 +14,7 @@ export type AnyRequest = ClientRequest | InstallerRequest;
 /** Late matches, openings and declines come with no event of their own. */
 const OPEN_REQUEST_POLL_MS = 10_000;
 
-const OWN_REQUESTS_PATH = '/requests/mine';
+export const OWN_REQUESTS_PATH = '/requests/mine';
 export const OPPORTUNITIES_PATH = '/requests/open';
 
 export const requestKey = (id: string): unknown[] => queryKey('requests', `/requests/${id}`);

@@ -43,12 +43,17 @@ export function statusAt(status: RequestStatus, windowEnd: string, now: Date): R
 export const isUnderWay = (status: RequestStatus): boolean =>
   status === 'open' || status === 'assigned';
 
-function cancelledForClient({ cancelReason, title }: ClientRequest): Omit<Layout, 'badge'> {
+function cancelledForClient({
+  cancelReason,
+  backedOut,
+  title,
+}: ClientRequest): Omit<Layout, 'badge'> {
   switch (cancelReason) {
     case 'no_show':
       return { heading: 'cancelledNoShow', buttons: ['replace'] };
     case 'backed_out':
-      return { heading: 'cancelledBackedOut', buttons: ['replace'] };
+      // This is also the reason when a client replaces an installer before the window has begun.
+      return { heading: backedOut ? 'cancelledBackedOut' : 'cancelled', buttons: ['replace'] };
     case 'account_deleted':
       return { heading: 'cancelledInstallerLeft', buttons: ['replace'] };
     case 'removed':
@@ -102,7 +107,12 @@ function layoutForClient(request: ClientRequest, now: Date): Layout {
   }
 }
 
-function cancelledForInstaller({ cancelReason, myApplication, title }: InstallerRequest): Heading {
+function cancelledForInstaller({
+  cancelReason,
+  backedOut,
+  myApplication,
+  title,
+}: InstallerRequest): Heading {
   const wasChosen = myApplication?.status === 'accepted';
   switch (cancelReason) {
     case 'changed_mind':
@@ -113,7 +123,7 @@ function cancelledForInstaller({ cancelReason, myApplication, title }: Installer
     case 'no_show':
       return wasChosen ? 'youDidNotCome' : 'cancelled';
     case 'backed_out':
-      return wasChosen ? 'youBackedOut' : 'cancelled';
+      return wasChosen && backedOut ? 'youBackedOut' : 'cancelled';
     case 'account_deleted':
       return wasChosen || !title ? 'clientLeft' : 'cancelled';
     case 'removed':
