@@ -15,6 +15,8 @@ interface Props<Typed extends FieldValues, Valid> {
   /** `sent` is for when the screen under the sheet would not say so by itself. */
   words: { title: string; send: string; sent?: string };
   onClose: () => void;
+  /** Left out, the sheet closes. */
+  onSent?: () => void;
   children: ReactNode;
 }
 
@@ -24,10 +26,11 @@ export function FormSheet<Typed extends FieldValues, Valid>({
   mutation,
   words,
   onClose,
+  onSent = onClose,
   children,
 }: Props<Typed, Valid>): ReactNode {
   const send = useFormSubmit(form, mutation, () => {
-    onClose();
+    onSent();
     if (words.sent) showToast(words.sent);
   });
   return (
