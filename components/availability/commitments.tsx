@@ -1,32 +1,20 @@
 import type { SentApplication } from '@racord/domain/schemas/requests';
 import type { ReactNode } from 'react';
 
+import { CompactCallButton } from '@/components/applications/compact-call-button';
 import { RequestCard } from '@/components/requests/request-card';
 import { WayOutButton } from '@/components/requests/step-sheets';
-import { Button } from '@/components/ui/button';
 import { Column, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { useWords } from '@/hooks/use-words';
-import { dial } from '@/lib/dial';
 import { phoneToCall } from '@/lib/requests/contact';
 
 function Commitment({ request }: Pick<SentApplication, 'request'>): ReactNode {
-  const { t } = useWords();
-  const phone = phoneToCall(request);
   return (
     <RequestCard request={request}>
       <Row wrap>
         <WayOutButton request={request} />
-        {phone && (
-          <Button
-            compact
-            grow
-            kind="secondary"
-            icon="phone-outline"
-            label={t('step.call')}
-            onPress={() => dial(phone)}
-          />
-        )}
+        <CompactCallButton kind="secondary" phone={phoneToCall(request)} />
       </Row>
     </RequestCard>
   );

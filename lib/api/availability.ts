@@ -6,6 +6,7 @@ import type { Page } from '@racord/domain/schemas/envelopes';
 import type { SentApplication } from '@racord/domain/schemas/requests';
 import { hashKey, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
+import { SENT_APPLICATIONS_PATH } from './applications';
 import { setQueryData } from './cache';
 import { call } from './client';
 import { useApiMutation } from './mutations';
@@ -58,7 +59,7 @@ async function allInGroup(
   cursor?: string,
 ): Promise<SentApplication[]> {
   const query = { group, cursor, limit: LIMITS.page.max };
-  const { items, nextCursor } = await call<Page<SentApplication>>('GET', '/applications/mine', {
+  const { items, nextCursor } = await call<Page<SentApplication>>('GET', SENT_APPLICATIONS_PATH, {
     query,
     signal,
   });
@@ -68,7 +69,7 @@ async function allInGroup(
 /** Every application that a client is counting on: the accepted ones, then the pending. */
 export function useCommitments(): UseQueryResult<SentApplication[]> {
   const group = ['to_do', 'waiting'];
-  return useApiQuery<SentApplication[]>('requests', '/applications/mine', {
+  return useApiQuery<SentApplication[]>('requests', SENT_APPLICATIONS_PATH, {
     query: { group },
     queryFn: async ({ signal }) =>
       (await Promise.all(group.map((one) => allInGroup(one, signal)))).flat(),

@@ -79,7 +79,7 @@ test('days picked on a phone in another zone are whole Bucharest days, and each 
     await phone.page
       .getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`)
       .click();
-    await phone.page.getByTestId('react-native-paper-dates-save').click();
+    await phone.tap('Save');
   }
   await phone.see(new RegExp(`^You are back in search on ${last.plus({ days: 1 }).day} `));
   await phone.tap('Save');

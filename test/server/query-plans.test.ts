@@ -1,5 +1,6 @@
 import { postInput, reachQuery } from '@racord/domain/schemas/requests';
 import { searchQuery, topRatedQuery } from '@racord/domain/schemas/search';
+import { inBucharest } from '@racord/domain/time';
 import sql, { raw } from 'sql-template-tag';
 import { afterAll, describe, expect, test } from 'vitest';
 
@@ -65,16 +66,17 @@ const reach = (scope) =>
     leftOutInstallerIds: [],
   });
 const post = (scope) => postRequest(scope, CLIENT, postInput.parse(requestBody()));
-const onDutyAt = (utcHour) => (scope) =>
-  search({ availableNow: 'true' })({ ...scope, now: new Date(new Date().setUTCHours(utcHour)) });
+const MONDAY = inBucharest(new Date()).plus({ weeks: 1 }).startOf('week');
+const onDutyAt = (hour) => (scope) =>
+  search({ availableNow: 'true' })({ ...scope, now: MONDAY.set({ hour }).toJSDate() });
 
 describe.each(['custom', 'generic'])('with %s plans', (plans) => {
   test.each([
     ['search', search({}), /^installers_near/],
     ['search by category', search({ category: 'water', radiusKm: '25' }), /^installers_near_water/],
     ['search in a far county', search({ countyCode: 'B' }), /^installers_near_(county|on_duty)/],
-    ['search late in the evening', onDutyAt(20), /^installers_near_on_duty/],
-    ['search at night', onDutyAt(1), /^installers_near_at_night/],
+    ['search late in the evening', onDutyAt(22), /^installers_near_on_duty/],
+    ['search at night', onDutyAt(3), /^installers_near_at_night/],
     ['reach', reach, /^installers_near_sanitary/],
     ['posting', post, /^installers_near_sanitary/],
     ['a late match', (scope) => alertLateMatch(scope, INSTALLER), /^requests_with_room_near/],

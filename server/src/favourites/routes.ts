@@ -2,8 +2,8 @@ import { pageOf } from '@racord/domain/schemas/envelopes';
 import { favouriteParams, favouriteState, installerCard } from '@racord/domain/schemas/installers';
 import { cardsQuery } from '@racord/domain/schemas/search';
 
-import { addFavourite, listFavourites, readFavourite, removeFavourite } from './queries';
 import { CLIENTS, NO_CONTENT, type Routes } from '../platform/routes';
+import { addFavourite, listFavourites, readFavourite, removeFavourite } from './queries';
 
 export const favouriteRoutes: Routes = async (app) => {
   app.get(

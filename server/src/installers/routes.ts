@@ -2,8 +2,8 @@ import { idParams } from '@racord/domain/schemas/fields';
 import { installerProfile } from '@racord/domain/schemas/installers';
 import { originQuery } from '@racord/domain/schemas/search';
 
-import { readInstaller } from './queries';
 import { OPTIONAL_SIGN_IN, type Routes } from '../platform/routes';
+import { readInstaller } from './queries';
 
 export const installerRoutes: Routes = async (app) => {
   app.get(

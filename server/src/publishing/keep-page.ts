@@ -37,7 +37,9 @@ export const keepPage: Routes = async (app) => {
         });
       }
       const body = html`<p>${words.why}</p>
-        <form method="post"><button class="button">${words.keep}</button></form>
+        <form method="post">
+          <p><button class="button">${words.keep}</button></p>
+        </form>
         <p class="muted">${words.nothingLost}</p>`;
       return sendPage(reply, { language, title: words.question, body });
     },
