@@ -30,24 +30,33 @@ export async function alertCandidates(scope: Scope, pairs: Sql): Promise<number>
   return userIds.length;
 }
 
-/** Takes a locked request back from those who no longer fit it and have not applied. */
-export async function dropUnfitCandidates(scope: Scope, requestId: string): Promise<void> {
-  const { ids } = await scope.db.one<{ ids: string[] }>(sql`
+/** Takes locked requests back from those whom `condition` picks. It is over `requests r` and `installers i`. */
+export async function dropCandidates(
+  scope: Scope,
+  requestIds: string[],
+  condition: Sql,
+): Promise<void> {
+  const alerts = await scope.db.rows<{ id: string }>(sql`
     WITH dropped AS (
       DELETE FROM candidates c USING requests r, installers i
-      WHERE r.id = ${requestId} AND c.request_id = r.id AND i.id = c.installer_id
-        AND NOT (${fits(STORED_REQUEST)})
-        AND NOT EXISTS (SELECT FROM applications WHERE request_id = r.id AND installer_id = i.id)
-      RETURNING c.installer_id
+      WHERE r.id = ANY (${requestIds}) AND c.request_id = r.id AND i.id = c.installer_id AND ${condition}
+      RETURNING c.request_id, c.installer_id
+    ), recounted AS (
+      UPDATE requests SET notified_count = (
+        SELECT count(*) FROM candidates
+        WHERE request_id = requests.id AND alerted AND (request_id, installer_id) NOT IN (TABLE dropped))
+      WHERE id = ANY (${requestIds})
     )
-    UPDATE requests SET notified_count = (
-      SELECT count(*) FROM candidates
-      WHERE request_id = ${requestId} AND alerted AND installer_id NOT IN (TABLE dropped))
-    WHERE id = ${requestId} RETURNING ARRAY(TABLE dropped) AS ids`);
-  await removeAlerts(
-    scope,
-    sql`n.request_id = ${requestId} AND (n.user_id = ANY (${ids})) IS TRUE`,
-  );
+    SELECT id FROM notifications
+    WHERE request_id = ANY (${requestIds}) AND ((request_id, user_id) IN (TABLE dropped)) IS TRUE`);
+  await removeAlerts(scope, sql`n.id = ANY (${alerts.map(({ id }) => id)})`);
+}
+
+/** Those who no longer fit the request, and have not applied. */
+export function dropUnfitCandidates(scope: Scope, requestId: string): Promise<void> {
+  const unfit = sql`NOT (${fits(STORED_REQUEST)})
+    AND NOT EXISTS (SELECT FROM applications WHERE request_id = r.id AND installer_id = i.id)`;
+  return dropCandidates(scope, [requestId], unfit);
 }
 
 /** What is left out keeps its value. */

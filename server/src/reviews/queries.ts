@@ -1,6 +1,6 @@
 import { reviewSignature } from '@racord/domain/names';
 import type { Page, PageQuery } from '@racord/domain/schemas/envelopes';
-import type { Review } from '@racord/domain/schemas/reviews';
+import { type Review, review } from '@racord/domain/schemas/reviews';
 import sql from 'sql-template-tag';
 
 import { requireInstaller } from '../installers/queries';
@@ -18,6 +18,13 @@ const signed = (row: Review): Review => ({
 
 export async function readReview({ db }: Scope, id: string): Promise<Review> {
   return signed(await db.one(sql`${SELECT_REVIEWS} WHERE v.id = ${id}`));
+}
+
+export async function allReviewsOf({ db }: Scope, installerId: string): Promise<Review[]> {
+  const rows = await db.rows(
+    sql`${SELECT_REVIEWS} WHERE v.installer_id = ${installerId} ORDER BY v.seq`,
+  );
+  return review.array().parse(rows).map(signed);
 }
 
 export async function listReviews(
