@@ -15,6 +15,12 @@ import { useApiQuery } from './queries';
 /** A busy installer's export runs to megabytes. */
 const EXPORT_TIMEOUT_MS = 120_000;
 
+export async function fetchProfile(): Promise<Profile> {
+  const profile = await call<Profile>('GET', '/me');
+  setQueryData('account', '/me', profile);
+  return profile;
+}
+
 export function useProfile(): UseQueryResult<Profile> {
   return useApiQuery('account', '/me', { enabled: useAccount() !== undefined });
 }

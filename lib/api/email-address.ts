@@ -5,6 +5,7 @@ import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
 import { i18n } from '../i18n';
 import { showToast } from '../toasts';
+import { fetchProfile } from './account';
 import { setQueryData } from './cache';
 import { call } from './client';
 import { isRefusal } from './failure';
@@ -12,12 +13,6 @@ import { useApiMutation } from './mutations';
 import { useApiQuery } from './queries';
 
 const CODE_PATH = '/auth/email/code';
-
-async function fetchProfile(): Promise<Profile> {
-  const profile = await call<Profile>('GET', '/me');
-  setQueryData('account', '/me', profile);
-  return profile;
-}
 
 export function useCodeState(): UseQueryResult<CodeState> {
   return useApiQuery('account', CODE_PATH);
