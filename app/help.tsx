@@ -13,9 +13,9 @@ import { Screen } from '@/components/ui/screen';
 import { Scroller } from '@/components/ui/scroller';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
-import { useDevice } from '@/context/DeviceContext';
 import { useWords } from '@/hooks/use-words';
 import { useOperator } from '@/lib/api/account';
+import { serverUrl } from '@/lib/api/client';
 import { space } from '@/lib/theme';
 import { showToast } from '@/lib/toasts';
 
@@ -59,7 +59,6 @@ function CommonQuestion({ heading, body }: Section): ReactNode {
 
 export default function HelpScreen(): ReactNode {
   const { t, language } = useWords();
-  const { apiUrl } = useDevice();
   const operator = useOperator().data;
   return (
     <Screen header={<BackHeader title={t('help.title')} />}>
@@ -70,7 +69,9 @@ export default function HelpScreen(): ReactNode {
             icon="flag-outline"
             label={t('help.report')}
             detail={t('help.reportHint')}
-            onPress={() => void Linking.openURL(`${apiUrl}/support?lang=${language}#report`)}
+            onPress={() =>
+              void Linking.openURL(`${serverUrl('/support', { lang: language })}#report`)
+            }
           />
         </RowGroup>
         <RowGroup caption={t('help.questions')}>

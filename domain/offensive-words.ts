@@ -1,5 +1,5 @@
 /** Finds obscenities and slurs, in Romanian and English. Only a whole word counts. */
-import { withoutInvisibles } from './visible-text';
+import { withoutAccents, withoutInvisibles } from './visible-text';
 
 /**
  * Each pattern is a word with its inflections, without accents. Left out are the words that are
@@ -38,13 +38,12 @@ const PATTERNS = [
 ];
 
 const OFFENSIVE = new RegExp(`^(${PATTERNS.join('|')})$`);
-const ACCENTS = /[\u0300-\u036f]/g;
 const STRETCHED_LETTER = /([a-z])\1{2,}/g;
 /** With its digits, so that a part number is one word. */
 const LATIN_WORD = /[a-z\d\u00df-\u024f]+/g;
 
 export function hasOffensiveWord(text: string): boolean {
-  const plain = withoutInvisibles(text).normalize('NFKD').replace(ACCENTS, '').toLowerCase();
+  const plain = withoutAccents(withoutInvisibles(text)).toLowerCase();
   const words: string[] = plain.replace(STRETCHED_LETTER, '$1').match(LATIN_WORD) ?? [];
   return words.some((word) => OFFENSIVE.test(word));
 }

@@ -1,7 +1,6 @@
 import type { Profile } from '@racord/domain/schemas/accounts';
 import type { ReactNode } from 'react';
 
-import type { Action } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { useGo } from '@/hooks/use-go';
 import { useWords } from '@/hooks/use-words';
@@ -22,23 +21,22 @@ function troubleOf(profile: Profile): keyof typeof REMEDIES | undefined {
 }
 
 /** What is unsettled about the account's address, if anything, and the way to settle it. */
-export function useEmailTrouble(): { text: string; action: Action } | undefined {
+export function EmailNotice(): ReactNode {
   const { t } = useWords();
   const go = useGo();
   const profile = useProfile().data;
   const trouble = profile && troubleOf(profile);
   return (
-    trouble && {
-      text: t(`email.trouble.${trouble}.text`, { email: profile.pendingEmail ?? profile.email }),
-      action: {
-        label: t(`email.trouble.${trouble}.action`),
-        onPress: () => go.navigate(REMEDIES[trouble]),
-      },
-    }
+    trouble && (
+      <Notice
+        tone="warning"
+        icon="email-alert-outline"
+        text={t(`email.trouble.${trouble}.text`, { email: profile.pendingEmail ?? profile.email })}
+        action={{
+          label: t(`email.trouble.${trouble}.action`),
+          onPress: () => go.navigate(REMEDIES[trouble]),
+        }}
+      />
+    )
   );
-}
-
-export function EmailNotice(): ReactNode {
-  const trouble = useEmailTrouble();
-  return trouble && <Notice tone="warning" icon="email-alert-outline" {...trouble} />;
 }

@@ -122,6 +122,14 @@ test('a never confirmed account with a request is reset only with its phone numb
   expect((await reset({ token: (await askForReset(user.email)).token })).status).toBe(204);
 });
 
+test("a never confirmed installer who holds a client's address is reset only with a phone number", async () => {
+  const installer = await server.installer();
+  await server.assignedJob(await server.client(), installer);
+  const { token } = await askForReset(installer.email);
+  expect((await reset({ token })).body.code).toBe('phone_proof_required');
+  expect((await reset({ token, phone: '0733 111 222' })).status).toBe(204);
+});
+
 test('five phone numbers can be tried in a day', async () => {
   const { token } = await unconfirmedWithRequest();
   await times(5, (index) => reset({ token, phone: `073300000${index}` }));

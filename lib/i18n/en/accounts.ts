@@ -47,7 +47,7 @@ export const accounts: Translated<typeof romanian> = {
     changeHint: 'You stay signed in on this phone, and are signed out of all others.',
     changed: 'Your password is changed.',
     whyPhone:
-      'The account holds a request, but its e-mail was never confirmed. To show that it is yours, enter the phone number of the request.',
+      'The account holds a request, but its e-mail was never confirmed. To show that it is yours, enter the phone number of the request or of the account.',
     phone: 'The request’s phone number',
     release: {
       title: 'Not your account?',

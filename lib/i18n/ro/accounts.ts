@@ -44,7 +44,7 @@ export const accounts = {
     changeHint: 'Rămâi în cont pe acest telefon și ieși de pe toate celelalte.',
     changed: 'Parola a fost schimbată.',
     whyPhone:
-      'Contul are o cerere, dar e-mailul lui nu a fost confirmat. Ca să știm că este al tău, scrie numărul de telefon din cerere.',
+      'Contul are o cerere, dar e-mailul lui nu a fost confirmat. Ca să știm că este al tău, scrie numărul de telefon din cerere sau din cont.',
     phone: 'Telefonul din cerere',
     release: {
       title: 'Nu este contul tău?',

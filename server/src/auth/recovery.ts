@@ -44,13 +44,15 @@ export async function checkMailedSecret(
 
 /**
  * An address that was never confirmed may be a typing mistake, and its reader a stranger. If the
- * account holds a request, and so a home address, they must also know one of its phone numbers.
+ * account holds a home address, by posting a request or being given one, they must also know the
+ * request's phone number or the account's own.
  */
 export async function phonesThatProve({ db }: Scope, userId: string): Promise<(string | null)[]> {
   const rows = await db.rows<{ phone: string | null }>(sql`
-    SELECT DISTINCT unnest(ARRAY[r.contact_phone, p.phone]) AS phone
-    FROM profiles p JOIN requests r ON r.client_id = p.id
-    WHERE p.id = ${userId} AND NOT p.email_confirmed`);
+    SELECT DISTINCT unnest(ARRAY[r.contact_phone, client.phone, p.phone]) AS phone
+    FROM profiles p, requests r JOIN profiles client ON client.id = r.client_id
+    WHERE p.id = ${userId} AND NOT p.email_confirmed
+      AND (r.client_id = ${userId} OR r.assigned_installer_id = ${userId})`);
   return rows.map(({ phone }) => phone);
 }
 

@@ -88,7 +88,7 @@ export const en: typeof ro = {
     next: 'Open Racord and sign in with the new password.',
   },
   phoneProof: {
-    why: 'This account holds a request, but its e-mail address was never confirmed. To show that it is yours, enter the phone number of the request.',
+    why: 'This account holds a request, but its e-mail address was never confirmed. To show that it is yours, enter the phone number of the request or of the account.',
     label: 'The request’s phone number',
   },
   release: {

@@ -3,7 +3,7 @@ import { LIMITS } from '@racord/domain/limits';
 export const ro = {
   home: {
     title: 'Găsește un instalator aproape de tine',
-    lead: 'Racord este aplicația gratuită cu care suni cel mai apropiat instalator sau îi anunți dintr-odată pe cei din zona ta, oriunde în România.',
+    lead: 'Racord este aplicația gratuită cu care îl suni pe cel mai apropiat instalator sau îi anunți dintr-odată pe cei din zona ta, oriunde în România.',
     how: 'Cum funcționează',
     steps: [
       {
@@ -32,7 +32,7 @@ export const ro = {
     title: 'Deschide în Racord',
     hint: 'Dacă aplicația nu se deschide singură, intră pe această pagină de pe telefonul cu Racord și apasă butonul.',
     noApp: 'Nu ai aplicația?',
-    getIt: 'Instaleaz-o și intră în cont cu adresa pe care ai primit e-mailul.',
+    getIt: 'Instaleaz-o și intră în cont cu adresa la care ai primit e-mailul.',
   },
   unsubscribe: {
     title: 'Oprește alertele pe e-mail',
@@ -88,7 +88,7 @@ export const ro = {
     next: 'Deschide Racord și intră în cont cu parola nouă.',
   },
   phoneProof: {
-    why: 'Acest cont are o cerere, dar adresa lui de e-mail nu a fost confirmată niciodată. Ca să știm că este al tău, scrie numărul de telefon din cerere.',
+    why: 'Acest cont are o cerere, dar adresa lui de e-mail nu a fost confirmată niciodată. Ca să știm că este al tău, scrie numărul de telefon din cerere sau din cont.',
     label: 'Telefonul din cerere',
   },
   release: {
