@@ -2,7 +2,7 @@ import { Client } from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { accountSteps } from '../support/accounts';
-import { idsOf } from '../support/api';
+import { idsOf, times } from '../support/api';
 import { CLUJ } from '../support/places';
 import { serverForTests } from '../support/server';
 import { eventually } from '../support/surroundings';
@@ -67,6 +67,21 @@ test("an export holds all of a person's own data, and nothing private of anyone 
     'Reclamă',
   ])
     expect(JSON.stringify(his)).not.toContain(secret);
+});
+
+test("a deleted installer's place among the 20 goes to the next nearest, or leaves the count", async () => {
+  const [first, second] = await times(20, () => server.installer());
+  const next = await server.installer({ lat: CLUJ.lat + 0.05 });
+  const client = await server.client();
+  const { id } = await client.postRequest();
+  const alerted = async () => (await client.get(`/requests/${id}`)).notifiedCount;
+  expect(await next.alertTypes()).toEqual([]);
+
+  await first.delete('/account');
+  await eventually(async () => (await next.alertTypes()).includes('new_request_nearby'));
+  expect(await alerted()).toBe(20);
+  await second.delete('/account');
+  expect(await alerted()).toBe(19);
 });
 
 test('while an installer is being erased posts go on without them, and a job finishes a cut erasure', async () => {

@@ -4,6 +4,7 @@ import sql from 'sql-template-tag';
 import { removeAlerts } from '../alerts/changes';
 import { leaveLimits } from '../auth/lasting-limits';
 import { endAllSessions } from '../auth/sessions';
+import { freePlacesOf } from '../matching/free-places';
 import { lockMatching } from '../matching/lock';
 import { forgetUses } from '../platform/allowances';
 import { isOutage } from '../platform/errors';
@@ -37,6 +38,7 @@ async function removeAlertsOf(scope: Scope, userId: string): Promise<void> {
  */
 async function eraseAccount(outer: Scope, userId: string): Promise<void> {
   await removeAlertsOf(outer, userId);
+  await freePlacesOf(outer, userId);
   await outer.db.run(sql`DELETE FROM candidates WHERE installer_id = ${userId}`);
   await inTransaction(outer, async (scope) => {
     await scope.db.run(sql`SELECT FROM profiles WHERE id = ${userId} FOR NO KEY UPDATE`);

@@ -1,11 +1,11 @@
 /** All that is stored about one person. Of other people it holds only what is public. */
-import { reviewSignature } from '@racord/domain/names';
 import sql, { type Sql } from 'sql-template-tag';
 
 import { photoUrls } from '../photos/urls';
 import type { Scope } from '../platform/services';
 import { readProfile } from '../profiles/queries';
 import { exportTrustRecords } from '../reports/export';
+import { allReviewsOf } from '../reviews/queries';
 
 const ownLists = (userId: string, now: Date): Record<string, Sql> => ({
   schedule: sql`
@@ -52,10 +52,6 @@ export async function exportAccount(
     FROM installers WHERE id = ${userId}`);
   const photos = await db.rows<{ id: string; createdAt: string }>(sql`
     SELECT id, created_at AS "createdAt" FROM photos WHERE owner_id = ${userId} ORDER BY created_at`);
-  const reviewsReceived = await db.rows<{ authorName: string | null }>(sql`
-    SELECT v.stars, v.comment, author.display_name AS "authorName", v.created_at AS "createdAt"
-    FROM reviews v LEFT JOIN profiles author ON author.id = v.client_id
-    WHERE v.installer_id = ${userId} ORDER BY v.seq`);
   const lists: Record<string, unknown[]> = {};
   for (const [name, query] of Object.entries(ownLists(userId, now)))
     lists[name] = await db.rows(query);
@@ -66,10 +62,7 @@ export async function exportAccount(
     installerProfile: installerProfile ?? null,
     ...lists,
     photos: photos.map(({ id, createdAt }) => ({ ...photoUrls(config, id), createdAt })),
-    reviewsReceived: reviewsReceived.map((review) => ({
-      ...review,
-      authorName: review.authorName && reviewSignature(review.authorName),
-    })),
+    reviewsReceived: await allReviewsOf(scope, userId),
     ...(await exportTrustRecords(scope, userId)),
   };
 }
