@@ -6,6 +6,7 @@ import type { Page } from '@racord/domain/schemas/envelopes';
 import type { SentApplication } from '@racord/domain/schemas/requests';
 import { hashKey, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
+import { fetchProfile } from './account';
 import { SENT_APPLICATIONS_PATH } from './applications';
 import { setQueryData } from './cache';
 import { call } from './client';
@@ -35,13 +36,13 @@ export function useChangePeriods<Variables = void>(
 ): UseMutationResult<Profile, Error, Variables> {
   return useApiMutation({
     async mutationFn(variables: Variables): Promise<Profile> {
-      const profile = await call<Profile>('GET', '/me');
+      const profile = await fetchProfile();
       const body = { periods: change(profile.inactivePeriods ?? [], variables) };
       const { periods } = await call<typeof body>('PUT', '/me/inactive-periods', { body });
       return { ...profile, inactivePeriods: periods };
     },
     async recover(variables) {
-      const profile = await call<Profile>('GET', '/me');
+      const profile = await fetchProfile();
       const kept = profile.inactivePeriods ?? [];
       return hashKey(mergePeriods(change(kept, variables))) === hashKey(kept) ? profile : undefined;
     },

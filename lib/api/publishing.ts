@@ -12,6 +12,7 @@ import {
 } from '../installer-setup';
 import { useAccount } from '../session';
 import { showToast } from '../toasts';
+import { fetchProfile } from './account';
 import { saveSchedule } from './availability';
 import { setQueryData } from './cache';
 import { call } from './client';
@@ -24,7 +25,7 @@ export function usePublishProfile(): UseMutationResult<unknown, Error, Setup> {
   const path = useOwnPath();
   return useApiMutation({
     async mutationFn(setup: Setup): Promise<Profile> {
-      const profile = await call<Profile>('GET', '/me');
+      const profile = await fetchProfile();
       if (profile.isPublished) return profile;
       await saveSchedule(usualSlots(setup.hours));
       changeSetup({ sent: true });
@@ -32,7 +33,7 @@ export function usePublishProfile(): UseMutationResult<unknown, Error, Setup> {
       return { ...profile, isPublished: true };
     },
     async recover() {
-      const profile = await call<Profile>('GET', '/me');
+      const profile = await fetchProfile();
       return profile.isPublished ? profile : undefined;
     },
     onSuccess: (profile) => setQueryData('account', '/me', profile),
