@@ -1,4 +1,4 @@
-import { alertPath, shownAlertType } from '@racord/domain/alerts';
+import { alertPath, isStillUrgent, shownAlertType } from '@racord/domain/alerts';
 import type { Alert } from '@racord/domain/schemas/alerts';
 import { isolated } from '@racord/domain/visible-text';
 import { formatsFor } from '@racord/domain/wording/format';
@@ -58,11 +58,6 @@ function particulars(entry: Entry, language: Language): Block[] {
   return [[isolated(oneLine(name)), price, rating].join(' · ')];
 }
 
-/** Once a request has ended, or gone to someone else, nothing about it is pressing. */
-const isPressing = ({ urgent, requestStatus, type }: Alert): boolean =>
-  urgent &&
-  (requestStatus === 'open' || type === 'application_accepted' || type === 'installer_backed_out');
-
 export function alertLetter(
   { PUBLIC_URL }: Config,
   { email, language, unsubscribeToken }: Recipient,
@@ -73,7 +68,7 @@ export function alertLetter(
   const unsubscribeUrl = `${PUBLIC_URL}/unsubscribe/${unsubscribeToken}`;
   const isDigest = entries.length > 1;
   const flagged = (text: string, about: Entry[]): string =>
-    about.some(isPressing) ? `${words.urgent} · ${text}` : text;
+    about.some(isStillUrgent) ? `${WORDS[language].urgent} · ${text}` : text;
   const headline = (entry: Entry): string =>
     flagged(WORDS[language].alertType[shownAlertType(entry)], [entry]);
 

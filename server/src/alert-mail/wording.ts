@@ -12,7 +12,6 @@ const inEnglish = (count: number, noun: string): string =>
   `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 const ro = {
-  urgent: 'Urgent',
   several: (count: number): string =>
     `Ai ${inRomanian(count, 'notificare nouă', 'notificări noi')}`,
   more: (count: number): string =>
@@ -27,7 +26,6 @@ const ro = {
 };
 
 const en: typeof ro = {
-  urgent: 'Urgent',
   several: (count) => `You have ${inEnglish(count, 'new notification')}`,
   more: (count) => `The app has ${inEnglish(count, 'more notification')} for you.`,
   photos: (count) => inEnglish(count, 'photo'),

@@ -11,7 +11,7 @@ import type { Letter } from './letter';
 import { PRIORITIES } from './outbox';
 
 export const LEASE_SECONDS = 30;
-export const GIVE_UP_HOURS = 72;
+const GIVE_UP_HOURS = 72;
 const FIRST_RETRY_SECONDS = 30;
 /** The wait doubles this often, to 32 minutes. */
 const DOUBLINGS = 6;

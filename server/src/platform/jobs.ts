@@ -22,24 +22,15 @@ export interface JobPayloads {
   tidy_up: object;
 }
 
-interface JobOptions {
-  delaySeconds?: number;
-  /** Replaces the waiting job that has the same key. */
-  key?: string;
-  /** Runs ahead of any backlog. */
-  urgent?: boolean;
-}
-
 export function addJob<Name extends keyof JobPayloads>(
   { db }: Scope,
   name: Name,
   payload: JobPayloads[Name],
-  { delaySeconds = 0, key, urgent }: JobOptions = {},
+  { delaySeconds = 0 } = {},
 ): Promise<void> {
   return db.run(sql`
     SELECT FROM graphile_worker.add_job(${name}, ${JSON.stringify(payload)},
-      run_at := now() + make_interval(secs := ${delaySeconds}), job_key := ${key},
-      priority := ${urgent ? -1 : 0})`);
+      run_at := now() + make_interval(secs := ${delaySeconds}))`);
 }
 
 /** After a week: jobs that have used up their tries, or that no task of this release would run. */

@@ -3,12 +3,12 @@ import { CLOSE_NOT_SIGNED_IN } from '@racord/domain/connection';
 import type { ServerFrame } from '@racord/domain/schemas/socket';
 import sql from 'sql-template-tag';
 
-import type { Change } from './listener';
-import { type OpenSockets, sendFrame } from './sockets';
 import { alertRows, toAlert } from '../alerts/queries';
 import { endedSessions } from '../auth/sessions';
 import type { Scope } from '../platform/services';
 import { applicationRows } from '../requests/applications';
+import type { Change } from './listener';
+import { type OpenSockets, sendFrame } from './sockets';
 
 const keysIn = (changes: Change[], table: string): string[] =>
   changes.filter((change) => change.table === table).map(({ key }) => key);
