@@ -7,9 +7,10 @@ import { serverForTests } from '../support/server';
 const server = await serverForTests();
 
 async function wholeDatabase() {
-  const [{ dump }] = await server.query(
-    `SELECT schema_to_xml('public', false, false, '')::text AS dump`,
-  );
+  // As text, since XML has no infinite time.
+  const [{ dump }] = await server.query(`
+    SELECT string_agg(query_to_xml(format('SELECT t::text FROM %I t', tablename), false, false, '')::text, '') AS dump
+    FROM pg_tables WHERE schemaname = 'public'`);
   return dump;
 }
 
