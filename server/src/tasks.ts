@@ -11,8 +11,8 @@ import { removeExpiredResetLinks } from './auth/reset-links';
 import { removeIdleSessions } from './auth/sessions';
 import { welcomeBack } from './availability/inactive-periods';
 import { removeSettledMail } from './mail/outbox';
+import { freePlacesOf, refillPlaces } from './matching/free-places';
 import { announceQueue } from './moderation/announce-queue';
-import { replaceSuspended } from './moderation/replace-suspended';
 import { removeOldDecisions } from './moderation/reports';
 import { sweepPhotos } from './photos/sweep-photos';
 import { removeOldUses } from './platform/allowances';
@@ -45,7 +45,8 @@ export function createTasks(services: Services): Tasks {
     remind_before_lapse: () => remindBeforeLapse(scopeOf(services)),
     remove_ownerless_photos: () => sweepPhotos(scopeOf(services), 'ownerless'),
     announce_queue: () => announceQueue(scopeOf(services)),
-    replace_suspended: ({ personId }) => replaceSuspended(scopeOf(services), personId),
+    replace_suspended: ({ personId }) => freePlacesOf(scopeOf(services), personId),
+    refill_places: ({ requestIds }) => refillPlaces(scopeOf(services), requestIds),
     tidy_up: async () => {
       const scope = scopeOf(services);
       await removeIdleSessions(scope);

@@ -18,6 +18,7 @@ export interface JobPayloads {
   remind_before_lapse: object;
   remove_ownerless_photos: object;
   announce_queue: object;
+  refill_places: { requestIds: string[] };
   replace_suspended: { personId: string };
   tidy_up: object;
 }
