@@ -28,7 +28,7 @@ function BlockItem({ block, now }: { block: Block; now: Date }): ReactNode {
       <Row gap="md">
         <IconTile round name="account-cancel-outline" look={tones.neutral} />
         <Column fill>
-          <Text variant="strong">{block.label || t('block.unnamed')}</Text>
+          <Text variant="strong">{block.label || t('erasedRequest')}</Text>
           <Text variant="meta" color="secondary">
             {t(`block.source.${block.subject}`, '')} · {format.day(block.createdAt, now)}
           </Text>

@@ -2,7 +2,7 @@
 import type { Suspension } from '@racord/domain/schemas/trust';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { Portal } from 'react-native-paper';
 
 import { DownloadRow } from '@/components/account/download-row';
@@ -16,6 +16,7 @@ import { Screen } from '@/components/ui/screen';
 import { Scroller } from '@/components/ui/scroller';
 import { useTheme } from '@/hooks/use-theme';
 import { useProfile } from '@/lib/api/account';
+import { useAssignments } from '@/lib/requests/assignments';
 import { navigationTheme } from '@/lib/theme/libraries';
 
 const Stack = createNativeStackNavigator();
@@ -24,6 +25,10 @@ const useSuspension = (): Suspension | null | undefined => useProfile().data?.su
 
 function SuspendedScreen(): ReactNode {
   const suspension = useSuspension();
+  // The suspension cancelled them, and no reply will come to take their addresses off the phone.
+  useEffect(() => {
+    useAssignments.setState({ requests: [] });
+  }, []);
   const header = (
     <HeaderBar>
       <Wordmark />

@@ -105,7 +105,7 @@ function Steps({
           footer={
             <>
               {canBlock && <Button grow kind="secondary" {...toBlock} />}
-              <Button grow label={t('report.done')} onPress={onClose} />
+              <Button grow label={t('common.done')} onPress={onClose} />
             </>
           }
         >

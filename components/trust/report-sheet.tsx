@@ -4,11 +4,9 @@ import { MODERATION } from '@racord/domain/wording/moderation';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 
-import { Button } from '@/components/ui/button';
+import { FormSheet } from '@/components/requests/form-sheet';
 import { Field } from '@/components/ui/field';
-import { FormField, FormRefusal } from '@/components/ui/form';
-import { Sheet } from '@/components/ui/overlay';
-import { useFormSubmit } from '@/hooks/use-form-submit';
+import { FormField } from '@/components/ui/form';
 import { useSavedForm } from '@/hooks/use-saved-form';
 import { useWords } from '@/hooks/use-words';
 import { useSendReport } from '@/lib/api/trust';
@@ -24,22 +22,13 @@ interface Props {
 export function ReportSheet({ target, onSent, onClose }: Props): ReactNode {
   const { t, language } = useWords();
   const form = useSavedForm(`report:${target.id}`, reportForm, { details: '' });
-  const mutation = useSendReport(target);
-  const send = useFormSubmit(form, mutation, onSent);
   return (
-    <Sheet
-      title={t(`report.title.${target.subject}`)}
+    <FormSheet
+      form={form}
+      mutation={useSendReport(target)}
+      words={{ title: t(`report.title.${target.subject}`), send: t('report.send') }}
+      onSent={onSent}
       onClose={onClose}
-      footer={
-        <Button
-          grow
-          needsNetwork
-          icon="flag"
-          label={t('report.send')}
-          busy={mutation.isPending}
-          onPress={send}
-        />
-      }
     >
       <Controller
         control={form.control}
@@ -62,7 +51,6 @@ export function ReportSheet({ target, onSent, onClose }: Props): ReactNode {
         label={t('report.details')}
         hint={`${t('report.hint')} ${t('report.goodFaith')}`}
       />
-      <FormRefusal control={form.control} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -49,7 +49,7 @@ export const blockInput = target.extend({
 });
 export type BlockInput = z.output<typeof blockInput>;
 
-export const decisionAction = z.enum([
+const decisionAction = z.enum([
   'dismiss',
   'resolve',
   'remove_request',

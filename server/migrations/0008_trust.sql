@@ -61,6 +61,17 @@ END $$;
 CREATE TRIGGER inherit_suspension BEFORE INSERT ON profiles
   FOR EACH ROW EXECUTE FUNCTION inherit_suspension();
 
+-- No other account can move to a suspended mailbox. It hears only that the address is taken.
+CREATE FUNCTION refuse_suspended_mailbox() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF EXISTS (SELECT FROM suspensions WHERE mailbox_hash = mailbox_hash(NEW.email)) THEN
+    RAISE unique_violation;
+  END IF;
+  RETURN NEW;
+END $$;
+CREATE TRIGGER refuse_suspended_mailbox BEFORE UPDATE OF email ON profiles
+  FOR EACH ROW EXECUTE FUNCTION refuse_suspended_mailbox();
+
 -- The operator's log. It names a person only while they have an account.
 CREATE TABLE decisions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -109,8 +109,10 @@ test('a flagged group is suspended, reads why, and is let back in', async ({
   test.slow();
   await server.installer({ displayName: 'Titularul Numărului' });
   const copy = await server.installer();
+  const { address } = await server.assignedJob(await server.client(), copy);
   const phone = await openPhone({ user: copy });
-  await phone.see('Opportunities');
+  await phone.tap('Applications');
+  await expect.poll(() => phone.stored()).toContain(address);
 
   const operator = await openConsole(page, server);
   await operator.follow('Vezi conturile');
@@ -125,6 +127,7 @@ test('a flagged group is suspended, reads why, and is let back in', async ({
   await phone.signIn(copy);
   await phone.see('Your account has been suspended', 'The reason: Folosești numărul altcuiva.');
   await expect(phone.text('Opportunities')).toHaveCount(0);
+  await expect.poll(() => phone.stored()).not.toContain(address);
   await phone.page.reload();
   await phone.see('Your account has been suspended', 'Download my data');
 

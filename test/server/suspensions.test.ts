@@ -85,6 +85,8 @@ test('a suspended person reads why, can only export or delete, and is still susp
   const returned = await server.client({ email: `${name}+nou@example.com` });
   await expect(returned.postRequest()).rejects.toThrow('account_suspended');
   await returned.delete('/account');
+  const { put, password } = await server.client();
+  await expect(put('/me/email', { email: client.email, password })).rejects.toThrow('email_taken');
   expect(JSON.stringify(await server.query('TABLE suspensions'))).not.toContain(name);
 
   await lift(operator, client);

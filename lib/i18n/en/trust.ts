@@ -19,7 +19,6 @@ export const trust: Translated<typeof romanian> = {
     sent: 'We have your report',
     whatNext:
       'Someone at Racord will read it. You will find the answer in Account, under “Messages from Racord”.',
-    done: 'Done',
     onWeb: 'Report without an account',
     onWebHint: 'Opens the form on our website.',
     signInHint: 'To report from here, and to block.',
@@ -47,7 +46,6 @@ export const trust: Translated<typeof romanian> = {
       request: 'The author of this request',
       review: 'The author of a review',
     },
-    unnamed: 'Removed request',
     undo: 'Unblock',
     undone: 'You have unblocked them.',
   },

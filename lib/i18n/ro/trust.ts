@@ -16,7 +16,6 @@ export const trust = {
     sent: 'Am primit sesizarea',
     whatNext:
       'O citește un om din echipa Racord. Răspunsul îl găsești în Cont, la „Mesaje de la Racord”.',
-    done: 'Gata',
     onWeb: 'Raportează fără cont',
     onWebHint: 'Se deschide formularul de pe site.',
     signInHint: 'Poți raporta de aici și poți bloca.',
@@ -45,7 +44,6 @@ export const trust = {
       request: 'Autorul acestei cereri',
       review: 'Autorul unei recenzii',
     },
-    unnamed: 'Cerere ștearsă',
     undo: 'Deblochează',
     undone: 'Persoana a fost deblocată.',
   },

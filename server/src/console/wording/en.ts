@@ -105,7 +105,7 @@ export const en: typeof ro = {
     resolve: ['Mark as resolved', 'For when you have acted elsewhere, or the content has gone.'],
     remove: [
       'Remove the content',
-      'A request is cancelled, an offer is rejected, and after a review the rating is recounted. This cannot be undone.',
+      'A request is cancelled, an offer is rejected, and a rating is recounted without the review. This cannot be undone.',
     ],
     'remove-photo': [
       'Remove the photo',

@@ -108,7 +108,7 @@ export const ro = {
     ],
     remove: [
       'Șterge conținutul',
-      'O cerere este anulată, o ofertă este respinsă, iar după o recenzie nota se recalculează. Nu se mai poate reveni.',
+      'O cerere este anulată, o ofertă este respinsă, iar după ștergerea unei recenzii nota se recalculează. Nu se mai poate reveni.',
     ],
     'remove-photo': [
       'Șterge fotografia',
