@@ -114,7 +114,7 @@ export default function DraftWindowScreen(): ReactNode {
             change({ preset: undefined, window: { ...window, windowEnd }, endIsSet: true })
           }
         />
-      </AfterFirstPaint>{' '}
+      </AfterFirstPaint>
     </DraftFrame>
   );
 }

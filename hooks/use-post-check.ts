@@ -1,5 +1,6 @@
 import { useDevice } from '@/context/DeviceContext';
 import { useApiQuery } from '@/lib/api/queries';
+import { OWN_REQUESTS_PATH } from '@/lib/api/requests';
 import { settleDraft, usePostKeys } from '@/lib/draft/settle';
 import { useDraft } from '@/lib/draft/state';
 
@@ -14,7 +15,7 @@ export function usePostCheck(draftId: string): boolean {
   const postKey = useDraft(draftId, (draft) => draft.postKey);
   const known = usePostKeys((keys) => keys[postKey ?? '']);
   const inDoubt = postKey !== undefined && known === undefined;
-  useApiQuery('requests', '/requests/mine', {
+  useApiQuery('requests', OWN_REQUESTS_PATH, {
     query: { idempotencyKey: postKey },
     // A failure needs no toast, since the draft itself says that it is in doubt.
     queryFn: ({ signal }) => settleDraft(photoFiles, draftId, signal).then(Boolean, () => false),

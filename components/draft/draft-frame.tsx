@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useDeferredValue, useLayoutEffect } from 'react';
+import { type ReactNode, useLayoutEffect } from 'react';
 
 import { IconButton } from '@/components/ui/button';
 import { Confirm, ConfirmMutation } from '@/components/ui/confirm';
@@ -101,14 +101,10 @@ export function DraftFrame({ children, ...content }: StepContent): ReactNode {
     navigation.reset({ ...state, routes, index: routes.length - 1 });
   }, [isGone, draftId, navigation]);
 
-  // Resuming a draft opens its earlier steps too. They are drawn after the one on top.
-  const isDrawn = useDeferredValue(true, navigation.isFocused());
   return (
-    isDrawn && (
-      <StepScreen {...content} steps={DRAFT_STEPS} action={<DiscardButton draftId={draftId} />}>
-        <PostedNotice draftId={draftId} />
-        {children}
-      </StepScreen>
-    )
+    <StepScreen {...content} steps={DRAFT_STEPS} action={<DiscardButton draftId={draftId} />}>
+      <PostedNotice draftId={draftId} />
+      {children}
+    </StepScreen>
   );
 }

@@ -1,7 +1,7 @@
 /** Dates and numbers as each language writes them, with no more of `Intl` than Hermes has. */
 import type { DateTime } from 'luxon';
 
-import { formatMinute, type Weekday } from '../schedule';
+import { formatMinute, MINUTES_PER_DAY, type Weekday } from '../schedule';
 import type { Alert } from '../schemas/alerts';
 import { inBucharest, isInOtherZone, isMidnight, toInstant, ZONE } from '../time';
 import type { TimeWindow } from '../window';
@@ -43,10 +43,8 @@ const TIME_WORDS: Record<Language, { daysAhead: Record<number, string>; zone: st
   en: { daysAhead: { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' }, zone: 'Romanian time' },
 };
 
-const MINUTES_A_DAY = 24 * 60;
-
 const dayNumber = ({ year, month, day }: DateTime): number =>
-  Date.UTC(year, month - 1, day) / (MINUTES_A_DAY * 60_000);
+  Date.UTC(year, month - 1, day) / (MINUTES_PER_DAY * 60_000);
 
 const joined = ({ day, hour }: DayAndHour): string => `${day}, ${hour}`;
 
@@ -86,7 +84,10 @@ function createFormats(language: Language): Formats {
   function end(instant: string, now?: Date): DayAndHour {
     const time = inBucharest(instant);
     if (!isMidnight(time)) return start(instant, now);
-    return { ...start(toInstant(time.minus({ days: 1 })), now), hour: formatMinute(MINUTES_A_DAY) };
+    return {
+      ...start(toInstant(time.minus({ days: 1 })), now),
+      hour: formatMinute(MINUTES_PER_DAY),
+    };
   }
 
   const zoned = (text: string, now?: Date): string =>

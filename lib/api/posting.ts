@@ -2,7 +2,6 @@
 import { roundPin } from '@racord/domain/geo';
 import type { Page } from '@racord/domain/schemas/envelopes';
 import type {
-  CancelInput,
   ClientRequest,
   PostInput,
   Reach,
@@ -13,7 +12,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { call } from './client';
 import { useApiQuery } from './queries';
-import { cacheRequest } from './requests';
+import { cacheRequest, OWN_REQUESTS_PATH } from './requests';
 
 export function useReach({ lat, lng, ...query }: ReachQuery): UseQueryResult<Reach> {
   return useApiQuery('requests', '/requests/reach', {
@@ -27,7 +26,7 @@ export function useReach({ lat, lng, ...query }: ReachQuery): UseQueryResult<Rea
 /** Two, since the latest may be the one that is being edited. */
 export function useLatestRequests(): ClientRequest[] | undefined {
   const options = { query: { limit: 2 } };
-  return useApiQuery<Page<ClientRequest>>('requests', '/requests/mine', options).data?.items;
+  return useApiQuery<Page<ClientRequest>>('requests', OWN_REQUESTS_PATH, options).data?.items;
 }
 
 /** The request that a draft changes or repeats, if it has one. */
@@ -45,7 +44,7 @@ export async function fetchPosted(
   signal?: AbortSignal,
 ): Promise<ClientRequest | undefined> {
   const query = { idempotencyKey };
-  const { items } = await call<Page<ClientRequest>>('GET', '/requests/mine', { query, signal });
+  const { items } = await call<Page<ClientRequest>>('GET', OWN_REQUESTS_PATH, { query, signal });
   return items[0] && cacheRequest(items[0]);
 }
 
@@ -56,6 +55,3 @@ export function postRequest(body: PostInput, key: string): Promise<ClientRequest
 
 export const editRequest = (id: string, body: RequestInput): Promise<ClientRequest> =>
   call<ClientRequest>('PUT', `/requests/${id}`, { body }).then(cacheRequest);
-
-export const cancelRequest = (id: string, body: CancelInput): Promise<ClientRequest> =>
-  call<ClientRequest>('POST', `/requests/${id}/cancel`, { body }).then(cacheRequest);

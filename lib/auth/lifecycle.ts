@@ -1,12 +1,14 @@
 /** How an account arrives on the phone and leaves it. */
 import type { Session } from '@racord/domain/schemas/accounts';
+import type { QueryCacheNotifyEvent, QueryKey } from '@tanstack/react-query';
 import { z } from 'zod';
 
 import { revokeToken } from '../api/auth';
 import { queryClient, setQueryData } from '../api/cache';
 import { abortCalls, call } from '../api/client';
-import { codeOf } from '../api/failure';
+import { codeOf, isWorthRetrying } from '../api/failure';
 import { dismissBanner } from '../banner';
+import { serverNow } from '../clock';
 import type { DeviceServices } from '../device/types';
 import { adoptGuestDraft, type Draft, findDraft, GUEST_DRAFT, setDraft } from '../draft/state';
 import { beginSetup } from '../installer-setup';
@@ -16,6 +18,8 @@ import { type Account, savedAccount, type SessionState, useSession } from '../se
 import { dismissToast } from '../toasts';
 
 const ACCOUNT_KEY = 'account';
+/** How long a deletion that got no answer may still be on its way. */
+const DELETION_MS = 60_000;
 
 /** Whose drafts are on the phone. It outlives an expired sign-in, as they do. */
 const useOwner = createSavedStore(
@@ -23,7 +27,7 @@ const useOwner = createSavedStore(
     name: 'owner',
     personal: true,
     version: 1,
-    schema: z.object({ id: z.string(), askedToDelete: z.boolean() }).partial(),
+    schema: z.object({ id: z.string(), askedToDeleteAt: z.number() }).partial(),
   },
   {},
 );
@@ -55,8 +59,18 @@ async function eraseBelongings(device: DeviceServices, guestDraft?: Draft): Prom
   ]);
 }
 
+/** A profile that still loads shows that the deletion failed, so a later refusal erases nothing. */
+function forgetFailedDeletion(event: QueryCacheNotifyEvent): void {
+  if (event.type !== 'updated' || event.action.type !== 'success') return;
+  const [, path] = event.query.queryKey as QueryKey;
+  const { askedToDeleteAt = Infinity } = useOwner.getState();
+  if (path === '/me' && serverNow().getTime() > askedToDeleteAt + DELETION_MS)
+    useOwner.setState({ askedToDeleteAt: undefined });
+}
+
 /** iOS keeps the Keychain when an app is removed, so a token with no owner is an earlier install's. */
 export async function restoreSession({ secrets }: DeviceServices): Promise<void> {
+  queryClient.getQueryCache().subscribe(forgetFailedDeletion);
   const saved = await secrets.getItem(ACCOUNT_KEY);
   const { data } = savedAccount.safeParse(JSON.parse(saved ?? 'null'));
   const account = data?.id === useOwner.getState().id ? data : undefined;
@@ -94,7 +108,7 @@ export async function markPublished(device: DeviceServices): Promise<void> {
 /** Keeps drafts for the same account's return. A late answer about an older token changes nothing. */
 export async function expireSession(device: DeviceServices, token: string): Promise<void> {
   if (useSession.getState().account?.token !== token) return;
-  if (useOwner.getState().askedToDelete) await forgetAccount(device);
+  if (useOwner.getState().askedToDeleteAt) await forgetAccount(device);
   else await dropAccount(device, { expired: true });
 }
 
@@ -103,12 +117,12 @@ export async function expireSession(device: DeviceServices, token: string): Prom
  * and that then means "deleted" instead of "sign in again".
  */
 export async function deleteAccount(device: DeviceServices): Promise<void> {
-  useOwner.setState({ askedToDelete: true });
+  useOwner.setState({ askedToDeleteAt: serverNow().getTime() });
   try {
     await call('DELETE', '/account');
   } catch (failure) {
-    if (codeOf(failure) === 'no_answer') await call('GET', '/me');
-    else if (codeOf(failure) !== 'cancelled') useOwner.setState({ askedToDelete: undefined });
+    if (isWorthRetrying(failure)) await call('GET', '/me');
+    else if (codeOf(failure) !== 'cancelled') useOwner.setState({ askedToDeleteAt: undefined });
     throw failure;
   }
   await forgetAccount(device);

@@ -3,13 +3,8 @@ import type { ClientRequest } from '@racord/domain/schemas/requests';
 import { randomUUID } from 'expo-crypto';
 
 import { CallFailure, codeOf, fieldsOf, isRefusal, isWorthRetrying } from '../api/failure';
-import {
-  cancelRequest,
-  editRequest,
-  fetchOwnRequest,
-  fetchPosted,
-  postRequest,
-} from '../api/posting';
+import { editRequest, fetchOwnRequest, fetchPosted, postRequest } from '../api/posting';
+import { takeStep } from '../api/request-steps';
 import { requestIf } from '../api/requests';
 import { serverNow } from '../clock';
 import type { PhotoFiles } from '../device/types';
@@ -28,10 +23,10 @@ export async function finishUploads(files: PhotoFiles, draftId: string): Promise
 }
 
 /** A mutation's `recover` for one call of several: `ask` gives the request if it did its work. */
-function orAsk(
-  attempt: Promise<ClientRequest>,
-  ask: () => Promise<ClientRequest | undefined>,
-): Promise<ClientRequest> {
+function orAsk<Reply>(
+  attempt: Promise<Reply>,
+  ask: () => Promise<Reply | undefined>,
+): Promise<Reply> {
   return attempt.catch(async (failure: unknown) => {
     const request = isWorthRetrying(failure) ? await ask().catch(() => undefined) : undefined;
     if (!request) throw failure;
@@ -45,7 +40,7 @@ async function cancelIfAssigned(id: string): Promise<void> {
   if (status !== 'assigned') return;
   // Nobody has failed to come before the window has begun.
   const reason = backedOut || new Date(windowStart) > serverNow() ? 'backed_out' : 'no_show';
-  await orAsk(cancelRequest(id, { reason }), () =>
+  await orAsk(takeStep(id, 'cancel', { reason }), () =>
     requestIf<ClientRequest>(id, (request) => request.status === 'cancelled'),
   );
 }

@@ -168,3 +168,31 @@ test('a draft that release 1.0.0 left with a key is settled too', async ({ serve
   await phone.see('Open');
   expect(await requestsOf(user)).toMatchObject([{ title: 'Typed since', windowEnd }]);
 });
+
+test('after a deletion that never arrived, a sign-in that ends later keeps the draft', async ({
+  server,
+  openPhone,
+}) => {
+  const user = await server.client();
+  const phone = await openPhone({ user });
+  await phone.describeJob();
+  await phone.page.route('**/account', (call) => call.abort());
+  await phone.tap('Back', 'Back', 'Account', 'Delete account');
+  await phone.see('Not now');
+  await phone.tap('Delete account');
+  await phone.see('Retry');
+
+  await phone.page.evaluate(() => {
+    const owner = JSON.parse(sessionStorage.owner);
+    owner.state.askedToDeleteAt -= 3_600_000;
+    sessionStorage.owner = JSON.stringify(owner);
+  });
+  await phone.page.reload();
+  await phone.tap('Account');
+  await phone.see(user.email);
+  await server.query('DELETE FROM sessions');
+  await phone.see(/^Sign in again to go on/);
+  await phone.signIn(user);
+  await phone.tap('Requests');
+  await phone.see('Finish the request you started', 'Burst pipe');
+});
