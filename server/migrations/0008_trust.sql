@@ -204,7 +204,7 @@ SELECT DISTINCT client_id, installer_id FROM reviews WHERE has_reviewed_often(cl
 
 -- One row: when the operator was last mailed about the queue.
 CREATE TABLE queue_announcement (sent_at timestamptz NOT NULL);
-INSERT INTO queue_announcement VALUES ('-infinity');
+INSERT INTO queue_announcement VALUES ('epoch');
 
 -- The console's mailed links and its sign-ins. Neither has anything to do with the app's accounts.
 CREATE TABLE console_tokens (

@@ -14,7 +14,7 @@ const report = (user, subject, { id }, more = {}) =>
 const announcements = () => server.inbox.filter(({ to }) => to === CONTACT);
 
 beforeEach(async () => {
-  await server.query(`UPDATE queue_announcement SET sent_at = '-infinity'`);
+  await server.query(`UPDATE queue_announcement SET sent_at = 'epoch'`);
   await server.letMailGoOut();
   server.inbox.length = 0;
 });
