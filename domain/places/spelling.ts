@@ -1,6 +1,7 @@
 /** The ways people write a place's name. */
 
-const ACCENTS = /[\u0300-\u036f]/g;
+import { withoutAccents } from '../visible-text';
+
 /** What lies between spaces, dots, commas, brackets and dashes of any length. */
 const WORD = /[^\s.,()\u2010-\u2015-]+/g;
 
@@ -21,8 +22,7 @@ const OTHER_FORMS = new Map([
 const LOOK_ALIKES = { ş: 'ș', Ş: 'Ș', ţ: 'ț', Ţ: 'Ț', ã: 'ă' };
 
 /** Without case or accents. */
-export const plain = (text: string): string =>
-  text.normalize('NFD').replace(ACCENTS, '').toLowerCase();
+export const plain = (text: string): string => withoutAccents(text).toLowerCase();
 
 /** Gives a name its proper letters, and its linking words their small initials. */
 export function mendSpelling(name: string): string {
