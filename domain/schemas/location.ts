@@ -3,9 +3,9 @@ import { z } from 'zod';
 
 import { haversineKm, type Point } from '../geo';
 import { LIMITS } from '../limits';
-import { flag, queryNumber, requiredText } from './fields';
 import { isInRomania } from '../places/border';
 import { findCity, findCounty, type Place } from '../places/register';
+import { flag, queryNumber, requiredText } from './fields';
 
 /** A point with the town or commune that it belongs to. */
 export interface Pin extends Point {

@@ -2,6 +2,7 @@
 import { haversineKm, measureFrom, type Point } from '@racord/domain/geo';
 import { LIMITS } from '@racord/domain/limits';
 import { findCity } from '@racord/domain/places/register';
+import { byRating } from '@racord/domain/rating';
 import type { InstallerCard } from '@racord/domain/schemas/installers';
 import type { Sort } from '@racord/domain/schemas/search';
 
@@ -62,8 +63,7 @@ export function topRatedListing(origin: Point | undefined, countyCode?: string):
 }
 
 function compare({ origin, sort }: Listing, a: InstallerCard, b: InstallerCard): number {
-  const byRating = (b.ratingAvg ?? 0) - (a.ratingAvg ?? 0) || b.ratingCount - a.ratingCount;
-  if (sort === 'rating' && byRating !== 0) return byRating;
+  if (sort === 'rating' && byRating(a, b) !== 0) return byRating(a, b);
   const byPlace = origin
     ? haversineKm(origin, a) - haversineKm(origin, b) || a.lat - b.lat || a.lng - b.lng
     : 0;
