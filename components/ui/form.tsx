@@ -24,7 +24,7 @@ const KINDS = {
   code: { autoComplete: 'one-time-code', inputMode: 'numeric' },
 } satisfies Record<string, Partial<TextBoxProps>>;
 
-interface InForm<Typed extends FieldValues, Valid> {
+export interface InForm<Typed extends FieldValues, Valid> {
   control: Control<Typed, unknown, Valid>;
 }
 
