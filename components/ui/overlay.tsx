@@ -28,6 +28,8 @@ import { Scroller } from './scroller';
 import { Text } from './text';
 import { ToastSlot } from './toast';
 
+const BRIEF_MS = 500;
+
 /** Hides the screens from screen readers while something covers them. */
 export function UnderOverlays({ children }: { children: ReactNode }): ReactNode {
   const isCovered = useOpenOverlays(({ ids }) => ids.length > 0);
@@ -91,6 +93,22 @@ function Cover({ title, onClose, children }: OverlayProps): ReactNode {
           <OverlayContext value={id}>{children}</OverlayContext>
         </ErrorBoundary>
       </Animated.View>
+    </Portal>
+  );
+}
+
+/** Takes every touch at once, and shows its sheet only if the wait is long enough to notice. */
+export function UnlessBrief({ children }: { children: ReactNode }): ReactNode {
+  const [isLong, setIsLong] = useState(false);
+  useEffect(() => {
+    Keyboard.dismiss();
+    const timer = setTimeout(() => setIsLong(true), BRIEF_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (isLong) return children;
+  return (
+    <Portal>
+      <View collapsable={false} style={StyleSheet.absoluteFill} />
     </Portal>
   );
 }
