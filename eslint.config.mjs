@@ -100,6 +100,7 @@ export default defineConfig(
             { pattern: '@racord/**', group: 'external' },
             { pattern: '@/**', group: 'internal' },
           ],
+          pathGroupsExcludedImportTypes: ['builtin'],
           alphabetize: { order: 'asc' },
         },
       ],
