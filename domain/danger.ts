@@ -1,4 +1,5 @@
 /** Finds what cannot wait for an installer in a request's text, in Romanian or English. */
+import { withoutAccents } from './visible-text';
 
 /** The gravest first. */
 const DANGERS = ['gas', 'monoxide', 'smoke', 'sparks', 'leak'] as const;
@@ -87,10 +88,9 @@ const DENIAL_WITHIN = new RegExp(`\\b(${NOT})\\b`);
 
 /** Without case or accents, so that text reads the same however it was typed. */
 const clausesOf = (text: string): string[] =>
-  text
-    .normalize('NFD')
+  withoutAccents(text)
     .toLowerCase()
-    .replace(/[\u0300-\u036f'’]/g, '')
+    .replace(/['’]/g, '')
     .replace(COMMA_BEFORE_GAS, '$1 ')
     .split(/[.,;!?\n]|\b(?:dar|insa|but)\b/)
     .map((clause) =>
