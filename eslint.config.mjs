@@ -174,6 +174,11 @@ export default defineConfig(
           message: "The phone's clock may be wrong. Use serverNow or useNow.",
         },
         {
+          selector:
+            'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal[value=" "]',
+          message: 'A phone draws text only inside <Text>.',
+        },
+        {
           selector: 'JSXText[value=/[a-z]{2}/i]',
           message: 'Sentences come from the language catalogues.',
         },
