@@ -2,7 +2,7 @@ import { useDevice } from '@/context/DeviceContext';
 import { useApiQuery } from '@/lib/api/queries';
 import { OWN_REQUESTS_PATH } from '@/lib/api/requests';
 import { settleDraft, usePostKeys } from '@/lib/draft/settle';
-import { useDraft } from '@/lib/draft/state';
+import { useDrafts } from '@/lib/draft/state';
 
 const ASK_AGAIN_MS = 3000;
 
@@ -12,7 +12,7 @@ const ASK_AGAIN_MS = 3000;
  */
 export function usePostCheck(draftId: string): boolean {
   const { photoFiles } = useDevice();
-  const postKey = useDraft(draftId, (draft) => draft.postKey);
+  const postKey = useDrafts(({ byId }) => byId[draftId]?.postKey);
   const known = usePostKeys((keys) => keys[postKey ?? '']);
   const inDoubt = postKey !== undefined && known === undefined;
   useApiQuery('requests', OWN_REQUESTS_PATH, {

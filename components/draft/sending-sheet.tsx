@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Sheet } from '@/components/ui/overlay';
+import { Sheet, UnlessBrief } from '@/components/ui/overlay';
 import { Loading } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useWords } from '@/hooks/use-words';
@@ -18,11 +18,13 @@ export function SendingSheet({
   const photos = useDraft(draftId, (draft) => draft.photos);
   const sent = photos.filter(({ photoId }) => photoId).length;
   return (
-    <Sheet title={t('draft.summary.sending')} onClose={onClose}>
-      <Loading />
-      {sent < photos.length && (
-        <Text centred>{t('draft.summary.photosSent', { sent, total: photos.length })}</Text>
-      )}
-    </Sheet>
+    <UnlessBrief>
+      <Sheet title={t('draft.summary.sending')} onClose={onClose}>
+        <Loading />
+        {sent < photos.length && (
+          <Text centred>{t('draft.summary.photosSent', { sent, total: photos.length })}</Text>
+        )}
+      </Sheet>
+    </UnlessBrief>
   );
 }

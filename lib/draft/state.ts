@@ -2,6 +2,7 @@
 import type { Category } from '@racord/domain/categories';
 import type { ClientRequest } from '@racord/domain/schemas/requests';
 import { randomUUID } from 'expo-crypto';
+import { useRef } from 'react';
 import { z } from 'zod';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -62,7 +63,9 @@ export const getDraft = (id: string): Draft => findDraft(id) ?? BLANK;
 
 /** Redraws only when what `select` picks has changed, so a keystroke elsewhere costs nothing. */
 export function useDraft<Picked>(id: string, select: (draft: Draft) => Picked): Picked {
-  return useDrafts(useShallow(({ byId }) => select(byId[id] ?? BLANK)));
+  // The steps of a draft that has gone keep showing it while they close.
+  const last = useRef(BLANK);
+  return useDrafts(useShallow(({ byId }) => select((last.current = byId[id] ?? last.current))));
 }
 
 export function setDraft(id: string, next: Draft | undefined): void {
