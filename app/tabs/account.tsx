@@ -12,7 +12,7 @@ import { TrustRows } from '@/components/trust/trust-rows';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Column, Row } from '@/components/ui/layout';
+import { AfterFirstPaint, Column, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { ActionRow, GroupCaption, RowGroup } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
@@ -135,35 +135,55 @@ function OwnProfile(): ReactNode {
   );
 }
 
-export default function AccountTab(): ReactNode {
+function AppSettings(): ReactNode {
   const { t } = useWords();
   const go = useGo();
+  return (
+    <>
+      <Column gap="sm">
+        <GroupCaption text={t('account.language')} />
+        <LanguageSwitch />
+      </Column>
+      <Column gap="sm">
+        <GroupCaption text={t('theme.title')} />
+        <ThemeSwitch />
+      </Column>
+      <RowGroup caption={t('common.appName')}>
+        {ABOUT_ROWS.map(({ screen, icon, label }) => (
+          <ActionRow
+            key={screen}
+            icon={icon}
+            tone="info"
+            label={t(label)}
+            onPress={() => go.navigate(screen)}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+export default function AccountTab(): ReactNode {
+  const { t } = useWords();
   const account = useAccount();
   return (
     <Screen header={<TabHeader title={t('tabs.account')} />}>
       <Scroller>
-        {account ? <OwnProfile /> : <GuestCard />}
-        {account && <TrustRows />}
-        <Column gap="sm">
-          <GroupCaption text={t('account.language')} />
-          <LanguageSwitch />
-        </Column>
-        <Column gap="sm">
-          <GroupCaption text={t('theme.title')} />
-          <ThemeSwitch />
-        </Column>
-        <RowGroup caption={t('common.appName')}>
-          {ABOUT_ROWS.map(({ screen, icon, label }) => (
-            <ActionRow
-              key={screen}
-              icon={icon}
-              tone="info"
-              label={t(label)}
-              onPress={() => go.navigate(screen)}
-            />
-          ))}
-        </RowGroup>
-        {account && <LeavingRows />}
+        {account ? (
+          <>
+            <OwnProfile />
+            <AfterFirstPaint>
+              <TrustRows />
+              <AppSettings />
+              <LeavingRows />
+            </AfterFirstPaint>
+          </>
+        ) : (
+          <>
+            <GuestCard />
+            <AppSettings />
+          </>
+        )}
       </Scroller>
     </Screen>
   );

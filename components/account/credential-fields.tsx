@@ -12,12 +12,12 @@ import { useGo } from '@/hooks/use-go';
 import { useWords } from '@/hooks/use-words';
 import { space } from '@/lib/theme';
 
-import { EmailField, type InForm } from './email-field';
+import { EmailField, type FieldsProps } from './email-field';
 
 export function SignUpFields<Typed extends Credentials & { displayName: string }, Valid>({
   control,
   onSubmitEditing,
-}: InForm<Typed, Valid>): ReactNode {
+}: FieldsProps<Typed, Valid>): ReactNode {
   const { t } = useWords();
   return (
     <>
@@ -44,7 +44,7 @@ export function SignUpFields<Typed extends Credentials & { displayName: string }
 export function SignInFields<Typed extends Credentials, Valid>({
   control,
   onSubmitEditing,
-}: InForm<Typed, Valid>): ReactNode {
+}: FieldsProps<Typed, Valid>): ReactNode {
   const { t } = useWords();
   const go = useGo();
   const email: string = useWatch({ control, name: 'email' as Path<Typed> });

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { type Action, Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { FormField, FormRefusal } from '@/components/ui/form';
+import { FormField, FormRefusal, type InForm } from '@/components/ui/form';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useFormSubmit } from '@/hooks/use-form-submit';
@@ -17,7 +17,6 @@ import { useProfile } from '@/lib/api/account';
 import { useCodeState, useConfirmEmail, useResendCode } from '@/lib/api/email-address';
 import { showToast } from '@/lib/toasts';
 
-import type { InForm } from './email-field';
 import { EmailNotice } from './email-notice';
 
 interface CodeForm extends InForm<{ code: string }, { code: string }> {

@@ -1,9 +1,9 @@
 import { readEmail } from '@racord/domain/email';
 import { POPULAR_DOMAINS, POPULAR_TLDS, run as suggest } from '@zootools/email-spell-checker';
 import type { ReactNode } from 'react';
-import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
+import { type FieldValues, type Path, useController } from 'react-hook-form';
 
-import { FormField } from '@/components/ui/form';
+import { FormField, type InForm } from '@/components/ui/form';
 import { Notice } from '@/components/ui/notice';
 import { useWords } from '@/hooks/use-words';
 
@@ -13,8 +13,7 @@ const KNOWN = {
   topLevelDomains: [...POPULAR_TLDS, 'md'],
 };
 
-export interface InForm<Typed extends FieldValues, Valid> {
-  control: Control<Typed, unknown, Valid>;
+export interface FieldsProps<Typed extends FieldValues, Valid> extends InForm<Typed, Valid> {
   /** For a form that ends with these fields. */
   onSubmitEditing?: () => void;
 }
@@ -23,7 +22,7 @@ export interface InForm<Typed extends FieldValues, Valid> {
 export function EmailField<Typed extends { email: string }, Valid>({
   control,
   onSubmitEditing,
-}: InForm<Typed, Valid>): ReactNode {
+}: FieldsProps<Typed, Valid>): ReactNode {
   const { t } = useWords();
   const name = 'email' as Path<Typed>;
   const { value, onChange } = useController({ control, name }).field;
