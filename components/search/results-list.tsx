@@ -28,10 +28,12 @@ const renderRow = (row: ListRow): ReactElement =>
 interface Props {
   search: Search;
   results: SearchResults;
+  /** Draws only what fits under the header. */
+  firstOnly: boolean;
   header: ReactNode;
 }
 
-export function ResultsList({ search, results, header }: Props): ReactNode {
+export function ResultsList({ search, results, firstOnly, header }: Props): ReactNode {
   const { t } = useWords();
   const { query, locals, visitors, isEmpty, isUnanswered, visitorsFailed } = results;
   const city = search.filters.place?.city;
@@ -56,7 +58,7 @@ export function ResultsList({ search, results, header }: Props): ReactNode {
   return (
     <PagedList
       query={query}
-      items={locals && arrange(locals)}
+      items={locals && arrange(locals).slice(0, firstOnly ? CARDS_BEFORE_TOP_RATED : undefined)}
       renderItem={renderRow}
       header={header}
       empty={null}

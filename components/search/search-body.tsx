@@ -16,12 +16,13 @@ import { ResultsList } from './results-list';
 
 interface ResultsProps {
   search: Search;
+  isJustFiltered: boolean;
   view: ResultsView;
   categories: ReactNode;
   controls: ReactNode;
 }
 
-function Results({ search, view, categories, controls }: ResultsProps): ReactNode {
+function Results({ search, isJustFiltered, view, categories, controls }: ResultsProps): ReactNode {
   const results = useSearchResults(search);
   const count = (results.locals?.length ?? 0) + results.visitors.length;
   return view === 'map' && count > 0 ? (
@@ -30,6 +31,7 @@ function Results({ search, view, categories, controls }: ResultsProps): ReactNod
     <ResultsList
       search={search}
       results={results}
+      firstOnly={isJustFiltered}
       header={
         <>
           {categories}
@@ -46,8 +48,8 @@ export function SearchBody({ search }: { search: Search }): ReactNode {
   const { filters } = search;
   const [view, setView] = useState<ResultsView>('list');
   const [filtering, setFiltering] = useState(false);
-  // A control answers its tap first, and the cards or the map follow.
-  const shownSearch = useDeferredValue(search);
+  // A tap is answered with the first few cards. The others, or the map, follow.
+  const isJustFiltered = useDeferredValue(filters) !== filters;
   const shownView = useDeferredValue(view);
 
   const categories = (
@@ -74,7 +76,13 @@ export function SearchBody({ search }: { search: Search }): ReactNode {
 
   return (
     <>
-      <Results search={shownSearch} view={shownView} categories={categories} controls={controls} />
+      <Results
+        search={search}
+        isJustFiltered={isJustFiltered}
+        view={shownView}
+        categories={categories}
+        controls={controls}
+      />
       {filtering && <FilterSheet filters={filters} onClose={() => setFiltering(false)} />}
     </>
   );
