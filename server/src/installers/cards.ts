@@ -19,13 +19,19 @@ export type CardRow = Omit<
 export const CARD_SOURCE = sql`i.id, i.categories, i.rating_avg, i.rating_count, i.lat, i.lng,
   i.county_code, i.city, i.radius_km, i.lapses_at, i.inactive, i.hours, i.suspended, i.deleted`;
 
-/** Selects a `CardRow` from `installers i` joined to `profiles p`. */
+const asIsoText = (time: Sql): Sql =>
+  sql`to_char((${time}) AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+/**
+ * Selects a `CardRow` from `installers i` joined to `profiles p`. What every card has comes as JSON
+ * or text, since pg's parsing of arrays and times took a tenth of a search.
+ */
 export function cardColumns(now: Date): Sql {
   return sql`
-    i.id, p.display_name AS "displayName", p.phone, p.photo_id AS "photoId", i.categories,
+    i.id, p.display_name AS "displayName", p.phone, p.photo_id AS "photoId", to_json(i.categories) AS categories,
     i.rating_avg AS "ratingAvg", i.rating_count AS "ratingCount", i.lat, i.lng,
     i.county_code AS "countyCode", i.city, i.radius_km AS "radiusKm",
-    ${isPublished(now)} AS "isPublished", ${availableUntil(now)} AS "availableUntil",
+    ${isPublished(now)} AS "isPublished", ${asIsoText(availableUntil(now))} AS "availableUntil",
     CASE WHEN NOT (${isActive(now)}) THEN (
       SELECT ${lastMomentOf(sql`period`)} FROM unnest(i.inactive) AS period WHERE period @> ${now}::timestamptz
     ) END AS "inactiveUntil"`;

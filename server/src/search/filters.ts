@@ -1,10 +1,17 @@
 import { boundsAround, type Point, roundPin } from '@racord/domain/geo';
 import { LIMITS } from '@racord/domain/limits';
-import type { SearchQuery, TopRatedQuery } from '@racord/domain/schemas/search';
+import type { SearchQuery, Sort, TopRatedQuery } from '@racord/domain/schemas/search';
 import sql, { raw, type Sql } from 'sql-template-tag';
 
-import { covers, hasAnyOf, isNoFurther, isWithin, positionOf } from '../installers/conditions';
-import { isOnDuty } from '../installers/hours';
+import {
+  covers,
+  hasAnyOf,
+  isNoFurther,
+  isWithin,
+  opaque,
+  positionOf,
+} from '../installers/conditions';
+import { isNight, isOnDuty, steadyHoursAt } from '../installers/hours';
 
 const countyFilters = (countyCode: string | undefined): Sql[] =>
   countyCode ? [sql`i.county_code = ${countyCode}`] : [];
@@ -26,7 +33,7 @@ function isInDegrees(centre: Point, km: number): Sql {
   return sql`i.lat BETWEEN ${south} AND ${north} AND i.lng BETWEEN ${west} AND ${east}`;
 }
 
-function distanceFilters({ origin, radiusKm, sort }: SearchQuery): Sql[] {
+function distanceFilters({ origin, radiusKm }: SearchQuery, sort: Sort): Sql[] {
   if (!origin || radiusKm === undefined) return [];
   if (sort === 'distance') return [isWithin(sql`i.position`, positionOf(origin), radiusKm)];
   return [
@@ -35,7 +42,7 @@ function distanceFilters({ origin, radiusKm, sort }: SearchQuery): Sql[] {
   ];
 }
 
-function coverFilters({ origin, coversOrigin, radiusKm, sort }: SearchQuery): Sql[] {
+function coverFilters({ origin, coversOrigin, radiusKm }: SearchQuery, sort: Sort): Sql[] {
   if (!origin || !coversOrigin) return [];
   if (sort === 'distance') return [covers(origin)];
 
@@ -43,9 +50,11 @@ function coverFilters({ origin, coversOrigin, radiusKm, sort }: SearchQuery): Sq
   return [isNoFurther(sql`i.position`, positionOf(roundPin(origin)), sql`i.radius_km`), ...widest];
 }
 
-function categoryFilters({ categories, based }: SearchQuery): Sql[] {
+function categoryFilters(now: Date, { categories, based, availableNow }: SearchQuery): Sql[] {
   if (categories.length === 0) return [];
   const offered = hasAnyOf(categories);
+  // Fewer work at night than offer any one category, so the night's index is the better one.
+  if (availableNow && isNight(now)) return [opaque(offered)];
   // Those from elsewhere come after all of the town's own, who in Bucharest are thousands. The
   // category's index would fetch each of those only to drop it, so IS TRUE hides that index from
   // the planner. It then takes `installers_near_elsewhere`, which passes over them unread.
@@ -53,17 +62,21 @@ function categoryFilters({ categories, based }: SearchQuery): Sql[] {
 }
 
 /** For these the best index depends on how crowded the place is, or on the hour. */
-export function needsReplan({ sort, based, availableNow, countyCode }: SearchQuery): boolean {
-  return sort === 'rating' || based === 'elsewhere' || (availableNow && countyCode !== undefined);
+export function needsReplan(
+  now: Date,
+  { sort, based, availableNow, countyCode }: SearchQuery,
+): boolean {
+  if (sort === 'rating' || based === 'elsewhere') return true;
+  return availableNow && countyCode !== undefined && !steadyHoursAt(now);
 }
 
-export function searchFilters(now: Date, query: SearchQuery): Sql[] {
+export function searchFilters(now: Date, query: SearchQuery, sort: Sort): Sql[] {
   return [
-    ...categoryFilters(query),
+    ...categoryFilters(now, query),
     ...placeFilters(query),
-    ...distanceFilters(query),
-    ...(query.availableNow ? [isOnDuty(now, { replan: needsReplan(query) })] : []),
-    ...coverFilters(query),
+    ...distanceFilters(query, sort),
+    ...(query.availableNow ? [isOnDuty(now, { replan: needsReplan(now, query) })] : []),
+    ...coverFilters(query, sort),
   ];
 }
 

@@ -115,11 +115,15 @@ export function searchInstallers(
   query: SearchQuery,
   viewerId?: string,
 ): Promise<Page<InstallerCard>> {
+  const { origin, cursor, limit } = query;
   return findPage({
-    ...query,
+    origin,
+    cursor,
+    limit,
+    sort: query.sort,
     scope,
-    filterFor: (sort) => shownTo(viewerId, scope.now, searchFilters(scope.now, { ...query, sort })),
-    replan: needsReplan(query),
+    filterFor: (sort) => shownTo(viewerId, scope.now, searchFilters(scope.now, query, sort)),
+    replan: needsReplan(scope.now, query),
   });
 }
 
