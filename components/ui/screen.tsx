@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 
 import { FormAreaProvider } from '@/context/FormAreaContext';
-import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { useBottomInset, useIsInTab } from '@/hooks/use-bottom-inset';
 import { useOnline } from '@/hooks/use-online';
 import { makeStyles } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
@@ -37,6 +37,8 @@ export function Screen({ header, footer, children }: Props): ReactNode {
   const styles = useStyles();
   const online = useOnline();
   const bottom = useBottomInset();
+  // In a tab, the raised Post button reaches into the screen.
+  const paddingBottom = (useIsInTab() ? space.lg : bottom) + space.lg;
   return (
     // Android draws edge to edge and no longer resizes the window, so it needs the padding too.
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.screen}>
@@ -46,7 +48,7 @@ export function Screen({ header, footer, children }: Props): ReactNode {
         <Column fill>{children}</Column>
         <ToastSlot />
         {footer ? (
-          <View style={[styles.footer, { paddingBottom: bottom + space.lg }]}>{footer}</View>
+          <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
         ) : (
           <View style={{ height: bottom }} />
         )}

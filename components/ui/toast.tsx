@@ -1,7 +1,7 @@
-import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
-import { type ReactNode, use } from 'react';
+import type { ReactNode } from 'react';
 
 import { useIsOnTop } from '@/context/OverlayContext';
+import { useIsInTab } from '@/hooks/use-bottom-inset';
 import { makeStyles } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
 import { radii, sizes, space } from '@/lib/theme';
@@ -22,7 +22,7 @@ function ToastBar({ id, message, action }: Toast): ReactNode {
   const styles = useStyles();
   const { t } = useWords();
   const isOnTop = useIsOnTop();
-  const isInTab = use(TabBarLayoutContext) !== undefined;
+  const isInTab = useIsInTab();
 
   if (!isOnTop) return null;
   return (
