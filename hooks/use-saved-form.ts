@@ -24,7 +24,9 @@ export function useSavedForm<Typed extends FieldValues, Valid extends FieldValue
   schema: z.ZodType<Valid, Typed>,
   untouched: DefaultValues<Typed>,
 ): SavedForm<Typed, Valid> {
-  const [opening] = useState(() => ({ ...untouched, ...getUnsent(key) }));
+  const [opening] = useState(
+    () => ({ ...(untouched as FieldValues), ...getUnsent(key) }) as DefaultValues<Typed>,
+  );
   const form = useSchemaForm(schema, opening, (typed) => {
     const saved = withoutSecrets(typed);
     saveUnsent(key, hashKey([saved]) === hashKey([withoutSecrets(untouched)]) ? undefined : saved);

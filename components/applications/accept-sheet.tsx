@@ -4,10 +4,10 @@ import type { ClientRequest, ReceivedApplication } from '@racord/domain/schemas/
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
-import { FormSheet } from '@/components/requests/form-sheet';
 import type { SheetProps } from '@/components/requests/step-sheets';
 import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { Sheet } from '@/components/ui/overlay';
 import { Text } from '@/components/ui/text';
 import { useSavedForm } from '@/hooks/use-saved-form';

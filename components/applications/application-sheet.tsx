@@ -3,9 +3,9 @@ import { typedApplication } from '@racord/domain/schemas/applications';
 import type { InstallerRequest } from '@racord/domain/schemas/requests';
 import type { ReactNode } from 'react';
 
-import { FormSheet } from '@/components/requests/form-sheet';
 import type { SheetProps } from '@/components/requests/step-sheets';
 import { FormField } from '@/components/ui/form';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { Notice } from '@/components/ui/notice';
 import { useSavedForm } from '@/hooks/use-saved-form';
 import { useWords } from '@/hooks/use-words';

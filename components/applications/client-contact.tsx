@@ -47,7 +47,6 @@ function MapButton({ request }: Props): ReactNode {
 
 /** On a card in the list of what is to do. */
 export function ContactShortcuts({ request }: Props): ReactNode {
-  const { t } = useWords();
   const phone = phoneToCall(request);
   const name = useOtherContact(request) ?? request.clientName;
   return (

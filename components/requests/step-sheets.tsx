@@ -7,11 +7,11 @@ import type { CancelInput, ClientRequest, InstallerRequest } from '@racord/domai
 import type { UseMutationResult } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 
-import { RadioList } from '@/components/trust/radio-list';
 import { Button } from '@/components/ui/button';
 import { Question } from '@/components/ui/confirm';
 import { Field } from '@/components/ui/field';
 import { Sheet } from '@/components/ui/overlay';
+import { RadioList } from '@/components/ui/radio-list';
 import { Text } from '@/components/ui/text';
 import { useSubmit } from '@/hooks/use-submit';
 import { useWords } from '@/hooks/use-words';

@@ -4,10 +4,10 @@ import { reviewInput } from '@racord/domain/schemas/reviews';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 
-import { FormSheet } from '@/components/requests/form-sheet';
 import type { SheetProps } from '@/components/requests/step-sheets';
 import { Field } from '@/components/ui/field';
 import { FormField } from '@/components/ui/form';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { useSavedForm } from '@/hooks/use-saved-form';
 import { useWords } from '@/hooks/use-words';
 import { useWriteReview } from '@/lib/api/request-steps';

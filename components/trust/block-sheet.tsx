@@ -7,13 +7,12 @@ import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { Fact } from '@/components/ui/labels';
 import { Sheet } from '@/components/ui/overlay';
+import { RadioList } from '@/components/ui/radio-list';
 import { Text } from '@/components/ui/text';
 import { useSubmit } from '@/hooks/use-submit';
 import { useWords } from '@/hooks/use-words';
 import { useBlock, useSharedRequests } from '@/lib/api/trust';
 import { showToast } from '@/lib/toasts';
-
-import { RadioList } from './radio-list';
 
 interface Props {
   target: Target;

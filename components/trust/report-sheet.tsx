@@ -4,14 +4,13 @@ import { MODERATION } from '@racord/domain/wording/moderation';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 
-import { FormSheet } from '@/components/requests/form-sheet';
 import { Field } from '@/components/ui/field';
 import { FormField } from '@/components/ui/form';
+import { FormSheet } from '@/components/ui/form-sheet';
+import { RadioList } from '@/components/ui/radio-list';
 import { useSavedForm } from '@/hooks/use-saved-form';
 import { useWords } from '@/hooks/use-words';
 import { useSendReport } from '@/lib/api/trust';
-
-import { RadioList } from './radio-list';
 
 interface Props {
   target: Target;

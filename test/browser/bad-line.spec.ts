@@ -1,6 +1,7 @@
 import { expect, test } from '../support/browser';
 import { accountChanges } from './changes/accounts';
 import { installerChanges } from './changes/installers';
+import { profileChanges } from './changes/profiles';
 import { requestChanges } from './changes/requests';
 
 /**
@@ -8,7 +9,7 @@ import { requestChanges } from './changes/requests';
  * and gives: the `phone`, the `button` that sends it, an `edit` to make after the refusal, what the
  * screen `shows` once it is done, and `stored`, which checks that the server has the edited values once.
  */
-const CHANGES = [...accountChanges, ...requestChanges, ...installerChanges];
+const CHANGES = [...accountChanges, ...profileChanges, ...requestChanges, ...installerChanges];
 
 /** Web forms, calls that the app makes unasked, and an older form of `PUT /me/inactive-periods`. */
 const NOT_SENT_BY_A_TAP = [

@@ -1,16 +1,15 @@
 import { expect, test } from 'vitest';
 
 import { times } from '../support/api';
-import { beforeWriting, overlapping } from '../support/overlap';
+import { overlapping } from '../support/overlap';
 import { serverForTests } from '../support/server';
 
 const server = await serverForTests();
 
 async function wholeDatabase() {
-  // As text, since XML has no infinite time.
-  const [{ dump }] = await server.query(`
-    SELECT string_agg(query_to_xml(format('SELECT t::text FROM %I t', tablename), false, false, '')::text, '') AS dump
-    FROM pg_tables WHERE schemaname = 'public'`);
+  const [{ dump }] = await server.query(
+    `SELECT schema_to_xml('public', false, false, '')::text AS dump`,
+  );
   return dump;
 }
 

@@ -1,8 +1,8 @@
 import { alertPage, alertsQuery, deliveredInput, readInput } from '@racord/domain/schemas/alerts';
 
+import { NO_CONTENT, type Routes } from '../platform/routes';
 import { markDelivered, markRead } from './changes';
 import { listAlerts } from './queries';
-import { NO_CONTENT, type Routes } from '../platform/routes';
 
 export const alertRoutes: Routes = async (app) => {
   app.get(

@@ -1,9 +1,9 @@
 import { LIMITS } from '@racord/domain/limits';
 import sql, { raw } from 'sql-template-tag';
 
-import { alertCandidates } from './candidates';
 import { isOpen, matches, openRequestsAround, STORED_REQUEST } from '../fit/rule';
 import type { Scope } from '../platform/services';
+import { alertCandidates } from './candidates';
 
 /** A literal, so that a prepared plan can use the index of requests that have room. */
 const HAS_ROOM = raw(`r.notified_count < ${LIMITS.alertedInstallers}`);

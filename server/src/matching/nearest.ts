@@ -4,10 +4,10 @@ import { LIMITS } from '@racord/domain/limits';
 import type { Reach, ReachQuery } from '@racord/domain/schemas/requests';
 import sql, { raw, type Sql } from 'sql-template-tag';
 
-import { alertCandidates } from './candidates';
 import { matches, STORED_REQUEST } from '../fit/rule';
 import { positionOf } from '../installers/conditions';
 import type { Scope } from '../platform/services';
+import { alertCandidates } from './candidates';
 
 const MOST = raw(String(LIMITS.alertedInstallers));
 

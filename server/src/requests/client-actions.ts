@@ -3,9 +3,9 @@ import type { AcceptInput } from '@racord/domain/schemas/applications';
 import type { CancelInput } from '@racord/domain/schemas/requests';
 import sql from 'sql-template-tag';
 
-import { lockRequest, takeAction } from './transition';
 import { Refusal } from '../platform/errors';
 import { inTransaction, type Scope } from '../platform/services';
+import { lockRequest, takeAction } from './transition';
 
 export function acceptApplication(
   outer: Scope,

@@ -12,12 +12,12 @@ import {
   requestInput,
 } from '@racord/domain/schemas/requests';
 
+import { measureReach } from '../matching/nearest';
+import { CLIENTS, type Routes } from '../platform/routes';
 import { acceptApplication, cancelRequest, completeRequest } from './client-actions';
 import { listClientRequests, readClientRequest } from './client-view';
 import { editRequest } from './edit-request';
 import { leftOutOfRepost, postRequest } from './post-request';
-import { measureReach } from '../matching/nearest';
-import { CLIENTS, type Routes } from '../platform/routes';
 
 export const clientRequestRoutes: Routes = async (app) => {
   const config = CLIENTS;

@@ -7,13 +7,13 @@ import type {
 } from '@racord/domain/schemas/requests';
 import sql, { empty, type Sql } from 'sql-template-tag';
 
-import { receivedApplications } from './applications';
-import { CONTACT_COLUMNS, derivedFrom, summaryColumns, type SummaryRow } from './summary';
 import { requestStatus } from '../fit/standing';
 import { Refusal } from '../platform/errors';
 import { bySequence, newestFirst, toPage } from '../platform/paging';
 import type { Scope } from '../platform/services';
 import { lockProfile } from '../profiles/queries';
+import { receivedApplications } from './applications';
+import { CONTACT_COLUMNS, derivedFrom, summaryColumns, type SummaryRow } from './summary';
 
 type ClientRow = SummaryRow &
   Omit<ClientRequest, keyof RequestSummary | 'view' | 'reviewed' | 'applications'>;

@@ -3,10 +3,6 @@ import { isDeepStrictEqual } from 'node:util';
 import type { RequestInput } from '@racord/domain/schemas/requests';
 import sql from 'sql-template-tag';
 
-import { readClientRequest } from './client-view';
-import { checkInput, INPUT_COLUMNS, inputValues } from './fields';
-import { silenceEnd } from './timed-actions';
-import { checkAction, lockRequest, takeAction } from './transition';
 import { dropUnfitCandidates } from '../matching/candidates';
 import { lockMatching } from '../matching/lock';
 import { alertNearest } from '../matching/nearest';
@@ -14,6 +10,10 @@ import { attachPhotos } from '../photos/queries';
 import { spend } from '../platform/allowances';
 import { inTransaction, type Scope } from '../platform/services';
 import { lockProfile } from '../profiles/queries';
+import { readClientRequest } from './client-view';
+import { checkInput, INPUT_COLUMNS, inputValues } from './fields';
+import { silenceEnd } from './timed-actions';
+import { checkAction, lockRequest, takeAction } from './transition';
 
 type Field = keyof RequestInput;
 

@@ -2,12 +2,12 @@
 import type { Application, ApplicationInput } from '@racord/domain/schemas/applications';
 import sql from 'sql-template-tag';
 
-import { readOwnApplication } from './applications';
-import { checkAction, type LockedRequest, lockRequest, takeAction } from './transition';
 import { markRead } from '../alerts/changes';
 import { haveAllDeclined, markCandidate } from '../matching/candidates';
 import { inTransaction, type Scope } from '../platform/services';
 import { lockProfile } from '../profiles/queries';
+import { readOwnApplication } from './applications';
+import { checkAction, type LockedRequest, lockRequest, takeAction } from './transition';
 
 /** The profile is locked first, so that the step cannot slip past the deletion of the account. */
 function asInstaller<Result>(

@@ -8,6 +8,7 @@ import {
   sentApplicationsQuery,
 } from '@racord/domain/schemas/requests';
 
+import { INSTALLERS, NO_CONTENT, type Routes } from '../platform/routes';
 import {
   apply,
   backOut,
@@ -19,7 +20,6 @@ import {
 import { openInstallerRequest } from './installer-view';
 import { listOpportunities } from './opportunities';
 import { listSentApplications } from './sent-applications';
-import { INSTALLERS, NO_CONTENT, type Routes } from '../platform/routes';
 
 export const installerRequestRoutes: Routes = async (app) => {
   const config = INSTALLERS;

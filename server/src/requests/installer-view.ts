@@ -8,13 +8,13 @@ import type {
 import { seesContact } from '@racord/domain/transitions';
 import sql from 'sql-template-tag';
 
-import { applicationRows } from './applications';
-import { CONTACT_COLUMNS, derivedFrom, summaryColumns, type SummaryRow } from './summary';
 import { candidateIs, PIN_AND_BASE, type PinAndBase, seenFromBase } from '../fit/standing';
 import { markOpened } from '../matching/candidates';
 import { Refusal } from '../platform/errors';
 import type { Sequenced } from '../platform/paging';
 import type { Scope } from '../platform/services';
+import { applicationRows } from './applications';
+import { CONTACT_COLUMNS, derivedFrom, summaryColumns, type SummaryRow } from './summary';
 
 type AreaRow = SummaryRow &
   PinAndBase &

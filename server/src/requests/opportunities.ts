@@ -4,11 +4,11 @@ import type { AreaRequest } from '@racord/domain/schemas/requests';
 import sql from 'sql-template-tag';
 import { z } from 'zod';
 
-import { areaRequests } from './installer-view';
 import { fits, FURTHEST_FIT_KM, isOpen, openRequestsAround, STORED_REQUEST } from '../fit/rule';
 import { candidateIs } from '../fit/standing';
 import { readCursor, toPage } from '../platform/paging';
 import type { Scope } from '../platform/services';
+import { areaRequests } from './installer-view';
 
 /** Up to this many are gathered and sorted. With more, it is quicker to read them in order. */
 const FEW = 40;

@@ -1,8 +1,6 @@
 import type { PostInput } from '@racord/domain/schemas/requests';
 import sql from 'sql-template-tag';
 
-import { checkInput, INPUT_COLUMNS, inputValues } from './fields';
-import { silenceEnd } from './timed-actions';
 import { lockMatching } from '../matching/lock';
 import { alertNearest } from '../matching/nearest';
 import { attachPhotos } from '../photos/queries';
@@ -10,6 +8,8 @@ import { spend } from '../platform/allowances';
 import { checkField } from '../platform/errors';
 import { inTransaction, type Scope } from '../platform/services';
 import { lockProfile } from '../profiles/queries';
+import { checkInput, INPUT_COLUMNS, inputValues } from './fields';
+import { silenceEnd } from './timed-actions';
 
 /**
  * Whom a repeat of one of the client's requests leaves out: those whom that one left out, and its

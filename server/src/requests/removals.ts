@@ -1,9 +1,9 @@
 /** The operator's removal of what someone wrote. */
 import sql from 'sql-template-tag';
 
+import { inTransaction, type Scope } from '../platform/services';
 import { blankRequests } from './endings';
 import { lockRequest, takeActionIfOpen } from './transition';
-import { inTransaction, type Scope } from '../platform/services';
 
 /** Cancels it if it is under way, and empties its text and photos. */
 export function removeRequest(outer: Scope, id: string): Promise<void> {

@@ -1,11 +1,11 @@
 import { idParams } from '@racord/domain/schemas/fields';
 import { anyRequest } from '@racord/domain/schemas/requests';
 
+import type { Routes } from '../platform/routes';
 import { clientRequestRoutes } from './client-routes';
 import { readClientRequest } from './client-view';
 import { installerRequestRoutes } from './installer-routes';
 import { openInstallerRequest } from './installer-view';
-import type { Routes } from '../platform/routes';
 
 export const requestRoutes: Routes = async (app, services) => {
   await app.register(clientRequestRoutes, services);

@@ -5,11 +5,11 @@ import type { SentApplication, SentApplicationsQuery } from '@racord/domain/sche
 import sql, { type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 
-import { applicationRows } from './applications';
-import { installerRequests } from './installer-view';
 import { isOpen } from '../fit/rule';
 import { bySequence, newestFirst, readCursor, toPage } from '../platform/paging';
 import type { Scope } from '../platform/services';
+import { applicationRows } from './applications';
+import { installerRequests } from './installer-view';
 
 /** The cursor names the last application, and the page goes on from where that one now stands. */
 function soonestFirst(installerId: string, { cursor, limit }: PageQuery): Sql {

@@ -2,8 +2,8 @@
 import { LIMITS } from '@racord/domain/limits';
 import sql, { type Sql } from 'sql-template-tag';
 
-import { type LockedRequest, lockRequests, takeAction, takeActionIfOpen } from './transition';
 import { inTransaction, type Scope } from '../platform/services';
+import { type LockedRequest, lockRequests, takeAction, takeActionIfOpen } from './transition';
 
 /** When the client of a request that is posted now hears that nobody has applied. */
 export function silenceEnd(now: Date, urgent: boolean): Date {

@@ -2,9 +2,9 @@ import { pageOf, pageQuery } from '@racord/domain/schemas/envelopes';
 import { idParams } from '@racord/domain/schemas/fields';
 import { review, reviewInput } from '@racord/domain/schemas/reviews';
 
+import { CLIENTS, OPTIONAL_SIGN_IN, type Routes } from '../platform/routes';
 import { listReviews } from './queries';
 import { writeReview } from './write-review';
-import { CLIENTS, OPTIONAL_SIGN_IN, type Routes } from '../platform/routes';
 
 export const reviewRoutes: Routes = async (app) => {
   app.get(

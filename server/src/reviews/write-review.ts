@@ -1,9 +1,9 @@
 import type { Review, ReviewInput } from '@racord/domain/schemas/reviews';
 import sql from 'sql-template-tag';
 
-import { readReview } from './queries';
 import { inTransaction, type Scope } from '../platform/services';
 import { lockRequest, takeAction } from '../requests/transition';
+import { readReview } from './queries';
 
 /** A trigger recounts the installer's rating. */
 export function writeReview(

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { Button } from '@/components/ui/button';
-import { FormRefusal } from '@/components/ui/form';
-import { Sheet } from '@/components/ui/overlay';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 import type { SavedForm } from '@/hooks/use-saved-form';
 import type { Submittable } from '@/hooks/use-submit';
 import { showToast } from '@/lib/toasts';
+
+import { Button } from './button';
+import { FormRefusal } from './form';
+import { Sheet } from './overlay';
 
 interface Props<Typed extends FieldValues, Valid> {
   form: SavedForm<Typed, Valid>;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
-import { Column, Row } from '@/components/ui/layout';
-import { Tappable } from '@/components/ui/tappable';
-import { Text } from '@/components/ui/text';
+import { Icon } from './icon';
+import { Column, Row } from './layout';
+import { Tappable } from './tappable';
+import { Text } from './text';
 
 interface Props<Value extends string> {
   /** Gives each value its label. */
