@@ -45,7 +45,7 @@ tour("a client's requests", async ({ server, openPhone, w, visit }) => {
     ['accept-changed', [], w.accept.now],
     [
       'request-assigned',
-      [w.accept.back, back, w.myRequests.group.assigned, 'În lucru'],
+      [w.accept.back, back, w.myRequests.group.assigned, 'Calorifer rece'],
       w.step.complete,
     ],
     ['request-backed-out', [back, 'Montaj boiler'], w.heading.installerBackedOut.text],

@@ -31,7 +31,7 @@ export async function busyTown(server) {
       (await client.upload(await picture(['tan', 'silver'][index]).jpeg().toBuffer())).id,
   );
   await server.completedJob(client, installer, { title: 'Gata' });
-  await server.assignedJob(client, installer, { title: 'În lucru' });
+  await server.assignedJob(client, installer, { title: 'Calorifer rece' });
   await firm.apply(await client.postRequest({ title: LONG_TITLE, photoIds }), {
     priceEstimateRon: 1250,
   });

@@ -43,8 +43,9 @@ function layoutFaults(elements) {
   const scrollsSideways = (element) =>
     element &&
     (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+  // A list drops its far rows when the screen shrinks, which can be after they were found.
   return elements
-    .filter((element) => !element.closest(drawnByLibraries))
+    .filter((element) => element.isConnected && !element.closest(drawnByLibraries))
     .flatMap((element) => {
       const { width, height, left, right } = element.getBoundingClientRect();
       const name = element.ariaLabel ?? element.textContent;
