@@ -1,6 +1,7 @@
 /** Installers' cards that are kept on the phone, so that they show at once and with no network. */
 import type { Category } from '@racord/domain/categories';
 import { type InstallerCard, installerCard } from '@racord/domain/schemas/installers';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { z } from 'zod';
 
 import { serverNow } from '../clock';
@@ -45,8 +46,8 @@ export function replaceSavedCard(id: string, fresh?: InstallerCard): void {
   const replacement = savedCard.safeParse(fresh).data ?? [];
   for (const store of [useLastResults, useSavedFavourites]) {
     const { cards } = store.getState();
-    if (cards.some((card) => card.id === id))
-      store.setState({ cards: cards.flatMap((card) => (card.id === id ? replacement : card)) });
+    const replaced = cards.flatMap((card) => (card.id === id ? replacement : card));
+    if (replaceEqualDeep(cards, replaced) !== cards) store.setState({ cards: replaced });
   }
 }
 
