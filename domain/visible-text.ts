@@ -11,6 +11,8 @@ export const withoutInvisibles = (text: string): string => text.replace(INVISIBL
 export const withoutAccents = (text: string): string =>
   text.normalize('NFKD').replace(/[\u0300-\u036f]/g, '');
 
+export const singleSpaced = (text: string): string => text.replace(/\s+/g, ' ');
+
 /** Text as its writer saw it, a line break being one character. It is empty if they saw nothing. */
 export function asSeen(text: string): string {
   return withoutInvisibles(text).trim()

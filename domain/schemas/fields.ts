@@ -6,7 +6,7 @@ import type { FieldCode, Reading } from '../errors';
 import { LIMITS } from '../limits';
 import { hasOffensiveWord } from '../offensive-words';
 import { readAnyPhone, readPhone } from '../phone';
-import { asSeen } from '../visible-text';
+import { asSeen, singleSpaced } from '../visible-text';
 
 z.config({
   customError: ({ code, input }): FieldCode => {
@@ -73,7 +73,7 @@ export const requiredPublicText = (maxLength: number): z.ZodString =>
 export const id = z.guid().toLowerCase();
 export const idParams = z.object({ id });
 export const category = z.enum(CATEGORIES);
-export const displayName = requiredPublicText(LIMITS.name);
+export const displayName = requiredPublicText(LIMITS.name).overwrite(singleSpaced);
 export const phone = readWith(readPhone);
 export const anyPhone = readWith(readAnyPhone);
 

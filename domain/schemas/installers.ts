@@ -4,16 +4,7 @@ import { CATEGORIES } from '../categories';
 import { asFieldCode } from '../errors';
 import { LIMITS } from '../limits';
 import { slot } from './availability';
-import {
-  category,
-  displayName,
-  flag,
-  id,
-  phone,
-  publicText,
-  requiredPublicText,
-  timestamp,
-} from './fields';
+import { category, displayName, flag, id, phone, publicText, timestamp } from './fields';
 import { pinFields, settlePin } from './location';
 
 export const INSTALLER_KINDS = ['person', 'company'] as const;
@@ -27,7 +18,7 @@ export function companyNameOf(
 ): z.ZodType<string | null, string | null | undefined> {
   return typedCompanyName
     .transform((typed) => (kind === 'company' ? (typed ?? '') : null))
-    .pipe(requiredPublicText(LIMITS.name).nullable());
+    .pipe(displayName.nullable());
 }
 
 export const installerFields = z.object({

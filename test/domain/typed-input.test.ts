@@ -122,6 +122,10 @@ test.each([
   expect([monogram(name), reviewSignature(name)]).toEqual([letters, signature]);
 });
 
+test.each([' Ion  Pop ', 'Ion\u00a0Pop', 'Ion\r\n\tPop'])('the name %j has one space', (name) => {
+  expect(displayName.parse(name)).toBe('Ion Pop');
+});
+
 test.each(['\u200b', ' \u2060\u200d ', '\u3164', '\u2800'])('the name %j is empty', (name) => {
   expect(displayName.safeParse(name).error.issues).toMatchObject([{ message: 'required' }]);
 });

@@ -1,4 +1,6 @@
 /** Draws a letter as text and as HTML. Styles are inline because mail programs drop style sheets. */
+import { singleSpaced } from '@racord/domain/visible-text';
+
 import { html, type Html } from '../platform/html';
 import type { Mail } from '../platform/mail';
 import type { Block, Letter } from './letter';
@@ -59,7 +61,7 @@ function drawAll(blocks: Block[], separator: string): Drawn {
 }
 
 /** On one line, a user's words cannot pose as another part of the message. */
-export const oneLine = (text: string): string => withoutLinks(text).replace(/\s+/g, ' ');
+export const oneLine = (text: string): string => singleSpaced(withoutLinks(text));
 
 export function render({
   language,
