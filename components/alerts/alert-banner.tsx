@@ -68,6 +68,9 @@ const useStyles = makeStyles(({ colors }) => ({
     right: space.sm,
     gap: 0,
     borderRadius: radii.lg,
+    // In the dark theme a shadow alone does not set it off from the header.
+    borderWidth: 1,
+    borderColor: colors.brand,
     backgroundColor: colors.surface,
   },
   body: { flex: 1, flexDirection: 'row', padding: space.md },
