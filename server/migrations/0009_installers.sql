@@ -1,7 +1,7 @@
 -- Up Migration
 
-DROP INDEX installers_best, installers_top, installers_near, installers_near_thermal,
-  installers_near_sanitary, installers_near_ventilation, installers_near_water,
+DROP INDEX installers_best, installers_top, installers_near, installers_near_elsewhere,
+  installers_near_thermal, installers_near_sanitary, installers_near_ventilation, installers_near_water,
   installers_near_electrical, installers_near_renewable, installers_near_post_install_repair;
 
 -- All that decides whether an installer is listed or on duty is kept on their own row, so that a
@@ -87,6 +87,7 @@ ALTER TABLE installers
 
 -- Lapsed profiles pile up over the years. With `lapses_at` here, a scan passes over them unread.
 CREATE INDEX installers_near ON installers USING gist (position, lapses_at);
+CREATE INDEX installers_near_elsewhere ON installers USING gist (position, (county_code || city), lapses_at);
 CREATE INDEX installers_near_thermal ON installers USING gist (position, lapses_at)
   WHERE categories @> '{thermal}';
 CREATE INDEX installers_near_sanitary ON installers USING gist (position, lapses_at)

@@ -92,6 +92,18 @@ describe.each(['custom', 'generic'])('with %s plans', (plans) => {
   });
 });
 
+test.each([
+  ['none has lapsed', 0],
+  ['four in five have lapsed', 15],
+])('those who come to Bucharest are found without reading its own, when %s', async (_, days) => {
+  const now = inBucharest(new Date()).plus({ days }).toJSDate();
+  const query = searchQuery.parse({ countyCode: 'B', city: 'București', based: 'elsewhere' });
+  const { scanned } = await observe('custom', (scope) =>
+    searchInstallers({ ...scope, now }, query),
+  );
+  expect(scanned).toContain('installers_near_elsewhere');
+});
+
 /** Turns clients into installers who all have the centre of Cluj and the best rating. */
 async function crowdThePin(from, to) {
   await db.run(sql`

@@ -23,10 +23,13 @@ export const isActive = (now: Date): Sql => sql`NOT i.inactive @> ${now}::timest
 
 /**
  * They are in search and Top Rated, and may be alerted and apply. The geographic indexes test
- * `lapses_at`, and the subquery lets one plan serve however many have lapsed.
+ * `lapses_at`. The subquery lets one plan serve however many have lapsed, but makes the planner
+ * guess two in three, so a query that is planned afresh goes without it.
  */
-export const isListed = (now: Date): Sql => sql`(${isPublished(sql`(SELECT ${now}::timestamptz)`)}
-  AND ${opaque(sql`${isActive(now)} AND ${IS_VISIBLE}`)})`;
+export function isListed(now: Date, { replan = false } = {}): Sql {
+  return sql`(${isPublished(replan ? now : sql`(SELECT ${now}::timestamptz)`)}
+    AND ${opaque(sql`${isActive(now)} AND ${IS_VISIBLE}`)})`;
+}
 
 /** Listed now, and not inactive for all of a window. */
 export function isFreeFor(now: Date, windowStart: Sql | string, windowEnd: Sql | string): Sql {

@@ -6,6 +6,7 @@ import sql, { raw, type Sql } from 'sql-template-tag';
 import {
   covers,
   hasAnyOf,
+  isListed,
   isNoFurther,
   isWithin,
   opaque,
@@ -71,15 +72,21 @@ export function needsReplan(
 }
 
 export function searchFilters(now: Date, query: SearchQuery, sort: Sort): Sql[] {
+  const replan = needsReplan(now, query);
   return [
+    isListed(now, { replan }),
     ...categoryFilters(now, query),
     ...placeFilters(query),
     ...distanceFilters(query, sort),
-    ...(query.availableNow ? [isOnDuty(now, { replan: needsReplan(now, query) })] : []),
+    ...(query.availableNow ? [isOnDuty(now, { replan })] : []),
     ...coverFilters(query, sort),
   ];
 }
 
-export function topRatedFilters({ countyCode }: TopRatedQuery): Sql[] {
-  return [raw(`i.rating_count >= ${LIMITS.topRatedReviews}`), ...countyFilters(countyCode)];
+export function topRatedFilters(now: Date, { countyCode }: TopRatedQuery): Sql[] {
+  return [
+    isListed(now),
+    raw(`i.rating_count >= ${LIMITS.topRatedReviews}`),
+    ...countyFilters(countyCode),
+  ];
 }

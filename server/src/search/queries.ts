@@ -8,7 +8,7 @@ import type { CardsQuery, SearchQuery, Sort, TopRatedQuery } from '@racord/domai
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 
 import { CARD_SOURCE, cardColumns, type CardRow, toCard } from '../installers/cards';
-import { isListed, isNotBlocked, opaque } from '../installers/conditions';
+import { isNotBlocked, opaque } from '../installers/conditions';
 import { readCursor, toPage } from '../platform/paging';
 import type { Scope } from '../platform/services';
 import { needsReplan, searchFilters, topRatedFilters } from './filters';
@@ -106,8 +106,8 @@ async function findPage(search: Search): Promise<Page<InstallerCard>> {
   return toPage(rows, limit, toCursor, (row) => toCard(scope.config, row, origin));
 }
 
-function shownTo(viewerId: string | undefined, now: Date, filters: Sql[]): Sql {
-  return join([isListed(now), ...filters, ...(viewerId ? [isNotBlocked(viewerId)] : [])], ' AND ');
+function shownTo(viewerId: string | undefined, filters: Sql[]): Sql {
+  return join([...filters, ...(viewerId ? [isNotBlocked(viewerId)] : [])], ' AND ');
 }
 
 export function searchInstallers(
@@ -122,7 +122,7 @@ export function searchInstallers(
     limit,
     sort: query.sort,
     scope,
-    filterFor: (sort) => shownTo(viewerId, scope.now, searchFilters(scope.now, query, sort)),
+    filterFor: (sort) => shownTo(viewerId, searchFilters(scope.now, query, sort)),
     replan: needsReplan(scope.now, query),
   });
 }
@@ -132,6 +132,6 @@ export function topRated(
   query: TopRatedQuery,
   viewerId?: string,
 ): Promise<Page<InstallerCard>> {
-  const filterFor = (): Sql => shownTo(viewerId, scope.now, topRatedFilters(query));
+  const filterFor = (): Sql => shownTo(viewerId, topRatedFilters(scope.now, query));
   return findPage({ ...query, scope, sort: 'rating', filterFor, replan: false });
 }
