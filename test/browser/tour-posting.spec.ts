@@ -24,7 +24,15 @@ tour('a guest writes a request', async ({ openPhone, w, visit }) => {
     ['draft-window', [w.common.next], window.custom],
     ['draft-sign-up', [window.preset.asap], account.title],
     ['draft-sign-in', [account.signIn, contact.other], contact.name],
-    ['hour-picker', [summary.when, ofEnd(window.hourOf)], window.typeHour],
+  ]);
+  // Sets the clock's hand level. At a slant, axe takes its knob's box for the next number's ground.
+  await phone.tap(summary.when, ofEnd(window.hourOf), window.typeHour);
+  const hours = phone.inView(phone.page.locator('input')).first();
+  await hours.clear();
+  await hours.fill('15');
+  await phone.tap(w.common.save);
+  await visit(phone, [
+    ['hour-picker', [ofEnd(window.hourOf)], window.typeHour],
     ['day-picker', [w.common.back, ofEnd(window.dayOf)], '28'],
   ]);
 });
