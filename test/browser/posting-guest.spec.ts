@@ -12,6 +12,7 @@ async function typeFrom(phone, label, values) {
   phone.taps++;
   for (const [index, value] of values.entries()) {
     if (index > 0) await phone.page.keyboard.press('Enter');
+    await expect(phone.page.locator(':focus')).toHaveValue('');
     await phone.page.keyboard.insertText(value);
   }
 }
@@ -30,6 +31,7 @@ test('from a fresh install, a flood is posted with a photo and an address in twe
   const { email, password } = newAccount();
   const phone = await openPhone();
   await phone.tap('Post a request', 'Sanitary', 'Burst pipe');
+  await expect(phone.labelled('Description')).toBeFocused();
   await phone.page.keyboard.insertText('Water under the sink');
   await phone.addPhotos(['blue']);
   await phone.see('Water leaking? Close the main valve', 'Added');
